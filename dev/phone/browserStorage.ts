@@ -1,0 +1,28 @@
+import { wrap } from 'comlink';
+import { createStore } from 'zustand/vanilla';
+import { initialPersistentState, initialProcessState, type PersistentState } from './phoneState';
+import type { PhoneStorage } from './PhoneStorage';
+import type { SqliteEngine } from './sqlite/sqliteEngine';
+
+const storageKey = 'handrail.simulatedPhone';
+
+/** Storage that survives a page reload. Call it early: it starts the SQLite worker. */
+export function createBrowserStorage(): PhoneStorage {
+  const worker = new Worker(new URL('./sqlite/worker.ts', import.meta.url), { type: 'module' });
+  return {
+    sqlite: wrap<SqliteEngine>(worker),
+    createLaunchStore(overrides) {
+      const savedState = JSON.parse(localStorage.getItem(storageKey) ?? '{}') as Partial<PersistentState>;
+      const store = createStore(() => ({
+        ...initialPersistentState,
+        ...savedState,
+        ...overrides,
+        ...initialProcessState,
+      }));
+      store.subscribe((state) => {
+        localStorage.setItem(storageKey, JSON.stringify({ ...state, ...initialProcessState }));
+      });
+      return store;
+    },
+  };
+}
