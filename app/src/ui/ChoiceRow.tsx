@@ -1,0 +1,43 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon } from './Icon';
+import { RowContent, type RowContentProps } from './RowContent';
+import { opacities, spacing, useTheme } from './theme';
+
+interface ChoiceRowProps extends Pick<
+  RowContentProps,
+  'title' | 'subtitle' | 'icon' | 'iconTone' | 'trailing'
+> {
+  checked: boolean;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+const checkSize = 20;
+
+/** One option of a single choice. */
+export function ChoiceRow({ checked, onPress, disabled, ...contentProps }: ChoiceRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={onPress}
+      style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.fill : colors.surface }]}
+    >
+      <View style={[styles.content, disabled && styles.disabled]}>
+        <RowContent {...contentProps} maxLines={0} />
+      </View>
+      <View style={styles.check}>{checked && <Icon icon={Check} tone="accent" size={checkSize} />}</View>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: { flex: 1 },
+  disabled: { opacity: opacities.disabled },
+  check: { width: checkSize, marginEnd: spacing.lg },
+});

@@ -1,0 +1,26 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  message: string;
+  onRetry: () => void;
+  retrying?: boolean;
+  /** One row, for use inside a Section. */
+  compact?: boolean;
+}
+
+export function ErrorState({ message, onRetry, retrying, compact }: ErrorStateProps): ReactElement {
+  return (
+    <View role="alert" aria-live="polite">
+      <EmptyState
+        icon={CircleAlert}
+        tone="critical"
+        title={message}
+        action={{ label: 'Retry', onPress: onRetry, loading: retrying }}
+        compact={compact}
+      />
+    </View>
+  );
+}
