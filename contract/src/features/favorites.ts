@@ -1,0 +1,3 @@
+import type { EndpointTable } from '../core/endpoint';
+
+export const favoriteEndpoints = {} as const satisfies EndpointTable;

@@ -1,0 +1,34 @@
+import type { DeviceRight, PermissionKey, Role } from '@handrail/contract';
+import { createForbiddenError } from '../errors';
+
+/** An account with the result of the access rule: its role, within its customers, capped by its fleet user. */
+export interface Actor {
+  id: string;
+  role: Role;
+  hasAllCustomers: boolean;
+  permissions: ReadonlySet<PermissionKey>;
+  customerIds: readonly string[];
+  rightsByGroupId: ReadonlyMap<string, readonly DeviceRight[]>;
+  /** An entry replaces the rights of the device's group. */
+  rightsByDeviceId: ReadonlyMap<string, readonly DeviceRight[]>;
+  /** A hash of the scope and its customers' names. When it changes, a phone must synchronize from the start. */
+  accessVersion: string;
+}
+
+interface DeviceScope {
+  id: string;
+  groupId: string;
+}
+
+/** Undefined when the device is hidden from the actor. */
+export function getDeviceRights(actor: Actor, device: DeviceScope): readonly DeviceRight[] | undefined {
+  return actor.rightsByDeviceId.get(device.id) ?? actor.rightsByGroupId.get(device.groupId);
+}
+
+export function hasDeviceRight(actor: Actor, device: DeviceScope, right: DeviceRight): boolean {
+  return getDeviceRights(actor, device)?.includes(right) ?? false;
+}
+
+export function assertPermission(actor: Actor, permission: PermissionKey): void {
+  if (!actor.permissions.has(permission)) throw createForbiddenError();
+}

@@ -1,0 +1,62 @@
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { AlertTables } from './tables/alerts';
+import type { DeviceTables } from './tables/devices';
+import type { FoundationTables } from './tables/foundation';
+import type { JobTables } from './tables/jobs';
+import type { NoteTables } from './tables/notes';
+import type { NotificationTables } from './tables/notifications';
+import type { OverviewTables } from './tables/overview';
+import type { RemoteTables } from './tables/remote';
+import type { SearchTables } from './tables/search';
+import type { SessionTables } from './tables/sessions';
+import type { TicketTables } from './tables/tickets';
+
+export interface Tables
+  extends
+    AlertTables,
+    DeviceTables,
+    FoundationTables,
+    JobTables,
+    NoteTables,
+    NotificationTables,
+    OverviewTables,
+    RemoteTables,
+    SearchTables,
+    SessionTables,
+    TicketTables {}
+
+export type Database = Kysely<Tables>;
+export type DatabaseTransaction = Transaction<Tables>;
+
+const { TIMESTAMPTZ } = pg.types.builtins;
+const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+const types = new pg.TypeOverrides();
+types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
+
+export function createPool(connection: pg.PoolConfig, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({ connectionTimeoutMillis: 10_000, keepAlive: true, ...connection });
+  // An unhandled "error" event would end the process when PostgreSQL restarts.
+  const logError = ({ message }: Error): void =>
+    logger.warn({ reason: message }, 'PostgreSQL connection lost');
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return pool;
+}
+
+export function connectDatabase(connection: pg.PoolConfig, logger: Logger): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool: createPool({ ...connection, types }, logger),
+      // JIT compilation takes longer than any query here runs.
+      onCreateConnection: async (client) =>
+        void (await client.executeQuery(CompiledQuery.raw('set jit = off'))),
+    }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export function violatesConstraint(error: unknown, constraintName: string): boolean {
+  return error instanceof pg.DatabaseError && error.constraint === constraintName;
+}

@@ -1,0 +1,1 @@
+export type OverviewTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RemoteTables = Record<never, never>;

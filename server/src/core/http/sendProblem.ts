@@ -1,0 +1,30 @@
+import { STATUS_CODES } from 'node:http';
+import { ApiError, type Problem } from '@handrail/contract';
+import type { FastifyReply } from 'fastify';
+import { FleetError, type FleetErrorCode } from '../../fleet/FleetError';
+
+const fleetProblems: Record<FleetErrorCode, [status: number, code: string, detail: string]> = {
+  unreachable: [503, 'fleetUnreachable', "The workspace can't reach MeshCentral"],
+  deviceOffline: [409, 'deviceOffline', 'The device is offline'],
+  consentDenied: [409, 'consentDenied', "The device's user declined"],
+  unsupported: [409, 'unsupported', "This device doesn't support that"],
+  refused: [502, 'fleetRefused', "MeshCentral refused the workspace's service account"],
+  malformedResponse: [502, 'deviceResponseMalformed', "The device's answer couldn't be read"],
+  timeout: [504, 'deviceTimeout', "The device didn't answer in time"],
+};
+
+function convertToApiError(error: Error & { statusCode?: number }): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof FleetError) return new ApiError(...fleetProblems[error.code]);
+  // Fastify's own refusals: malformed JSON, an oversized body, an unsupported content type.
+  if (error.statusCode && error.statusCode < 500)
+    return new ApiError(error.statusCode, 'invalidRequest', error.message);
+  return new ApiError(500, 'internalError', 'Something went wrong on the workspace server');
+}
+
+export function sendProblem(reply: FastifyReply, error: Error): void {
+  const { status, code, message, errors } = convertToApiError(error);
+  if (status === 500) reply.log.error({ err: error }, 'Request failed');
+  const problem: Problem = { title: STATUS_CODES[status] ?? code, status, code, detail: message, errors };
+  void reply.code(status).type('application/problem+json').send(problem);
+}

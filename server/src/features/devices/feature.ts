@@ -1,0 +1,21 @@
+import type { deviceEndpoints } from '@handrail/contract';
+import { matchesFilter } from '../../core/database/matchesFilter';
+import { selectRecord } from '../../core/database/recordQuery';
+import { selectPage } from '../../core/database/selectPage';
+import type { Feature } from '../../core/feature';
+import type { Services } from '../../core/services';
+import { selectDevices } from './selectDevices';
+
+export function createDevicesFeature({ database }: Services): Feature<typeof deviceEndpoints> {
+  return {
+    handlers: {
+      listDevices: ({ customerId, status, ...page }, { actor }) =>
+        selectPage(
+          selectDevices(database, actor).where(matchesFilter({ customerId, status, removedAt: null })),
+          page,
+          { name: 'devices.sortName', id: 'devices.id' },
+        ),
+      getDevice: ({ id }, { actor }) => selectRecord(selectDevices(database, actor), id),
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { buildSearchText, type Severity, type TargetType } from '@handrail/contract';
+import { listViewerIds, type RecordScope } from '../../core/access/listViewerIds';
+import type { DatabaseTransaction } from '../../core/database/database';
+
+export interface NotificationEvent {
+  title: string;
+  body: string;
+  severity: Severity;
+  targetType: TargetType;
+  targetId: string;
+  createdAt: Date;
+  /** The scope of the target. Null for an event about the workspace itself, which goes to its admins. */
+  scope: RecordScope | null;
+  /** Narrows the recipients. By default they are all the accounts that may see the target. */
+  accountIds?: readonly string[];
+}
+
+async function listAdminIds(transaction: DatabaseTransaction): Promise<string[]> {
+  const admins = await transaction
+    .selectFrom('accounts')
+    .select('id')
+    .where('role', '=', 'admin')
+    .where('disabledAt', 'is', null)
+    .execute();
+  return admins.map(({ id }) => id);
+}
+
+export async function createNotifications(
+  transaction: DatabaseTransaction,
+  ...events: NotificationEvent[]
+): Promise<void> {
+  for (const { scope, accountIds, ...notification } of events) {
+    const viewerIds = scope ? await listViewerIds(transaction, scope) : await listAdminIds(transaction);
+    const recipientIds = viewerIds.filter((id) => accountIds?.includes(id) ?? true);
+    if (recipientIds.length === 0) continue;
+    const row = {
+      ...notification,
+      ...scope,
+      ticketId: notification.targetType === 'ticket' ? notification.targetId : null,
+      searchText: buildSearchText('notification', notification),
+    };
+    await transaction
+      .insertInto('notifications')
+      .values(recipientIds.map((accountId) => ({ ...row, accountId })))
+      .execute();
+  }
+}
