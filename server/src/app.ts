@@ -78,7 +78,11 @@ export async function buildServer({ connection, ...dependencies }: ServerOptions
   const features = featureFactories.map((createFeature) => createFeature(services));
   const handlers: Handlers = Object.assign({}, ...features.map((feature) => feature.handlers));
   const authenticate = createAuthenticator(services);
-  const http = await createHttpServer({ handlers, authenticate, secretKey: settings.secretKey }, logger);
+  const http = await createHttpServer(
+    { handlers, authenticate, secretKey: settings.secretKey },
+    settings,
+    logger,
+  );
 
   let stopBackgroundWork: Stop | undefined;
   return {

@@ -8,6 +8,10 @@ export interface WorkspaceSettings {
   secretKey: string;
   /** The address that phones sign in to, without a trailing slash. Links in messages start with it. */
   publicUrl: string | null;
+  /** Addresses or CIDR ranges of the proxies whose X-Forwarded-For header names the client. */
+  trustedProxies: string[];
+  /** The rate limit of one session in one server process. */
+  requestsPerMinute: number;
   sampleIntervalSeconds: number;
   /** `imaps://user:password@host/mailbox` */
   imapUrl: string | null;

@@ -2,6 +2,7 @@ import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type Transacti
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { AlertTables } from './tables/alerts';
+import type { AuthTables } from './tables/auth';
 import type { DeviceTables } from './tables/devices';
 import type { FoundationTables } from './tables/foundation';
 import type { JobTables } from './tables/jobs';
@@ -10,12 +11,12 @@ import type { NotificationTables } from './tables/notifications';
 import type { OverviewTables } from './tables/overview';
 import type { RemoteTables } from './tables/remote';
 import type { SearchTables } from './tables/search';
-import type { SessionTables } from './tables/sessions';
 import type { TicketTables } from './tables/tickets';
 
 export interface Tables
   extends
     AlertTables,
+    AuthTables,
     DeviceTables,
     FoundationTables,
     JobTables,
@@ -24,7 +25,6 @@ export interface Tables
     OverviewTables,
     RemoteTables,
     SearchTables,
-    SessionTables,
     TicketTables {}
 
 export type Database = Kysely<Tables>;

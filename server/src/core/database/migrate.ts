@@ -3,7 +3,7 @@ import type { Database } from './database';
 import { foundation } from './migrations/0001_foundation';
 import { devices } from './migrations/0002_devices';
 import { access } from './migrations/0003_access';
-import { sessions } from './migrations/0004_sessions';
+import { auth } from './migrations/0004_auth';
 import { alerts } from './migrations/0005_alerts';
 import { tickets } from './migrations/0006_tickets';
 import { jobs } from './migrations/0007_jobs';
@@ -17,7 +17,7 @@ const statementsByMigration = {
   '0001_foundation': foundation,
   '0002_devices': devices,
   '0003_access': access,
-  '0004_sessions': sessions,
+  '0004_auth': auth,
   '0005_alerts': alerts,
   '0006_tickets': tickets,
   '0007_jobs': jobs,

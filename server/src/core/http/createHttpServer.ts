@@ -1,6 +1,8 @@
 import compress from '@fastify/compress';
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { createNotFoundError } from '../errors';
+import type { WorkspaceSettings } from '../services';
+import { registerRateLimit } from './rateLimit';
 import { registerEndpoints, type Routing } from './registerEndpoints';
 import { sendProblem } from './sendProblem';
 
@@ -8,6 +10,7 @@ const maxBodyBytes = 1024 * 1024;
 
 export async function createHttpServer(
   routing: Routing,
+  { trustedProxies, requestsPerMinute }: WorkspaceSettings,
   logger: FastifyBaseLogger,
 ): Promise<FastifyInstance> {
   const http = fastify({
@@ -16,12 +19,20 @@ export async function createHttpServer(
     disableRequestLogging: true,
     bodyLimit: maxBodyBytes,
     requestTimeout: 30_000,
+    trustProxy: trustedProxies,
+    // A request that arrives on an open connection during shutdown is still served.
+    return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => sendProblem(reply, error),
   });
   await http.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
 
   http.addHook('onRequest', async (_request, reply) => {
     void reply.headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+  });
+  await registerRateLimit(http, requestsPerMinute);
+  http.addHook('onSend', async (_request, reply) => {
+    // Shutdown would otherwise wait for the keep-alive timeout of a connection that was busy when it began.
+    if (!http.server.listening) void reply.header('Connection', 'close');
   });
   http.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request');

@@ -2,6 +2,8 @@ import { STATUS_CODES } from 'node:http';
 import { ApiError, type Problem } from '@handrail/contract';
 import type { FastifyReply } from 'fastify';
 import { FleetError, type FleetErrorCode } from '../../fleet/FleetError';
+import { isConnectionFailure } from '../database/isConnectionFailure';
+import { RateLimitError } from './rateLimit';
 
 const fleetProblems: Record<FleetErrorCode, [status: number, code: string, detail: string]> = {
   unreachable: [503, 'fleetUnreachable', "The workspace can't reach MeshCentral"],
@@ -19,12 +21,20 @@ function convertToApiError(error: Error & { statusCode?: number }): ApiError {
   // Fastify's own refusals: malformed JSON, an oversized body, an unsupported content type.
   if (error.statusCode && error.statusCode < 500)
     return new ApiError(error.statusCode, 'invalidRequest', error.message);
+  if (isConnectionFailure(error)) {
+    return new ApiError(
+      503,
+      'databaseUnavailable',
+      "The workspace can't reach its database. Try again shortly.",
+    );
+  }
   return new ApiError(500, 'internalError', 'Something went wrong on the workspace server');
 }
 
 export function sendProblem(reply: FastifyReply, error: Error): void {
   const { status, code, message, errors } = convertToApiError(error);
-  if (status === 500) reply.log.error({ err: error }, 'Request failed');
+  if (status === 500 || code === 'databaseUnavailable') reply.log.error({ err: error }, 'Request failed');
+  if (error instanceof RateLimitError) void reply.header('Retry-After', error.retryAfterSeconds);
   const problem: Problem = { title: STATUS_CODES[status] ?? code, status, code, detail: message, errors };
   void reply.code(status).type('application/problem+json').send(problem);
 }

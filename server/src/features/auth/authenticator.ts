@@ -1,4 +1,5 @@
 import { ApiError } from '@handrail/contract';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { LRUCache } from 'lru-cache';
 import type { Actor } from '../../core/access/Actor';
 import { loadActor } from '../../core/access/loadActor';
@@ -24,19 +25,28 @@ export function createAuthenticator({ database, clock }: Services): Authenticate
 
   return async (token, type) => {
     if (!token) throw createUnauthenticatedError();
-    const now = clock.getTime();
+    const now = clock.getTime().toISOString();
+    const tokenHash = hashText(token);
     const session = await database
       .selectFrom(['accessEpoch', 'sessions'])
       .innerJoin('accounts', 'accounts.id', 'sessions.accountId')
-      .select(['sessions.id', 'sessions.accountId', 'accessEpoch.txid as epoch'])
-      .where(type === 'poll' ? 'pollTokenHash' : 'accessTokenHash', '=', hashText(token))
-      .$if(type === 'access', (query) => query.where('accessExpiresAt', '>', now.toISOString()))
-      .where('expiresAt', '>', now.toISOString())
+      .select(['sessions.id', 'accountId', 'lastActiveAt', 'rotationSalt', 'accessEpoch.txid as epoch'])
+      .where(type === 'poll' ? 'pollTokenHash' : 'accessTokenHash', '=', tokenHash)
+      .$if(type === 'access', (query) => query.where('accessExpiresAt', '>', now))
+      .where('expiresAt', '>', now)
       .where('disabledAt', 'is', null)
       .executeTakeFirst();
     if (!session) throw createUnauthenticatedError();
 
-    const { id, accountId, epoch } = session;
+    const { id, accountId, lastActiveAt, rotationSalt, epoch } = session;
+    if (type === 'access' && (rotationSalt || differenceInMinutes(now, lastActiveAt) >= 1)) {
+      // The phone has evidently received the last rotation, so from now on the previous refresh token is reuse.
+      await database
+        .updateTable('sessions')
+        .set({ lastActiveAt: now, previousRefreshTokenHash: null, rotationSalt: null })
+        .where('accessTokenHash', '=', tokenHash)
+        .execute();
+    }
     return { sessionId: id, actor: await actors.forceFetch(`${accountId}@${epoch}`, { context: accountId }) };
   };
 }

@@ -1,35 +1,30 @@
-import { randomBytes } from 'node:crypto';
 import type { Tokens } from '@handrail/contract';
-import { addDays } from 'date-fns/addDays';
-import { addMinutes } from 'date-fns/addMinutes';
+import { addHours } from 'date-fns/addHours';
 import type { Database } from '../../core/database/database';
 import { hashText } from '../../core/hashing';
-
-const accessTokenMinutes = 15;
-
-function generateToken(): string {
-  return randomBytes(32).toString('base64url');
-}
+import { buildTokenColumns, generateToken, generateTokenPair, hashRefreshFamily } from './tokens';
 
 export async function createSession(
   database: Database,
   session: { accountId: string; phoneName: string | null; now: Date; days: number },
 ): Promise<Tokens & { pollToken: string }> {
   const { accountId, phoneName, now, days } = session;
-  const tokens = { accessToken: generateToken(), refreshToken: generateToken(), pollToken: generateToken() };
-  const expiresAt = addDays(now, days).toISOString();
+  const tokens = generateTokenPair();
+  const pollToken = generateToken();
+  // addDays would follow daylight saving time in the server's time zone.
+  const expiresAt = addHours(now, 24 * days).toISOString();
   await database
     .insertInto('sessions')
     .values({
       accountId,
       phoneName,
-      accessTokenHash: hashText(tokens.accessToken),
-      accessExpiresAt: addMinutes(now, accessTokenMinutes),
-      refreshTokenHash: hashText(tokens.refreshToken),
-      pollTokenHash: hashText(tokens.pollToken),
+      ...buildTokenColumns(tokens, now),
+      refreshFamilyHash: hashRefreshFamily(tokens.refreshToken),
+      pollTokenHash: hashText(pollToken),
       createdAt: now,
+      lastActiveAt: now,
       expiresAt,
     })
     .execute();
-  return { ...tokens, expiresAt };
+  return { ...tokens, pollToken, expiresAt };
 }

@@ -1,0 +1,7 @@
+import { ApiError } from '@handrail/contract';
+import type { Mailer, Services } from './services';
+
+export function requireMailer({ mailer }: Pick<Services, 'mailer'>): Mailer {
+  if (mailer) return mailer;
+  throw new ApiError(409, 'mailNotConfigured', 'This needs e-mail, and the workspace has no mail settings');
+}

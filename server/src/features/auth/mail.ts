@@ -1,0 +1,35 @@
+import { ApiError } from '@handrail/contract';
+import { requireMailer } from '../../core/mail';
+import type { Services } from '../../core/services';
+
+export type MailServices = Pick<Services, 'mailer' | 'logger'>;
+
+function reportMailFailure({ logger }: MailServices, cause: unknown): never {
+  logger.error({ err: cause }, 'The SMTP server is unreachable or refused the message');
+  const error = new ApiError(502, 'mailFailed', "The workspace can't send e-mail right now");
+  throw Object.assign(error, { cause });
+}
+
+/** Bypasses the queue, so that no code rests in the database and the caller learns of a failure. */
+export async function sendAccountMail(
+  services: MailServices,
+  message: { to: string; subject: string; text: string },
+): Promise<void> {
+  const { transporter, fromAddress } = requireMailer(services);
+  await transporter
+    .sendMail({
+      ...message,
+      from: { name: 'Handrail', address: fromAddress },
+      // A reply to the support mailbox would quote the code into a ticket.
+      replyTo: message.to,
+      headers: { 'Auto-Submitted': 'auto-generated', 'X-Auto-Response-Suppress': 'All' },
+    })
+    .catch((error: unknown) => reportMailFailure(services, error));
+}
+
+/** A sign-in code that cannot be delivered would lock people out. */
+export async function assertCanSendMail(services: MailServices): Promise<void> {
+  await requireMailer(services)
+    .transporter.verify()
+    .catch((error: unknown) => reportMailFailure(services, error));
+}
