@@ -1,0 +1,65 @@
+import { shellsByPlatform, type Platform } from '@handrail/contract';
+import { FleetError } from '../../FleetError';
+import type { OperationObserver } from '../../operations';
+import type { ControlClient } from '../control/ControlClient';
+import { isDisconnectEvent, parseEvent, type ControlMessage } from '../control/messages';
+import { readOnlineNode } from '../readNode';
+import { openRelay } from './openRelay';
+import { createPosixProtocol } from './posixProtocol';
+import { ScriptSession } from './ScriptSession';
+import type { Script } from './TerminalProtocol';
+import { createWindowsProtocol } from './windowsProtocol';
+
+const environmentVariableName = /^[A-Za-z_]\w*$/;
+
+/** Runs `script` over the terminal relay and resolves to its exit code. */
+export async function runScript(
+  client: ControlClient,
+  { deviceId, platform }: { deviceId: string; platform: Platform },
+  script: Script,
+  observer: OperationObserver,
+): Promise<number> {
+  assertRunnable(script, platform);
+  observer.signal.throwIfAborted();
+  const protocol =
+    platform === 'windows' ? createWindowsProtocol(script) : createPosixProtocol(script, platform);
+  const connection = await client.connect();
+  const socket = await openRelay(client, deviceId);
+  const session = new ScriptSession(socket, protocol, observer);
+
+  const listeners = new AbortController();
+  for (const signal of [observer.signal, client.closeSignal]) {
+    if (signal.aborted) session.abort(signal.reason);
+    signal.addEventListener('abort', () => session.abort(signal.reason), { signal: listeners.signal });
+  }
+  // When a device loses power, MeshCentral can leave its relay open.
+  const closeOnDisconnect = (message: ControlMessage): void => {
+    if (isDisconnectEvent(parseEvent(message), deviceId)) socket.close();
+  };
+  connection.on('message', closeOnDisconnect);
+  const outcome = await session.completion;
+  connection.off('message', closeOnDisconnect);
+  listeners.abort();
+
+  if (outcome.type === 'exited') return outcome.exitCode;
+  if (outcome.type === 'failed') throw outcome.error;
+  // Rejects with the more specific error when MeshCentral or the device is gone.
+  await readOnlineNode(client, deviceId);
+  throw outcome.hasStarted
+    ? new FleetError('deviceOffline', 'The terminal closed before the script exited')
+    : new FleetError('unsupported', 'The terminal closed before the script started');
+}
+
+function assertRunnable(script: Script, platform: Platform): void {
+  if (!shellsByPlatform[platform].includes(script.shell)) {
+    throw new FleetError('unsupported', `The shell "${script.shell}" is not available on ${platform}`);
+  }
+  for (const [name, value] of Object.entries(script.parameters)) {
+    if (!environmentVariableName.test(name) || value.includes('\0')) {
+      throw new FleetError(
+        'unsupported',
+        `The parameter "${name}" cannot be passed as an environment variable`,
+      );
+    }
+  }
+}

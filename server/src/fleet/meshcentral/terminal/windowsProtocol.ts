@@ -1,0 +1,54 @@
+import stripAnsi from 'strip-ansi';
+import { encodeUpload, type Script, type TerminalEvent, type TerminalProtocol } from './TerminalProtocol';
+import { readBlockFunction, windowsRunner } from './windowsRunner';
+
+// A Windows terminal sends a rendering of its screen, in which text can repeat, be cut or be missing. Output
+// therefore crosses it as frames, <sequence:type:data:length:sequence>. A message is any number of "part" frames
+// and one frame that names its type, and the runner repeats a message until it is acknowledged.
+
+const framePattern = /<(\d+):(ready|part|output|exit):([A-Za-z0-9+/=-]*):(\d+):\1>/g;
+const maxPendingLength = 16 * 1024;
+const acknowledgement: TerminalEvent = { type: 'reply', input: 'a' };
+
+const bootstrap = [
+  "$ErrorActionPreference = 'Stop'",
+  readBlockFunction,
+  // Formatted at run time, so that the echo of this command is not a frame.
+  "[Console]::WriteLine('<{0}:ready::0:{0}>' -f 0)",
+  'Invoke-Expression (Read-Block)',
+].join('; ');
+
+const powerShellPath = String.raw`%SystemRoot%\System32\WindowsPowerShell\v1.0\powershell.exe`;
+
+export function createWindowsProtocol(script: Script): TerminalProtocol {
+  return {
+    // The terminal is cmd.exe, which keeps no history on disk. An interactive PowerShell would.
+    bootstrapInput: `${powerShellPath} -NoLogo -NoProfile -Command "${bootstrap}" & exit\r`,
+    uploadInput: encodeUpload(windowsRunner, script, '\r'),
+    cancelInput: 'c',
+    decodeOutput: createFrameDecoder(),
+  };
+}
+
+function createFrameDecoder(): TerminalProtocol['decodeOutput'] {
+  let expectedSequence = 0;
+  let pending = '';
+
+  return (chunk) => {
+    pending += chunk.toString('latin1');
+    const completeLength = pending.lastIndexOf('>') + 1;
+    const screenText = stripAnsi(pending.slice(0, completeLength)).replace(/\s/g, '');
+    pending = pending.slice(completeLength).slice(-maxPendingLength);
+
+    const events: TerminalEvent[] = [];
+    for (const [, sequence, type, data = '', length] of screenText.matchAll(framePattern)) {
+      if (Number(sequence) !== expectedSequence || Number(length) !== data.length) continue;
+      expectedSequence += 1;
+      if (type === 'ready') events.push({ type: 'ready' });
+      else if (type === 'exit') events.push(acknowledgement, { type: 'exit', exitCode: Number(data) });
+      else events.push({ type: 'output', bytes: Buffer.from(data, 'base64') });
+      if (type === 'output') events.push(acknowledgement);
+    }
+    return events;
+  };
+}
