@@ -1,0 +1,3 @@
+export function WorkspacePolicyScreen(): null {
+  return null;
+}

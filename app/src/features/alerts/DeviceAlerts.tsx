@@ -1,0 +1,3 @@
+export function DeviceAlerts(_props: { deviceId: string }): null {
+  return null;
+}

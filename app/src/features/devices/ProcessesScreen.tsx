@@ -1,0 +1,3 @@
+export function ProcessesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CustomerMonitoring(_props: { customerId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CustomerRankingScreen(): null {
+  return null;
+}

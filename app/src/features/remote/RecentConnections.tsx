@@ -1,0 +1,3 @@
+export function RecentConnections(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RemoteAppScreen(): null {
+  return null;
+}

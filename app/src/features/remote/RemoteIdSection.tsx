@@ -1,0 +1,5 @@
+import type { Device } from '@handrail/contract';
+
+export function RemoteIdSection(_props: { device: Device }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScriptsScreen(): null {
+  return null;
+}

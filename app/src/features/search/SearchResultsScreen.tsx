@@ -1,0 +1,3 @@
+export function SearchResultsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SyncProgress(): null {
+  return null;
+}

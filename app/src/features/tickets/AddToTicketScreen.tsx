@@ -1,0 +1,3 @@
+export function AddToTicketScreen(): null {
+  return null;
+}

@@ -1,0 +1,23 @@
+import type { Alert } from '@handrail/contract';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../navigation/routes';
+import { Row, type RowProps } from '../ui/Row';
+import { alertStateLabels, severityLabels } from './labels';
+import { StatusAndTime } from './StatusAndTime';
+
+export function AlertRow({ alert, ...rowProps }: { alert: Alert } & Partial<RowProps>): ReactElement {
+  const navigation = useAppNavigation();
+  const severity = severityLabels[alert.severity];
+  return (
+    <Row
+      icon={TriangleAlert}
+      iconTone={alert.state === 'resolved' ? 'neutral' : severity.tone}
+      title={alert.title}
+      subtitle={`${severity.label} · ${alert.deviceName} · ${alert.customerName}`}
+      trailing={<StatusAndTime status={alertStateLabels[alert.state]} timestamp={alert.createdAt} />}
+      onPress={() => navigation.navigate('Alert', { id: alert.id })}
+      {...rowProps}
+    />
+  );
+}

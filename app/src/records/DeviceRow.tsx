@@ -1,0 +1,22 @@
+import type { Device } from '@handrail/contract';
+import Monitor from 'lucide-react-native/icons/monitor';
+import Server from 'lucide-react-native/icons/server';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../navigation/routes';
+import { Row, type RowProps } from '../ui/Row';
+import { StatusLabel } from '../ui/StatusLabel';
+import { deviceStatusLabels } from './labels';
+
+export function DeviceRow({ device, ...rowProps }: { device: Device } & Partial<RowProps>): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Row
+      icon={device.platform === 'linux' || /server/i.test(device.os) ? Server : Monitor}
+      title={device.name}
+      subtitle={`${device.customerName} · ${device.statusReason ?? device.os}`}
+      trailing={<StatusLabel {...deviceStatusLabels[device.status]} />}
+      onPress={() => navigation.navigate('Device', { id: device.id })}
+      {...rowProps}
+    />
+  );
+}

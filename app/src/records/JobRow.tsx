@@ -1,0 +1,21 @@
+import type { Job } from '@handrail/contract';
+import Terminal from 'lucide-react-native/icons/square-terminal';
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../navigation/routes';
+import { Row, type RowProps } from '../ui/Row';
+import { jobStatusLabels } from './labels';
+import { StatusAndTime } from './StatusAndTime';
+
+export function JobRow({ job, ...rowProps }: { job: Job } & Partial<RowProps>): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Row
+      icon={Terminal}
+      title={job.label}
+      subtitle={`${job.deviceName} · ${job.customerName}`}
+      trailing={<StatusAndTime status={jobStatusLabels[job.status]} timestamp={job.createdAt} />}
+      onPress={() => navigation.navigate('Job', { id: job.id })}
+      {...rowProps}
+    />
+  );
+}

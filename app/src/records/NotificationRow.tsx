@@ -1,0 +1,5 @@
+import type { Notification } from '@handrail/contract';
+
+export function NotificationRow(_props: { notification: Notification }): null {
+  return null;
+}

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import type { RowProps } from '../ui/Row';
+
+export interface Selection {
+  /** Null outside selection mode. */
+  selectedIds: readonly string[] | null;
+  setSelectedIds: (ids: readonly string[] | null) => void;
+  /** A long press starts a selection; during one, a press toggles the row instead of opening it. */
+  getRowProps: (id: string) => Partial<RowProps>;
+}
+
+export function useSelection(isEnabled: boolean): Selection {
+  const [selectedIds, setSelectedIds] = useState<readonly string[] | null>(null);
+
+  function getRowProps(id: string): Partial<RowProps> {
+    if (!isEnabled) return {};
+    if (!selectedIds) return { onLongPress: () => setSelectedIds([id]) };
+    const selected = selectedIds.includes(id);
+    return {
+      selected,
+      onPress: () =>
+        setSelectedIds(selected ? selectedIds.filter((other) => other !== id) : [...selectedIds, id]),
+    };
+  }
+
+  return { selectedIds: isEnabled ? selectedIds : null, setSelectedIds, getRowProps };
+}

@@ -1,0 +1,15 @@
+/** The request got no response: no network, a refused connection or a timeout. */
+export class UnreachableError extends Error {
+  constructor() {
+    super('The workspace server did not respond');
+    this.name = 'UnreachableError';
+  }
+}
+
+/** The session was locked or ended before the response arrived, so the response is discarded. */
+export class SessionClosedError extends Error {
+  constructor() {
+    super('The session is closed');
+    this.name = 'SessionClosedError';
+  }
+}

@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Bell from 'lucide-react-native/icons/bell';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Search from 'lucide-react-native/icons/search';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { FavoritesScreen } from '../features/favorites/FavoritesScreen';
+import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
+import { useUnreadCount } from '../features/notifications/useUnreadCount';
+import { SearchScreen } from '../features/search/SearchScreen';
+import type { TabRoutes } from '../navigation/routes';
+import { Icon, type IconComponent } from '../ui/Icon';
+import { MoreScreen } from './screens/MoreScreen';
+import { OverviewScreen } from './screens/OverviewScreen';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+
+const tabIcons: Record<keyof TabRoutes, IconComponent> = {
+  Overview: Gauge,
+  Search,
+  Favorites: Star,
+  Notifications: Bell,
+  More: Ellipsis,
+};
+
+export function TabNavigator(): ReactElement {
+  const unreadCount = useUnreadCount();
+  const unreadBadge = {
+    tabBarBadge: unreadCount > 99 ? '99+' : unreadCount,
+    tabBarAccessibilityLabel: `Notifications, ${unreadCount} unread`,
+  };
+  return (
+    <Navigator
+      screenOptions={({ route }) => ({
+        headerTitleAlign: 'left',
+        headerTitleStyle: { fontSize: 28, fontWeight: '700' },
+        headerTitleAllowFontScaling: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarIcon: ({ color }) => <Icon icon={tabIcons[route.name]} color={color} size={24} />,
+      })}
+    >
+      <Screen name="Overview" component={OverviewScreen} />
+      <Screen name="Search" getComponent={() => SearchScreen} />
+      <Screen name="Favorites" getComponent={() => FavoritesScreen} />
+      <Screen
+        name="Notifications"
+        getComponent={() => NotificationsScreen}
+        options={unreadCount > 0 ? unreadBadge : {}}
+      />
+      <Screen name="More" getComponent={() => MoreScreen} />
+    </Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function AlertScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CustomerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeviceScreen(): null {
+  return null;
+}

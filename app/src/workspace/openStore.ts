@@ -1,0 +1,20 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { Database } from '../ports/database';
+import { RecordStore } from './store/RecordStore';
+import { migrateStore } from './store/schema';
+
+/** Opens a store with its own query client, whose reads of the store rerun after each write to it. */
+export async function openStore(
+  database: Database,
+): Promise<{ store: RecordStore; queryClient: QueryClient }> {
+  await migrateStore(database);
+  // The default network mode would hold a write made offline and send it later.
+  const options = { networkMode: 'always', retry: false } as const;
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { ...options, gcTime: 60_000 }, mutations: { ...options, gcTime: 0 } },
+  });
+  const store = new RecordStore(database, (topics) =>
+    Promise.all(topics.map((topic) => queryClient.invalidateQueries({ queryKey: ['store', topic] }))),
+  );
+  return { store, queryClient };
+}

@@ -1,0 +1,61 @@
+import { defaultPageSize, type EndpointInput, type RecordKind, type RecordsByKind } from '@handrail/contract';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { RecordFilter } from '../store/RecordStore';
+import { useHasStoreFailed, useIsOnline } from '../useWorkspaceStatus';
+import { useWorkspace } from '../Workspace';
+import type { ListQuery } from './Query';
+import { useIsScreenFocused } from './useIsScreenFocused';
+import { useServerPages } from './usePagedResponse';
+
+const listEndpoints = {
+  device: 'listDevices',
+  customer: 'listCustomers',
+  alert: 'listAlerts',
+  ticket: 'listTickets',
+  job: 'listJobs',
+  notification: 'listNotifications',
+} as const;
+
+/** A list endpoint's filters are named after the record's fields, so the store can apply the same ones. */
+export type ListFilter<Kind extends RecordKind> = Omit<
+  EndpointInput<(typeof listEndpoints)[Kind]>,
+  'cursor' | 'limit' | 'query'
+>;
+
+/** The rows come from the store. Each page that the person scrolls to is also fetched into the store. */
+export function useRecords<Kind extends RecordKind>(
+  kind: Kind,
+  filter: ListFilter<Kind>,
+): ListQuery<RecordsByKind[Kind]> {
+  const { store } = useWorkspace();
+  const isOnline = useIsOnline();
+  const hasStoreFailed = useHasStoreFailed();
+  const [limit, setLimit] = useState(defaultPageSize);
+  const server = useServerPages(listEndpoints[kind as RecordKind], filter as object);
+  const stored = useQuery({
+    queryKey: ['store', kind, filter, limit],
+    queryFn: () => store.listRecords(kind, filter as RecordFilter, limit),
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    subscribed: useIsScreenFocused(),
+  });
+
+  const fetched = server.data?.items as RecordsByKind[Kind][] | undefined;
+  const records = hasStoreFailed ? (fetched ?? stored.data) : stored.data;
+  // An empty store proves nothing until the server has answered.
+  const isUnconfirmed = !records?.length && !fetched && (server.isLoading || server.isError);
+
+  function loadMore(): void {
+    if (records && records.length >= limit) setLimit(limit + defaultPageSize);
+    if (isOnline && server.hasNextPage) void server.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return {
+    data: isUnconfirmed ? undefined : records,
+    isLoading: stored.isPending || (isUnconfirmed && server.isLoading),
+    error: server.error ?? stored.error,
+    loadMore,
+    isLoadingMore: server.isFetchingNextPage,
+  };
+}

@@ -1,0 +1,11 @@
+import { fileURLToPath } from 'node:url';
+import { execa } from 'execa';
+
+/** Writes the production build of the browser preview to `outputDirectory`. */
+export async function buildPreview(outputDirectory: string): Promise<void> {
+  const configFile = fileURLToPath(new URL('../preview/vite.config.ts', import.meta.url));
+  await execa({
+    preferLocal: true,
+    env: { NODE_ENV: 'production' },
+  })`vite build --config ${configFile} --mode workspace --outDir ${outputDirectory}`;
+}

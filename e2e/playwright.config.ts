@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumOptions } from '../dev/chromium';
+
+export default defineConfig({
+  globalSetup: ['../server/test/globalSetup.ts', './support/buildApp.ts'],
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: getChromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'app', testIgnore: ['meshcentral/**', 'screenshots/**'] },
+    { name: 'meshcentral', testDir: 'meshcentral' },
+    { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+});
