@@ -7,7 +7,8 @@ import { opacities, radii, sizes, spacing, useTheme } from './theme';
 export interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'secondary' | 'destructive' | 'plain';
+  /** `surface` is the secondary button of a tinted background. */
+  variant?: 'primary' | 'secondary' | 'surface' | 'destructive' | 'plain';
   icon?: IconComponent;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
@@ -35,6 +36,7 @@ export function Button({
   const { backgroundColor, color } = {
     primary: { backgroundColor: tones.accent.color, color: colors.onTone },
     secondary: { backgroundColor: tones.accent.tint, color: tones.accent.color },
+    surface: { backgroundColor: colors.surface, color: tones.accent.color },
     destructive: { backgroundColor: tones.critical.color, color: colors.onTone },
     plain: { backgroundColor: 'transparent', color: tones.accent.color },
   }[variant];

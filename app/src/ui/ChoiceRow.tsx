@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
-import { opacities, spacing, useTheme } from './theme';
+import { spacing, useTheme } from './theme';
 
 interface ChoiceRowProps extends Pick<
   RowContentProps,
@@ -27,8 +27,8 @@ export function ChoiceRow({ checked, onPress, disabled, ...contentProps }: Choic
       onPress={onPress}
       style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.fill : colors.surface }]}
     >
-      <View style={[styles.content, disabled && styles.disabled]}>
-        <RowContent {...contentProps} maxLines={0} />
+      <View style={styles.content}>
+        <RowContent {...contentProps} disabled={disabled} maxLines={0} />
       </View>
       <View style={styles.check}>{checked && <Icon icon={Check} tone="accent" size={checkSize} />}</View>
     </Pressable>
@@ -38,6 +38,5 @@ export function ChoiceRow({ checked, onPress, disabled, ...contentProps }: Choic
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1 },
-  disabled: { opacity: opacities.disabled },
   check: { width: checkSize, marginEnd: spacing.lg },
 });

@@ -1,7 +1,12 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { findNearestPoint, splitAtGaps, type ChartPoint, type KnownPoint } from './chartSeries';
+import {
+  findNearestPoint,
+  formatTimeTicks,
+  splitAtGaps,
+  type ChartPoint,
+  type KnownPoint,
+} from './chartSeries';
 import { formatDay, formatPercent, formatTime } from './format';
 import { LineChartPlot, plotHeight, plotPadding, type ChartThreshold } from './LineChartPlot';
 import { Stack } from './Stack';
@@ -33,7 +38,6 @@ export function LineChart({
   const knownPoints = segments.flat();
   const touchedPoint = knownPoints.find((point) => point.timeMs === touchedTimeMs);
   const shownPoint = touchedPoint ?? knownPoints.at(-1);
-  const formatTick = endMs - startMs > 2 * millisecondsInDay ? formatDay : formatTime;
 
   function selectTouchedPoint(event: GestureResponderEvent): void {
     const fraction = (event.nativeEvent.locationX - plotPadding) / (width - 2 * plotPadding);
@@ -84,7 +88,7 @@ export function LineChart({
             )}
           </View>
           <Stack direction="row" justify="space-between">
-            {[startMs, (startMs + endMs) / 2, endMs].map(formatTick).map(renderTick)}
+            {formatTimeTicks(startMs, endMs).map(renderTick)}
           </Stack>
         </Stack>
         <View style={styles.valueAxis}>{[100, 50, 0].map(formatPercent).map(renderTick)}</View>

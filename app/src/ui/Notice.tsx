@@ -16,7 +16,7 @@ interface NoticeProps {
   icon?: IconComponent;
   title?: string;
   text: string;
-  /** By default the first is a primary button and the rest are plain. */
+  /** By default only the first is a primary button. */
   actions?: readonly ButtonProps[];
 }
 
@@ -54,9 +54,15 @@ export function Notice({
         </View>
       </Stack>
       {actions.length > 0 && (
-        <Stack direction="row" gap="xs" wrap>
+        <Stack direction="row" gap="sm" wrap>
           {actions.map((action, index) => (
-            <Button key={action.label} variant={index === 0 ? 'primary' : 'plain'} compact grow {...action} />
+            <Button
+              key={action.label}
+              variant={index === 0 ? 'primary' : 'surface'}
+              compact
+              grow
+              {...action}
+            />
           ))}
         </Stack>
       )}

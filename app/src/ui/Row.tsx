@@ -2,12 +2,11 @@ import { use, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { RowContent, type RowContentProps } from './RowContent';
 import { SwipeActionContext } from './SwipeActionContext';
-import { opacities, spacing, useTheme } from './theme';
+import { spacing, useTheme } from './theme';
 
 export interface RowProps extends RowContentProps {
   onPress?: () => void;
   onLongPress?: () => void;
-  disabled?: boolean;
   /** A trailing control, such as an IconButton, outside the pressable area. */
   control?: ReactNode;
 }
@@ -29,13 +28,9 @@ export function Row({ onPress, onLongPress, disabled, control, ...contentProps }
           disabled={disabled || swipeAction?.isSwiping}
           onPress={onPress}
           onLongPress={onLongPress}
-          style={({ pressed }) => [
-            styles.body,
-            pressed && { backgroundColor: colors.fill },
-            disabled && styles.disabled,
-          ]}
+          style={({ pressed }) => [styles.body, pressed && { backgroundColor: colors.fill }]}
         >
-          <RowContent {...contentProps} />
+          <RowContent {...contentProps} disabled={disabled} />
         </Pressable>
       ) : (
         <View accessible style={styles.body}>
@@ -50,6 +45,5 @@ export function Row({ onPress, onLongPress, disabled, control, ...contentProps }
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   body: { flex: 1 },
-  disabled: { opacity: opacities.disabled },
   control: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
 });

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Dot } from './Dot';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { sizes, spacing, useTheme, type Tone } from './theme';
+import { opacities, sizes, spacing, useTheme, type Tone } from './theme';
 import { useIsLargeText } from './useIsLargeText';
 
 export interface RowContentProps {
@@ -25,6 +25,8 @@ export interface RowContentProps {
   /** When defined, the row is a checkbox of a multiple selection. */
   selected?: boolean;
   destructive?: boolean;
+  /** Dims the title and icon. The subtitle stays readable, because it often gives the reason. */
+  disabled?: boolean;
   /** The line limit of `title` and `subtitle`, 2 by default. Zero means no limit. */
   maxLines?: number;
 }
@@ -40,6 +42,7 @@ export function RowContent({
   unread,
   selected,
   destructive,
+  disabled,
   maxLines = 2,
 }: RowContentProps): ReactElement {
   const { colors } = useTheme();
@@ -61,12 +64,25 @@ export function RowContent({
         <View style={styles.unread}>{unread && <Dot tone="accent" label="Unread" />}</View>
       )}
       {selected === undefined ? (
-        (leading ?? (icon && <Icon icon={icon} tone={titleTone ?? iconTone} size={22} />))
+        (leading ??
+        (icon && (
+          <Icon
+            icon={icon}
+            tone={titleTone ?? iconTone}
+            color={disabled ? colors.outline : undefined}
+            size={22}
+          />
+        )))
       ) : (
         <Icon icon={selected ? CircleCheck : Circle} tone={selected ? 'accent' : 'neutral'} size={22} />
       )}
       <View style={styles.text}>
-        <Text variant={unread ? 'headline' : 'body'} tone={titleTone} numberOfLines={numberOfLines}>
+        <Text
+          variant={unread ? 'headline' : 'body'}
+          tone={titleTone}
+          numberOfLines={numberOfLines}
+          style={disabled && styles.disabled}
+        >
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
@@ -99,6 +115,7 @@ const styles = StyleSheet.create({
   },
   unread: { width: spacing.sm, marginHorizontal: -spacing.xs },
   text: { flex: 1 },
+  disabled: { opacity: opacities.disabled },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
   trailingBelow: { alignItems: 'flex-start', paddingTop: spacing.xs },
   chevron: { marginHorizontal: -spacing.xs },

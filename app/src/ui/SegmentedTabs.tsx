@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Separator } from './Separator';
 import { Text } from './Text';
 import { radii, sizes, spacing, useTheme } from './theme';
@@ -10,13 +10,16 @@ interface SegmentedTabsProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** A full-width tab strip, which scrolls when its labels do not fit. */
+const minRegularTabWidth = 64;
+
+/** A full-width tab strip. Six tabs fit 320 points, and it scrolls when larger text does not fit. */
 export function SegmentedTabs<Value extends string>({
   options,
   value,
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   const { colors, tones } = useTheme();
+  const isCompact = useWindowDimensions().width / options.length < minRegularTabWidth;
   const scrollRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
@@ -50,12 +53,16 @@ export function SegmentedTabs<Value extends string>({
               role="tab"
               aria-selected={index === selectedIndex}
               onPress={() => onChange(option.value)}
-              style={({ pressed }) => [styles.tab, pressed && { backgroundColor: colors.fill }]}
+              style={({ pressed }) => [
+                styles.tab,
+                isCompact && styles.compactTab,
+                pressed && { backgroundColor: colors.fill },
+              ]}
             >
               <Text
                 variant="secondary"
                 tone={index === selectedIndex ? 'accent' : 'neutral'}
-                style={styles.label}
+                style={[styles.label, isCompact && styles.compactLabel]}
               >
                 {option.label}
               </Text>
@@ -71,7 +78,7 @@ export function SegmentedTabs<Value extends string>({
   );
 }
 
-const tabPadding = 7;
+const tabPadding = 6;
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
@@ -84,7 +91,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     padding: tabPadding,
   },
+  compactTab: { paddingHorizontal: 3 },
   label: { fontWeight: '500' },
+  compactLabel: { fontSize: 12 },
   indicator: {
     position: 'absolute',
     bottom: 0,

@@ -33,9 +33,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors, tones } = useTheme();
+  const isTitle = variant === 'largeTitle' || variant === 'title';
   return (
     <NativeText
-      role={heading ? 'heading' : undefined}
+      {...(heading && { role: 'heading', 'aria-level': isTitle ? 1 : 2 })}
       maxFontSizeMultiplier={2}
       style={[
         styles.base,

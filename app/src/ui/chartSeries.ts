@@ -1,3 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+
 export interface ChartPoint {
   timeMs: number;
   /** A percentage from 0 to 100. Null breaks the line. */
@@ -27,4 +30,15 @@ export function findNearestPoint(points: readonly KnownPoint[], timeMs: number):
     if (!nearest || Math.abs(point.timeMs - timeMs) < Math.abs(nearest.timeMs - timeMs)) nearest = point;
   }
   return nearest;
+}
+
+function getTickPattern(spanMs: number): string {
+  if (spanMs > 2 * millisecondsInDay) return 'MMM d';
+  return spanMs > millisecondsInDay / 2 ? 'EEE h a' : 'p';
+}
+
+/** Labels for the start, middle and end of a time axis. */
+export function formatTimeTicks(startMs: number, endMs: number): string[] {
+  const pattern = getTickPattern(endMs - startMs);
+  return [startMs, (startMs + endMs) / 2, endMs].map((timeMs) => format(timeMs, pattern));
 }
