@@ -1,0 +1,3 @@
+import { mountPhone } from './mountPhone';
+
+mountPhone();
