@@ -1,6 +1,7 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
 const sourceDirectories = '{contract,server,dev}';
+const globalSetup = 'server/test/globalSetup.ts';
 
 /** Suites named `<file>.<suite>.test.ts` need more than Node and PostgreSQL, or run for minutes. */
 const optionalSuites = ['meshcentral', 'powershell', 'mailbox', 'faults'];
@@ -10,6 +11,7 @@ function defineOptionalSuite(name: string): TestProjectInlineConfiguration {
     extends: true,
     test: {
       name,
+      globalSetup,
       include: [`${sourceDirectories}/**/*.${name}.test.ts`],
       fileParallelism: false,
       testTimeout: 180_000,
@@ -29,6 +31,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
+          globalSetup,
           include: [`${sourceDirectories}/**/*.test.ts`],
           exclude: optionalSuites.map((name) => `**/*.${name}.test.ts`),
         },

@@ -16,11 +16,11 @@ export type ApiClient = {
 };
 
 /** A typed HTTP client for tests and tools. `getOptions` is called for every request. */
-export function createApiClient(getOptions: () => RequestOptions): ApiClient {
+export function createApiClient(getOptions: () => RequestOptions | Promise<RequestOptions>): ApiClient {
   const entries = endpointNames.map((name) => [
     name,
     async (input: EndpointInput<EndpointName> = {}, overrides?: Partial<RequestOptions>) => {
-      const { url, ...request } = buildRequest(name, input, { ...getOptions(), ...overrides });
+      const { url, ...request } = buildRequest(name, input, { ...(await getOptions()), ...overrides });
       const response = await fetch(url, request);
       return parseResponse(name, { status: response.status, body: await response.text() });
     },

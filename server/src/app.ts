@@ -17,6 +17,7 @@ import { createCustomersFeature } from './features/customers/feature';
 import { createDevicesFeature } from './features/devices/feature';
 import { createFavoritesFeature } from './features/favorites/feature';
 import { createJobsFeature } from './features/jobs/feature';
+import { createMirrorFeature } from './features/mirror/feature';
 import { createMonitoringFeature } from './features/monitoring/feature';
 import { createNotesFeature } from './features/notes/feature';
 import { createNotificationsFeature } from './features/notifications/feature';
@@ -40,6 +41,7 @@ const featureFactories = [
   createDevicesFeature,
   createFavoritesFeature,
   createJobsFeature,
+  createMirrorFeature,
   createMonitoringFeature,
   createNotesFeature,
   createNotificationsFeature,

@@ -74,6 +74,12 @@ const processItemSchema = z.object({
 });
 export type ProcessItem = z.output<typeof processItemSchema>;
 
+const snapshotFields = {
+  /** False for the last stored copy, which is the answer when the device cannot be read. */
+  isLive: z.boolean(),
+  collectedAt: timestampSchema,
+};
+
 const deviceInputSchema = z.object({ id: idSchema });
 
 export const deviceEndpoints = {
@@ -103,7 +109,7 @@ export const deviceEndpoints = {
     summary: "A device's hardware and network inventory",
     permission: 'signedIn',
     input: deviceInputSchema,
-    response: definePage(inventoryItemSchema),
+    response: definePage(inventoryItemSchema).extend(snapshotFields),
   },
   listSoftware: {
     method: 'GET',
@@ -111,7 +117,7 @@ export const deviceEndpoints = {
     summary: "A device's installed software",
     permission: 'signedIn',
     input: deviceInputSchema,
-    response: definePage(softwareItemSchema),
+    response: definePage(softwareItemSchema).extend(snapshotFields),
   },
   listServices: {
     method: 'GET',
@@ -119,7 +125,7 @@ export const deviceEndpoints = {
     summary: "A device's services",
     permission: 'signedIn',
     input: deviceInputSchema,
-    response: definePage(serviceItemSchema),
+    response: definePage(serviceItemSchema).extend(snapshotFields),
   },
   listProcesses: {
     method: 'GET',

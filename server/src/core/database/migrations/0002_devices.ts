@@ -48,6 +48,11 @@ create table devices (
   removed_at timestamptz(3),
   search_text text collate "C" not null,
   sort_name text collate "C" not null generated always as (left(split_part(search_text, chr(10), 1), 200)) stored,
+  -- Null unless the device needs attention. Sorts "critical" before "warning", and then by name.
+  attention_key text collate "C" generated always as (
+    case when alert_severity in ('warning', 'critical') and removed_at is null
+      then alert_severity || left(split_part(search_text, chr(10), 1), 200) end
+  ) stored,
   version integer not null default 1,
   txid xid8 not null default pg_current_xact_id(),
   unique (group_id, id),
@@ -56,6 +61,7 @@ create table devices (
 create index on devices (sort_name, id) where removed_at is null;
 create index on devices (status, sort_name, id) where removed_at is null;
 create index on devices (customer_id, sort_name, id);
+create index on devices (attention_key, id) where attention_key is not null;
 create index on devices (txid);
 create trigger track_change before update on devices for each row execute function track_change();
 create trigger tombstone_moved after update of group_id on devices
@@ -70,4 +76,24 @@ create table latest_readings (
   disk_free_pct smallint,
   volumes jsonb not null default '[]'
 ) with (fillfactor = 50);
+
+-- The last inventory, software and services that were read from a device.
+create table device_snapshots (
+  device_id bigint not null references devices,
+  kind text not null,
+  items jsonb not null,
+  collected_at timestamptz(3) not null,
+  primary key (device_id, kind)
+);
+
+-- Devices that had an event after the latest listing was requested. That listing must not overwrite them.
+create table devices_newer_than_listing (fleet_id text primary key);
+
+create table fleet_status (
+  is_only_row boolean primary key default true check (is_only_row),
+  reachable boolean not null,
+  since timestamptz(3) not null,
+  reported_at timestamptz(3) not null
+);
+insert into fleet_status (reachable, since, reported_at) values (false, now(), now());
 `;

@@ -1,6 +1,6 @@
 import type { Contact, DeviceStatus, Platform, Severity, Volume } from '@handrail/contract';
 import type { GeneratedAlways } from 'kysely';
-import type { DefaultedJson, Id, SynchronizedColumns, Timestamp } from './columns';
+import type { DefaultedJson, Id, Json, SynchronizedColumns, Timestamp } from './columns';
 
 export interface DeviceTables {
   customers: SynchronizedColumns & { name: string; contacts: DefaultedJson<Contact[]> };
@@ -26,6 +26,7 @@ export interface DeviceTables {
     status: GeneratedAlways<DeviceStatus>;
     removedAt: Timestamp | null;
     sortName: GeneratedAlways<string>;
+    attentionKey: GeneratedAlways<string | null>;
   };
   latestReadings: {
     deviceId: string;
@@ -35,4 +36,12 @@ export interface DeviceTables {
     diskFreePct: number | null;
     volumes: DefaultedJson<Volume[]>;
   };
+  deviceSnapshots: {
+    deviceId: string;
+    kind: 'inventory' | 'software' | 'services';
+    items: Json<unknown[]>;
+    collectedAt: Timestamp;
+  };
+  devicesNewerThanListing: { fleetId: string };
+  fleetStatus: { reachable: boolean; since: Timestamp; reportedAt: Timestamp };
 }

@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import pMap from 'p-map';
+import type { Database } from '../../core/database/database';
+import { FleetError } from '../../fleet/FleetError';
+import { scanDevices } from './scanDevices';
+import { refreshDeviceSearchText } from './searchText';
+import { lockDevices } from './writeDevices';
+import type { MirrorServices } from './MirrorServices';
+
+const concurrency = 4;
+
+interface SerialNumber {
+  fleetId: string;
+  serialNumber: string;
+}
+
+export async function saveSerialNumbers(database: Database, serialNumbers: SerialNumber[]): Promise<void> {
+  if (serialNumbers.length === 0) return;
+  await database.transaction().execute(async (transaction) => {
+    const deviceIds = await lockDevices(
+      transaction,
+      serialNumbers.map(({ fleetId }) => fleetId),
+    );
+    await sql`update devices set serial_number = source."serialNumber"
+      from json_to_recordset(${JSON.stringify(serialNumbers)}) as source ("fleetId" text, "serialNumber" text)
+      where devices.fleet_id = source."fleetId"`.execute(transaction);
+    await refreshDeviceSearchText(transaction, { deviceIds });
+  });
+}
+
+/** A listing has no serial numbers, so each one that is missing is read from the device's inventory. */
+export async function collectSerialNumbers(
+  { database, fleet }: MirrorServices,
+  signal?: AbortSignal,
+): Promise<void> {
+  async function readSerialNumber({ fleetId }: { fleetId: string }): Promise<SerialNumber[]> {
+    try {
+      const { serialNumber } = await fleet.readInventory(fleetId);
+      return serialNumber ? [{ fleetId, serialNumber }] : [];
+    } catch (error) {
+      // A failure of one device is retried by the next run.
+      if (error instanceof FleetError && error.code !== 'unreachable') return [];
+      throw error;
+    }
+  }
+
+  for await (const batch of scanDevices(database, { serialNumber: null })) {
+    const serialNumbers = await pMap(batch, readSerialNumber, { concurrency, signal });
+    await saveSerialNumbers(database, serialNumbers.flat());
+  }
+}
