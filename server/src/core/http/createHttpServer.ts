@@ -1,5 +1,5 @@
 import compress from '@fastify/compress';
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { createNotFoundError } from '../errors';
 import type { WorkspaceSettings } from '../services';
 import { registerRateLimit } from './rateLimit';
@@ -16,7 +16,7 @@ export async function createHttpServer(
   const http = fastify({
     loggerInstance: logger,
     // The default request log holds the URL, and so search text.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: maxBodyBytes,
     requestTimeout: 30_000,
     trustProxy: trustedProxies,

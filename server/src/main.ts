@@ -1,0 +1,59 @@
+import { buildServer } from './app';
+import { createMeshCentralFleet } from './fleet/meshcentral/createMeshCentralFleet';
+import { loadEnvironmentFile, readSettings } from './settings';
+import { createLogger } from './startup/createLogger';
+import { createMailer } from './startup/createMailer';
+import { describeError } from './startup/describeError';
+
+const shutdownTimeoutMs = 25_000;
+
+/** The listeners stay, because npm forwards a terminal's Ctrl-C, so the signal arrives twice. */
+function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+}
+
+async function runServer(): Promise<void> {
+  loadEnvironmentFile();
+  const settings = readSettings(['connection', 'process', 'meshCentral', 'mail', 'workspace']);
+  const { host, port, logLevel } = settings.process;
+  const logger = createLogger(logLevel);
+  // Node's own report prints every property of an error, such as the row in a PostgreSQL error.
+  process.on('uncaughtException', (err) => {
+    logger.fatal({ err }, 'Uncaught exception');
+    process.exit(1);
+  });
+
+  const fleet = createMeshCentralFleet(settings.meshCentral, logger);
+  const mailer = settings.mail && createMailer(settings.mail);
+  const server = await buildServer({
+    connection: settings.connection,
+    settings: settings.workspace,
+    clock: { getTime: () => new Date() },
+    fleet,
+    mailer,
+    logger,
+  }).catch((cause: unknown) => {
+    throw new Error('Cannot prepare the database that DATABASE_URL or the PG* variables name', { cause });
+  });
+
+  const stopSignal = waitForStopSignal();
+  await server.http.listen({ host, port }).catch((cause: unknown) => {
+    throw new Error('Cannot listen on HOST and PORT', { cause });
+  });
+  await server.startBackgroundWork();
+
+  logger.info({ signal: await stopSignal }, 'Stopping');
+  setTimeout(() => {
+    logger.error({ shutdownTimeoutMs }, 'Shutdown timed out');
+    process.exit(1);
+  }, shutdownTimeoutMs).unref();
+  await server.close();
+  await fleet.close();
+  mailer?.transporter.close();
+  logger.info('Stopped');
+}
+
+await runServer().catch((error: unknown) => {
+  console.error(describeError(error));
+  process.exit(1);
+});
