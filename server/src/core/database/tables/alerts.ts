@@ -1,6 +1,8 @@
-import type { AlertCause, AlertState, Severity } from '@handrail/contract';
+import type { AlertCause, AlertState, Severity, ThresholdLevel, Thresholds } from '@handrail/contract';
 import type { Generated } from 'kysely';
-import type { Id, SynchronizedColumns, Timestamp } from './columns';
+import type { Id, Json, SynchronizedColumns, Timestamp } from './columns';
+
+export type NotificationReason = 'raised' | 'escalated' | 'reminder';
 
 export interface AlertTables {
   alerts: SynchronizedColumns & {
@@ -16,4 +18,25 @@ export interface AlertTables {
     snoozedUntil: Timestamp | null;
   };
   alertComments: { id: Id; alertId: string; authorId: string | null; body: string; createdAt: Timestamp };
+  alertConditions: {
+    deviceId: string;
+    cause: AlertCause;
+    subject: string;
+    presentSince: Timestamp;
+    criticalSince: Timestamp | null;
+    level: ThresholdLevel | null;
+  };
+  alertSchedule: { alertId: string; reason: NotificationReason; dueAt: Timestamp };
+  reportedFleetOutage: { isReported: true };
+  alertThresholds: { customerId: string | null; thresholds: Json<Thresholds> };
+  deviceWatches: { deviceId: string; isWatched: boolean };
+  serviceWatches: { deviceId: string; name: string; displayName: string };
+  maintenanceWindows: { deviceId: string | null; customerId: string | null; endsAt: Timestamp };
+  readings: {
+    deviceId: string;
+    sampledAt: Timestamp;
+    cpuPct: number | null;
+    ramPct: number | null;
+    diskFreePct: number | null;
+  };
 }
