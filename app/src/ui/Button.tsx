@@ -15,7 +15,7 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Smaller text and padding, for headers, bars and notices. */
   compact?: boolean;
-  /** Takes a share of the remaining width of a row. */
+  /** Shares the width of a `<Stack direction="row" wrap>`, which stacks the buttons when text is large. */
   grow?: boolean;
   /** Replaces `label` for screen readers, for example "See all devices" for "See all". */
   accessibilityLabel?: string;
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: 6 },
   compactLabel: { fontSize: 14, lineHeight: 20 },
-  grow: { flexGrow: 1 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   pressed: { opacity: opacities.pressed },
   disabled: { opacity: opacities.disabled },
 });

@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 're
 import { Separator } from './Separator';
 import { Text } from './Text';
 import { radii, sizes, spacing, useTheme } from './theme';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedTabsProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -19,7 +20,8 @@ export function SegmentedTabs<Value extends string>({
   onChange,
 }: SegmentedTabsProps<Value>): ReactElement {
   const { colors, tones } = useTheme();
-  const isCompact = useWindowDimensions().width / options.length < minRegularTabWidth;
+  const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().width / options.length < minRegularTabWidth && !isLargeText;
   const scrollRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
