@@ -13,3 +13,13 @@ export class SessionClosedError extends Error {
     this.name = 'SessionClosedError';
   }
 }
+
+/** The session could not be written to the phone, most likely because its storage is full. */
+export class SessionSaveError extends Error {
+  constructor(cause: unknown) {
+    super('The session could not be saved', { cause });
+    this.name = 'SessionSaveError';
+  }
+}
+
+export const saveFailureMessage = "Can't save to this phone. Free up some storage.";

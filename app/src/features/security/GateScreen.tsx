@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useSessionManager } from '../../session/SessionContext';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { Logo } from '../../ui/Logo';
+import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+interface GateScreenProps {
+  title: string;
+  text: string;
+  action: ButtonProps;
+  /** Called after the sign-out has started. */
+  onSignOut?: () => void;
+  children?: ReactNode;
+}
+
+/** Shown in place of the workspace, with one way forward and "Sign out". */
+export function GateScreen({ title, text, action, onSignOut, children }: GateScreenProps): ReactElement {
+  const sessionManager = useSessionManager();
+  function signOut(): void {
+    void sessionManager.signOut();
+    onSignOut?.();
+  }
+  return (
+    <Screen
+      topInset
+      footer={
+        <>
+          <Button {...action} />
+          <Button label="Sign out" variant="plain" onPress={signOut} />
+        </>
+      }
+    >
+      <Stack flex />
+      <Stack padding="xl" gap="xl">
+        <Stack align="center" gap="sm">
+          <Stack paddingVertical="md">
+            <Logo size={72} />
+          </Stack>
+          <Text variant="title" heading align="center">
+            {title}
+          </Text>
+          <Text tone="neutral" align="center">
+            {text}
+          </Text>
+        </Stack>
+        {children}
+      </Stack>
+      <Stack flex />
+    </Screen>
+  );
+}
