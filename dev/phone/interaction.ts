@@ -1,5 +1,5 @@
 import type { Ports } from '../../app/src/ports/Ports';
-import { createEventQueue } from './eventQueue';
+import { createEventQueue } from '../../app/src/ports/eventQueue';
 import type { PhoneStore } from './phoneState';
 
 export interface InteractionControls {

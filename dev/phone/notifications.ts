@@ -1,6 +1,6 @@
 import type { NotificationTap } from '../../app/src/ports/notifications';
 import type { Ports } from '../../app/src/ports/Ports';
-import { createEventQueue } from './eventQueue';
+import { createEventQueue } from '../../app/src/ports/eventQueue';
 import type { NotificationPermission, PhoneStore } from './phoneState';
 
 export interface NotificationControls {

@@ -1,4 +1,4 @@
-import type { Unsubscribe } from '../../app/src/ports/environment';
+import type { Unsubscribe } from './environment';
 
 interface EventQueue<Event> {
   emit(event: Event): void;

@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { Ports } from './Ports';
+
+export const PortsContext = createContext<Ports | null>(null);
+
+export function usePorts(): Ports {
+  const ports = use(PortsContext);
+  if (!ports) throw new Error('usePorts was called outside PortsContext');
+  return ports;
+}
