@@ -1,0 +1,9 @@
+<!-- A debug build loads its JavaScript from Metro over HTTP. -->
+<network-security-config>
+  <base-config cleartextTrafficPermitted="true">
+    <trust-anchors>
+      <certificates src="system" />
+      <certificates src="user" />
+    </trust-anchors>
+  </base-config>
+</network-security-config>

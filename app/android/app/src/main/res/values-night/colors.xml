@@ -1,0 +1,4 @@
+<resources>
+  <color name="accent">#7FAAFF</color>
+  <color name="background">#0B0D10</color>
+</resources>
