@@ -5,7 +5,10 @@ export interface ActionRequest {
   deviceIds: readonly string[];
   /** Without it, the Actions menu opens first. */
   actionKey?: string;
-  /** `serviceName` for the service actions; `pid` and `processName` for `endProcess`. */
+  /**
+   * `serviceName` for the service actions; `pid` and `processName` for `endProcess`. For `runScript`, a
+   * `scriptId` or a `builtInKey` skips the script picker, provided that the library still has that script.
+   */
   parameters?: Record<string, unknown>;
   /** Called once the job or the bulk run exists. */
   onStarted?: () => void;

@@ -30,6 +30,32 @@ export const jobSchema = z.object({
 });
 export type Job = z.output<typeof jobSchema>;
 
+export const outputRetentionDays = 90;
+
+export const jobDetailSchema = jobSchema.extend({
+  /** Plain text from the requested offset. Text that has been returned never changes. */
+  output: z.string(),
+  /** The `offset` of the next request, in UTF-16 code units. */
+  nextOffset: z.number(),
+  /** More output is already stored after `nextOffset`. */
+  hasMoreOutput: z.boolean(),
+  /** The unfinished last line of a running job, such as a progress counter. It may still be overwritten. */
+  currentLine: z.string(),
+  /** `restricted`: a script or command of someone else, on a device where the caller may not run commands. */
+  outputState: defineOpenEnum(['available', 'restricted', 'expired']),
+  /** Empty when restricted. */
+  parameters: z.record(z.string(), z.unknown()),
+  /** The text of the script or command as it was confirmed. Null for other actions, and when restricted. */
+  source: z.string().nullable(),
+  canCancel: z.boolean(),
+  canRunAgain: z.boolean(),
+});
+export type JobDetail = z.output<typeof jobDetailSchema>;
+
+export function isJobActive({ status }: Pick<Job, 'status'>): boolean {
+  return activeJobStatuses.some((activeStatus) => activeStatus === status);
+}
+
 export const jobEndpoints = {
   listJobs: {
     method: 'GET',
@@ -42,8 +68,16 @@ export const jobEndpoints = {
   getJob: {
     method: 'GET',
     path: '/jobs/:id',
-    summary: 'One job',
+    summary: 'One job, with a bounded piece of its output from `offset`',
     permission: 'signedIn',
+    input: z.object({ id: idSchema, offset: z.coerce.number<number>().int().min(0).max(1e9).default(0) }),
+    response: jobDetailSchema,
+  },
+  cancelJob: {
+    method: 'POST',
+    path: '/jobs/:id/cancel',
+    summary: 'Cancel a job. A running one ends once its process has been stopped.',
+    permission: 'job.cancel',
     input: z.object({ id: idSchema }),
     response: jobSchema,
   },
