@@ -11,7 +11,7 @@ export const overviewListLength = 5;
 const fleetStatusSchema = z.object({
   /** While false, device records keep their last known values. */
   reachable: z.boolean(),
-  /** When `reachable` took its current value. */
+  /** The start of the current connection or outage. */
   since: timestampSchema,
 });
 export type FleetStatus = z.output<typeof fleetStatusSchema>;

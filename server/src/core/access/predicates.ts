@@ -5,7 +5,7 @@ import type { Actor } from './Actor';
 /** `devices`, or a table that has `deviceId` and `groupId` columns. */
 type DeviceScopedTable = string;
 
-function isAnyOf(column: string, ids: Iterable<string>): RawBuilder<boolean> {
+export function isAnyOf(column: string, ids: Iterable<string>): RawBuilder<boolean> {
   const elements = [...ids].join(',');
   // A constant lets the planner drop the branch, and so use an index for the other side of an OR.
   return elements ? sql`${sql.ref(column)} = any(${`{${elements}}`}::bigint[])` : sql`false`;

@@ -1,22 +1,19 @@
 import type { Customer, DeviceCounts } from '@handrail/contract';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/Actor';
+import { isCustomerVisible } from '../../core/access/predicates';
 import type { Database } from '../../core/database/database';
 import type { RecordQuery } from '../../core/database/recordQuery';
-import { isCustomerVisible, isDeviceVisible } from '../../core/access/predicates';
+import { deviceCountsByStatus, totalDeviceCount, selectVisibleCounts } from '../overview/counts';
 
 export function selectCustomers(database: Database, actor: Actor): RecordQuery<'customers', Customer> {
-  const visibleDevices = sql`devices
-    where customer_id = customers.id and removed_at is null and ${isDeviceVisible(actor, 'devices')}`;
+  const counts = sql`${selectVisibleCounts(actor)} as counts where counts.customer_id = customers.id`;
   return database
     .selectFrom('customers')
     .select(['id', 'name', 'contacts', 'version'])
     .select([
-      sql<number>`(select count(*)::int from ${visibleDevices})`.as('deviceCount'),
-      sql<DeviceCounts>`(select json_build_object(
-        'online', count(*) filter (where status = 'online'), 'offline', count(*) filter (where status = 'offline'),
-        'warning', count(*) filter (where status = 'warning'), 'critical', count(*) filter (where status = 'critical')
-      ) from ${visibleDevices})`.as('deviceCounts'),
+      sql<number>`(select ${totalDeviceCount} from ${counts})`.as('deviceCount'),
+      sql<DeviceCounts>`(select ${deviceCountsByStatus} from ${counts})`.as('deviceCounts'),
     ])
     .where(isCustomerVisible(actor, 'customers.id'));
 }

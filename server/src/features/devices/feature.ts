@@ -4,11 +4,14 @@ import { selectRecord } from '../../core/database/recordQuery';
 import { selectPage } from '../../core/database/selectPage';
 import type { Feature } from '../../core/feature';
 import type { Services } from '../../core/services';
+import { createDetailHandlers } from './deviceDetails';
 import { selectDevices } from './selectDevices';
 
-export function createDevicesFeature({ database }: Services): Feature<typeof deviceEndpoints> {
+export function createDevicesFeature(services: Services): Feature<typeof deviceEndpoints> {
+  const { database } = services;
   return {
     handlers: {
+      ...createDetailHandlers(services),
       listDevices: ({ customerId, status, ...page }, { actor }) =>
         selectPage(
           selectDevices(database, actor).where(matchesFilter({ customerId, status, removedAt: null })),

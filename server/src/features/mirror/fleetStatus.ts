@@ -38,6 +38,11 @@ export async function renewFleetStatus({ database }: MirrorServices): Promise<vo
     .execute();
 }
 
+/** Devices need time to return after any new connection, even one that followed no reported outage. */
+export async function reportNewConnection({ database, clock }: MirrorServices): Promise<void> {
+  await database.updateTable('fleetStatus').set({ since: clock.getTime() }).where(isReachable).execute();
+}
+
 /** Reports the fleet as unreachable when `request` rejects with a FleetError. Rethrows every error. */
 export async function detectFleetFailure(services: MirrorServices, request: Promise<void>): Promise<void> {
   try {

@@ -1,6 +1,7 @@
 import type { Stop } from '../../core/feature';
 import type { Services } from '../../core/services';
 import { applyDeviceEvents, type DeviceEvent } from './applyDeviceEvents';
+import { reportNewConnection } from './fleetStatus';
 import { reconcileFleet } from './reconcileFleet';
 import { refreshFleetUsers } from './refreshFleetUsers';
 import { collectSerialNumbers } from './serialNumbers';
@@ -10,6 +11,7 @@ export function followFleetEvents(services: Services): Stop {
   const { signal } = controller;
   const lastRunsByTask = new Map<string, Promise<void>>();
   const pendingEventsByDeviceId = new Map<string, DeviceEvent>();
+  let hasNewConnection = false;
 
   /** Returns a function that requests a run. All requests made during one run share the next. */
   function coalesceRuns(task: string, run: () => Promise<void>): () => void {
@@ -35,6 +37,10 @@ export function followFleetEvents(services: Services): Stop {
   );
   const requestUserRefresh = coalesceRuns('refreshFleetUsers', () => refreshFleetUsers(services));
   const requestReconcile = coalesceRuns('reconcileFleet', async () => {
+    if (hasNewConnection) {
+      hasNewConnection = false;
+      await reportNewConnection(services);
+    }
     await reconcileFleet(services, signal);
     requestSerialNumbers();
   });
@@ -59,9 +65,11 @@ export function followFleetEvents(services: Services): Stop {
         return requestEventWrite();
       case 'usersChanged':
         return requestUserRefresh();
+      case 'connected':
+        hasNewConnection = true;
+        return requestReconcile();
       // After `disconnected`, the failure of the reconcile is what reports the fleet as unreachable.
       case 'disconnected':
-      case 'connected':
       case 'groupsChanged':
         return requestReconcile();
     }

@@ -1,1 +1,13 @@
-export type OverviewTables = Record<never, never>;
+export const counterColumns = [
+  'online',
+  'offline',
+  'warning',
+  'critical',
+  'attention',
+  'openAlerts',
+] as const;
+export type Counters = Record<(typeof counterColumns)[number], number>;
+
+export interface OverviewTables {
+  groupCountDeltas: Counters & { groupId: string };
+}
