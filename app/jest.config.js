@@ -3,8 +3,9 @@ const transpiledPackages = [
   'react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
+  'expo',
   'lucide-react-native',
   'standard-navigation',
 ];
@@ -15,6 +16,7 @@ function defineProject(platform) {
     rootDir: __dirname,
     preset: '@react-native/jest-preset',
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    testEnvironment: '<rootDir>/test/environment.js',
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.{ts,tsx}'],
     transform: {
@@ -26,10 +28,20 @@ function defineProject(platform) {
         },
       ],
     },
-    transformIgnorePatterns: [`node_modules/(?!(${transpiledPackages.join('|')})/)`],
+    // Node itself runs the JavaScript files in test/.
+    transformIgnorePatterns: [
+      '<rootDir>/test/\\w+\\.js$',
+      `node_modules/(?!(${transpiledPackages.join('|')})/)`,
+    ],
+    clearMocks: true,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };
 }
 
-module.exports = { testTimeout: 60_000, projects: ['ios', 'android'].map(defineProject) };
+module.exports = {
+  globalSetup: '<rootDir>/test/globalSetup.js',
+  globalTeardown: '<rootDir>/test/globalTeardown.js',
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map(defineProject),
+};

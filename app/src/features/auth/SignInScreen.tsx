@@ -112,7 +112,7 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
           returnKeyType="go"
           onSubmitEditing={submitForm}
         />
-        <Stack gap="sm">
+        <Stack>
           <Button
             label="I have an invitation or reset code"
             variant="plain"
@@ -122,7 +122,8 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
           />
           <Button
             label="Explore demo"
-            variant="secondary"
+            variant="plain"
+            compact
             disabled={isPending}
             onPress={() => sessionManager.enterDemo()}
           />

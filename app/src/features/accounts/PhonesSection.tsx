@@ -1,0 +1,84 @@
+import type { PhoneSession } from '@handrail/contract';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState, type ReactElement } from 'react';
+import { useRelativeTime } from '../../records/currentTime';
+import { QueryStatus } from '../../records/QueryView';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { formatDate, formatDateTime } from '../../ui/format';
+import { Row } from '../../ui/Row';
+import { Section } from '../../ui/Section';
+import { useResponse } from '../../workspace/queries/useResponse';
+import { useWrite } from '../../workspace/queries/useWrite';
+import { useHasPermission } from '../../workspace/useProfile';
+
+function PhoneRow({ session }: { session: PhoneSession }): ReactElement {
+  const name = session.phoneName ?? 'Unnamed phone';
+  const lastActive = useRelativeTime(session.lastActiveAt);
+  const canUpdate = useHasPermission('account.update');
+  const [isConfirming, setIsConfirming] = useState(false);
+  const endSession = useWrite('endSession', {
+    successMessage: 'Phone signed out',
+    showsErrorInline: true,
+    onSuccess: () => setIsConfirming(false),
+  });
+
+  if (session.isCurrent) {
+    return (
+      <Row
+        icon={Smartphone}
+        title={name}
+        subtitle={`Until ${formatDateTime(session.expiresAt)}`}
+        trailing={<Badge label="This phone" />}
+      />
+    );
+  }
+  return (
+    <>
+      <Row
+        icon={Smartphone}
+        title={name}
+        subtitle={`Active ${lastActive}\nSigned in ${formatDate(session.signedInAt)}`}
+        maxLines={0}
+        control={
+          canUpdate && (
+            <Button
+              label="Sign out"
+              accessibilityLabel={`Sign out ${name}`}
+              variant="plain"
+              compact
+              disabled={endSession.isDisabled}
+              onPress={() => setIsConfirming(true)}
+            />
+          )
+        }
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        title={`Sign out ${name}?`}
+        message="It loses access at once, and erases its workspace data the next time it connects."
+        confirmLabel="Sign out that phone"
+        destructive
+        loading={endSession.isPending}
+        disabled={endSession.isDisabled}
+        error={endSession.errorMessage}
+        onClose={() => setIsConfirming(false)}
+        onClosed={endSession.clearError}
+        onConfirm={() => endSession.submit({ id: session.id })}
+      />
+    </>
+  );
+}
+
+export function PhonesSection(): ReactElement {
+  const query = useResponse('listSessions', {});
+  return (
+    <Section title="Signed-in phones" footer="Lost a phone? Sign it out here.">
+      {(!query.data || query.error) && <QueryStatus query={query} compact />}
+      {query.data?.items.map((session) => (
+        <PhoneRow key={session.id} session={session} />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,6 @@
+const { importServerModule } = require('./importServerModule');
+
+module.exports = async () => {
+  const { dropTestDatabases } = await importServerModule('server/test/globalSetup.ts');
+  await dropTestDatabases();
+};
