@@ -78,6 +78,8 @@ create table service_watches (
   device_id bigint not null references devices,
   name text not null,
   display_name text not null,
+  state text not null default 'unknown',
+  checked_at timestamptz(3) not null,
   primary key (device_id, name)
 );
 

@@ -1,8 +1,15 @@
-import type { AlertCause, AlertState, Severity, ThresholdLevel, Thresholds } from '@handrail/contract';
+import type {
+  AlertCause,
+  AlertState,
+  ServiceState,
+  Severity,
+  ThresholdLevel,
+  Thresholds,
+} from '@handrail/contract';
 import type { Generated } from 'kysely';
 import type { Id, Json, SynchronizedColumns, Timestamp } from './columns';
 
-export type NotificationReason = 'raised' | 'escalated' | 'reminder';
+export type NotificationReason = 'raised' | 'escalated' | 'reminder' | 'snoozeEnded';
 
 export interface AlertTables {
   alerts: SynchronizedColumns & {
@@ -30,7 +37,13 @@ export interface AlertTables {
   reportedFleetOutage: { isReported: true };
   alertThresholds: { customerId: string | null; thresholds: Json<Thresholds> };
   deviceWatches: { deviceId: string; isWatched: boolean };
-  serviceWatches: { deviceId: string; name: string; displayName: string };
+  serviceWatches: {
+    deviceId: string;
+    name: string;
+    displayName: string;
+    state: Generated<ServiceState>;
+    checkedAt: Timestamp;
+  };
   maintenanceWindows: { deviceId: string | null; customerId: string | null; endsAt: Timestamp };
   readings: {
     deviceId: string;

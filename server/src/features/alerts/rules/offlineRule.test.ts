@@ -1,0 +1,127 @@
+import type { Insertable } from 'kysely';
+import { expect } from 'vitest';
+import { test } from '../../../../test/monitoring';
+import { raiseAlert } from '../../../../test/raiseAlert';
+import type { TestDevice, Workspace } from '../../../../test/workspace';
+import type { Tables } from '../../../core/database/database';
+
+type JobFields = Pick<Insertable<Tables['jobs']>, 'actionKey' | 'status' | 'exitCode'>;
+
+async function insertJob(
+  { database, clock, technician }: Workspace,
+  { id, groupId }: TestDevice,
+  job: JobFields,
+) {
+  const now = clock.getTime();
+  const times = { createdAt: now, startedAt: now, finishedAt: job.status === 'running' ? null : now };
+  await database
+    .insertInto('jobs')
+    .values({ ...job, ...times, deviceId: id, groupId, authorId: technician.id, label: '', searchText: '' })
+    .execute();
+}
+
+test('a server raises a critical alert after five minutes offline', async ({ monitor }) => {
+  await monitor.setOnline(false);
+  await monitor.runChecks(3);
+  expect(await monitor.listAlerts()).toEqual([]);
+  await monitor.runChecks(2);
+  expect(await monitor.listAlerts()).toMatchObject([
+    { deviceName: 'SRV-DC-01', cause: 'offline', severity: 'critical' },
+  ]);
+});
+
+test('a sleeping laptop raises nothing', async ({ workspace, monitor }) => {
+  await monitor.runChecks(60);
+  expect((await workspace.findDevice('LT-SALES-01')).online).toBe(false);
+  expect(await monitor.listAlerts()).toEqual([]);
+});
+
+test('a watched workstation raises a warning', async ({ workspace }) => {
+  expect(await raiseAlert(workspace, { deviceName: 'ACCOUNTS-01', cause: 'offline' })).toMatchObject({
+    severity: 'warning',
+  });
+});
+
+test('an offline alert resolves when the device is back', async ({ workspace, monitor }) => {
+  await raiseAlert(workspace, { cause: 'offline' });
+  await monitor.setOnline(true);
+  await workspace.runPeriodicTask('checkConnectivity');
+  expect(await monitor.listAlerts()).toMatchObject([{ state: 'resolved' }]);
+});
+
+test('an offline alert ends when its device is no longer watched', async ({ workspace, device, monitor }) => {
+  await raiseAlert(workspace, { cause: 'offline' });
+  await workspace.technician.updateDeviceWatch({ id: device.id, isWatched: false });
+  await monitor.runChecks(10);
+  expect(await monitor.listAlerts()).toMatchObject([{ state: 'resolved' }]);
+});
+
+test('nothing is raised while the fleet is unreachable', async ({ workspace, monitor }) => {
+  await monitor.setOnline(false);
+  workspace.fleet.controls.setReachable(false);
+  await expect(workspace.reconcile()).rejects.toThrow();
+  await monitor.runChecks(30);
+  expect(await monitor.listAlerts()).toEqual([]);
+});
+
+test('after a restart, only the one of 500 servers that stays away raises an alert', async ({
+  workspace,
+  monitor,
+}) => {
+  const { controls } = workspace.fleet;
+  const servers = Array.from({ length: 500 }, () => controls.addDevice({ kind: 'linuxServer' }));
+  await workspace.reconcile();
+  controls.setReachable(false);
+  await expect(workspace.reconcile()).rejects.toThrow();
+  const lastSeenAt = workspace.clock.getTime();
+  for (const { id } of servers) controls.updateDevice(id, { online: false, lastSeenAt });
+  await monitor.runChecks(10);
+
+  controls.setReachable(true);
+  await workspace.reconcile();
+  await monitor.runChecks(2);
+  expect(await monitor.listAlerts()).toEqual([]);
+
+  for (const { id } of servers.slice(1)) controls.updateDevice(id, { online: true });
+  await workspace.reconcile();
+  await monitor.runChecks(3);
+  expect(await monitor.listAlerts()).toMatchObject([{ deviceName: servers[0]!.name }]);
+});
+
+test('a reboot started here raises nothing', async ({ workspace, device, monitor }) => {
+  await insertJob(workspace, device, { actionKey: 'reboot', status: 'running' });
+  await monitor.setOnline(false);
+  await monitor.runChecks(25);
+  expect(await monitor.listAlerts()).toEqual([]);
+});
+
+test('a server that is not back 30 minutes after a reboot raises an alert', async ({
+  workspace,
+  device,
+  monitor,
+}) => {
+  await insertJob(workspace, device, { actionKey: 'reboot', status: 'running' });
+  await monitor.setOnline(false);
+  await monitor.runChecks(30);
+  expect(await monitor.listAlerts()).toHaveLength(1);
+});
+
+test('a shutdown started here raises nothing', async ({ workspace, device, monitor }) => {
+  await insertJob(workspace, device, { actionKey: 'shutdown', status: 'succeeded' });
+  await monitor.setOnline(false);
+  await monitor.runChecks(24 * 60);
+  expect(await monitor.listAlerts()).toEqual([]);
+});
+
+test.for([
+  { actionKey: 'reboot', status: 'succeeded' },
+  { actionKey: 'shutdown', status: 'failed', exitCode: 1 },
+] as const)(
+  'an outage after a $actionKey that $status raises an alert',
+  async (job, { workspace, device, monitor }) => {
+    await insertJob(workspace, device, job);
+    await monitor.setOnline(false);
+    await monitor.runChecks(5);
+    expect(await monitor.listAlerts()).toHaveLength(1);
+  },
+);
