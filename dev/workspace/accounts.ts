@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import type { Role } from '@handrail/contract';
+import { roles, type Role } from '@handrail/contract';
 import type { Database } from '../../server/src/core/database/database';
+import { hashPassword } from '../../server/src/features/auth/passwords';
 
 export interface AccountOptions {
   role: Role;
@@ -19,12 +20,22 @@ export interface Account {
   name: string;
 }
 
+export interface Credentials {
+  role: Role;
+  email: string;
+  password: string;
+}
+
 const namesByRole: Record<Role, string> = {
   admin: 'Alex Admin',
   technician: 'Taylor Technician',
   helpdesk: 'Harper Helpdesk',
   viewer: 'Val Viewer',
 };
+
+function getRoleEmail(role: Role): string {
+  return `${role}@handrail.example`;
+}
 
 export function generatePassword(): string {
   return randomBytes(15).toString('base64url');
@@ -37,7 +48,7 @@ export function insertAccount(
   passwordHash: string | null,
 ): Promise<Account> {
   const { role, customerIds } = options;
-  const { email = `${role}@handrail.example`, name = namesByRole[role], fleetUserName = role } = options;
+  const { email = getRoleEmail(role), name = namesByRole[role], fleetUserName = role } = options;
   return database.transaction().execute(async (transaction) => {
     const fleetUser = fleetUserName
       ? await transaction
@@ -79,4 +90,17 @@ export async function insertRoleAccounts(
     helpdesk: await insertAccount(database, { role: 'helpdesk', customerIds }, passwordHash),
     viewer: await insertAccount(database, { role: 'viewer' }, passwordHash),
   };
+}
+
+/** Gives each account of `insertRoleAccounts` a new random password. */
+export function resetRolePasswords(database: Database): Promise<Credentials[]> {
+  return Promise.all(
+    roles.map(async (role) => {
+      const email = getRoleEmail(role);
+      const password = generatePassword();
+      const passwordHash = await hashPassword(password);
+      await database.updateTable('accounts').set({ passwordHash }).where('email', '=', email).execute();
+      return { role, email, password };
+    }),
+  );
 }

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { buildServer, type Server, type ServerOptions } from '../../server/src/app';
 import type { WorkspaceSettings } from '../../server/src/core/services';
+import { listenOnPreferredPort } from './listenOnPreferredPort';
 
 interface StartOptions extends Omit<ServerOptions, 'settings'> {
   settings?: Partial<WorkspaceSettings>;
@@ -26,11 +27,9 @@ export async function startServer({ preferredPort = 0, ...options }: StartOption
     ...options.settings,
   };
   const server = await buildServer({ ...options, settings });
-  const listenOnPort = (port: number): Promise<string> => server.http.listen({ host: '127.0.0.1', port });
-  const apiUrl = await listenOnPort(preferredPort).catch((error: NodeJS.ErrnoException) => {
-    if (error.code !== 'EADDRINUSE') throw error;
-    return listenOnPort(0);
-  });
+  const apiUrl = await listenOnPreferredPort(preferredPort, (port) =>
+    server.http.listen({ host: '127.0.0.1', port }),
+  );
   if (options.settings?.publicUrl === undefined) settings.publicUrl = apiUrl;
   return { ...server, apiUrl };
 }

@@ -1,0 +1,19 @@
+import type { SeedContext } from './SeedContext';
+import { seedNotes } from './seedNotes';
+
+/** Keeps start-up quick with a large FLEET_SIZE. */
+const maxSeededDeviceCount = 200;
+
+/** Gives a new dev database a history. The fleet is already imported, and background work has not started. */
+export async function seedWorkspace(workspace: Omit<SeedContext, 'devices'>): Promise<void> {
+  const { database } = workspace.services;
+  const devices = await database
+    .selectFrom('devices')
+    .selectAll()
+    .orderBy('id')
+    .limit(maxSeededDeviceCount)
+    .execute();
+  const context = { ...workspace, devices };
+
+  await seedNotes(context);
+}
