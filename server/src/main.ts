@@ -1,9 +1,9 @@
 import { buildServer } from './app';
 import { createMeshCentralFleet } from './fleet/meshcentral/createMeshCentralFleet';
-import { loadEnvironmentFile, readSettings } from './settings';
+import { allSectionNames, loadEnvironmentFile, readSettings } from './settings';
 import { createLogger } from './startup/createLogger';
 import { createMailer } from './startup/createMailer';
-import { describeError } from './startup/describeError';
+import { createDatabaseSetupError, describeError } from './startup/errors';
 
 const shutdownTimeoutMs = 25_000;
 
@@ -14,7 +14,7 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 
 async function runServer(): Promise<void> {
   loadEnvironmentFile();
-  const settings = readSettings(['connection', 'process', 'meshCentral', 'mail', 'workspace']);
+  const settings = readSettings(allSectionNames);
   const { host, port, logLevel } = settings.process;
   const logger = createLogger(logLevel);
   // Node's own report prints every property of an error, such as the row in a PostgreSQL error.
@@ -33,7 +33,7 @@ async function runServer(): Promise<void> {
     mailer,
     logger,
   }).catch((cause: unknown) => {
-    throw new Error('Cannot prepare the database that DATABASE_URL or the PG* variables name', { cause });
+    throw createDatabaseSetupError(cause);
   });
 
   const stopSignal = waitForStopSignal();

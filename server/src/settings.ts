@@ -188,6 +188,8 @@ const sections = {
 
 type Settings = { [Name in keyof typeof sections]: z.output<(typeof sections)[Name]> };
 
+export const allSectionNames = Object.keys(sections) as (keyof Settings)[];
+
 /** Adds the variables of `.env` in the working directory to those that the environment does not set. */
 export function loadEnvironmentFile(): void {
   if (existsSync('.env')) process.loadEnvFile();

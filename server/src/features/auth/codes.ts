@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { ApiError } from '@handrail/contract';
 import { add } from 'date-fns/add';
 import { formatDuration } from 'date-fns/formatDuration';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database, Tables } from '../../core/database/database';
 import type { CodePurpose } from '../../core/database/tables/auth';
 import { computeKeyedHash } from '../../core/hashing';
@@ -38,6 +38,10 @@ function hashCode(secretKey: string, { email, purpose, code }: CodeClaim): strin
     .toUpperCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
   return computeKeyedHash(secretKey, `code.${purpose}`, `${email}\n${characters}`);
+}
+
+export function isCodeUsable(now: Date): RawBuilder<boolean> {
+  return sql`emailed_codes.attempt_count < ${maxAttemptCount} and emailed_codes.expires_at > ${now}`;
 }
 
 export function createInvalidCodeError(): ApiError {
@@ -94,8 +98,7 @@ export async function consumeCode(
     .where('email', '=', claim.email)
     .where('disabledAt', 'is', null)
     .where('purpose', '=', claim.purpose)
-    .where('attemptCount', '<', maxAttemptCount)
-    .where('expiresAt', '>', clock.getTime().toISOString())
+    .where(isCodeUsable(clock.getTime()))
     .returning('accountId')
     .executeTakeFirst();
   if (!attempt) return null;

@@ -6,3 +6,7 @@ export function describeError(error: unknown): string {
   const cause = error.cause ? describeError(error.cause) : '';
   return error.message.includes(cause) ? error.message : `${error.message}: ${cause}`;
 }
+
+export function createDatabaseSetupError(cause: unknown): Error {
+  return new Error('Cannot use the database that DATABASE_URL or the PG* variables name', { cause });
+}

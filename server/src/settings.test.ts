@@ -1,0 +1,89 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+import { expect, test } from 'vitest';
+import { allSectionNames, readSettings } from './settings';
+
+const requiredVariables = {
+  DATABASE_URL: 'postgres://handrail@localhost/handrail',
+  SECRET_KEY: crypto.randomUUID(),
+  MESHCENTRAL_URL: 'https://mesh.example.com',
+  MESHCENTRAL_USERNAME: 'handrail',
+  MESHCENTRAL_PASSWORD: crypto.randomUUID(),
+};
+
+function readAllSettings(variables: Record<string, string> = {}) {
+  return readSettings(allSectionNames, { ...requiredVariables, ...variables });
+}
+
+test('by default the server listens on loopback, trusts only a proxy there, and has no mail', () => {
+  expect(readAllSettings()).toMatchObject({
+    process: { host: '127.0.0.1', port: 8080 },
+    workspace: { trustedProxies: ['loopback'] },
+    mail: null,
+  });
+});
+
+test('.env.example lacks only the required variables, and one error names them all', () => {
+  const example = parseEnv(readFileSync(new URL('../../.env.example', import.meta.url), 'utf8'));
+
+  for (const name of Object.keys(requiredVariables)) {
+    expect(() => readSettings(allSectionNames, { ...example })).toThrow(name);
+  }
+  expect(readSettings(allSectionNames, { ...example, ...requiredVariables })).toEqual(readAllSettings());
+});
+
+test.for([
+  ['DATABASE_URL', 'mysql://root:hunter2@localhost/handrail'],
+  ['HOST', 'localhost:8080'],
+  ['PORT', '80a'],
+  ['PORT', '70000'],
+  ['TRUST_PROXY', 'true'],
+  ['TRUST_PROXY', '0.0.0.0/0'],
+  ['SECRET_KEY', 'hunter2'],
+  ['PUBLIC_URL', 'http://handrail.example.com'],
+  ['PUBLIC_URL', 'handrail.example.com'],
+  ['MESHCENTRAL_URL', 'http://mesh.example.com'],
+  ['MESHCENTRAL_CA_FILE', 'missing.pem'],
+  ['MESHCENTRAL_CA_FILE', 'package.json'],
+  ['SMTP_URL', 'smtp://user:hunter2@mail.example.com?ignoreTLS=true'],
+  ['SMTP_URL', 'smtp://user:100%@mail.example.com'],
+  ['SMTP_URL', 'smtp://user:25#hunter2@mail.example.com'],
+  ['MAIL_FROM', 'Support <support@example.com>'],
+  ['IMAP_URL', 'imaps://mail.example.com'],
+  ['NTFY_URL', 'https://user:hunter2@ntfy.example.com'],
+  ['NTFY_TOKEN', 'Bearer tk_hunter2'],
+  ['RUSTDESK_SERVER', 'https://rustdesk.example.com'],
+  ['RUSTDESK_KEY', 'key&password=hunter2'],
+  ['SAMPLE_INTERVAL_SECONDS', '1.5'],
+  ['LOG_LEVEL', 'loud'],
+] as const)('%s=%s is refused by name, without its value', ([name, value]) => {
+  const readWrongSettings = () => readAllSettings({ [name]: value });
+
+  expect(readWrongSettings).toThrow(`${name} must`);
+  expect(readWrongSettings).not.toThrow(value);
+});
+
+test.for([
+  ['SMTP_URL', 'MAIL_FROM', 'smtps://mail.example.com'],
+  ['NTFY_TOKEN', 'NTFY_URL', 'tk_token'],
+  ['RUSTDESK_KEY', 'RUSTDESK_SERVER', 'a2V5'],
+] as const)('%s needs %s', ([name, missingName, value]) => {
+  expect(() => readAllSettings({ [name]: value })).toThrow(`${missingName} is not set`);
+});
+
+test('the PG* variables can replace DATABASE_URL', () => {
+  expect(readSettings(['connection'], { PGDATABASE: 'handrail' })).toEqual({ connection: {} });
+});
+
+test('case, spaces and a trailing slash do not matter', () => {
+  const settings = readAllSettings({
+    PUBLIC_URL: ' HTTPS://RMM.example.com:8443/Ops/ ',
+    TRUST_PROXY: 'Loopback, 10.0.0.0/8',
+    LOG_LEVEL: ' WARN',
+  });
+
+  expect(settings).toMatchObject({
+    process: { logLevel: 'warn' },
+    workspace: { publicUrl: 'https://rmm.example.com:8443/Ops', trustedProxies: ['loopback', '10.0.0.0/8'] },
+  });
+});
