@@ -3,6 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { LRUCache } from 'lru-cache';
 import type { Actor } from '../../core/access/Actor';
 import { loadActor } from '../../core/access/loadActor';
+import { recordAccessRevision } from '../../core/access/recordAccessRevision';
 import { hashText } from '../../core/hashing';
 import type { Authenticate } from '../../core/http/registerEndpoints';
 import type { Services } from '../../core/services';
@@ -20,7 +21,11 @@ export function createAuthenticator({ database, clock }: Services): Authenticate
     maxSize: maxCachedGrantCount,
     sizeCalculation: (actor) => 1 + actor.rightsByGroupId.size + actor.rightsByDeviceId.size,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _staleActor, { context: accountId }) => loadActor(database, accountId),
+    async fetchMethod(_key, _staleActor, { context: accountId }) {
+      const actor = await loadActor(database, accountId);
+      await recordAccessRevision(database, actor);
+      return actor;
+    },
   });
 
   return async (token, type) => {
