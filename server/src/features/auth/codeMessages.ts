@@ -9,6 +9,9 @@ interface CodeMessage {
   closing: string;
 }
 
+const setPasswordSteps =
+  'Open the app, tap "I have an invitation or reset code", and enter these details with a new password.';
+
 export const codeMessages = {
   signIn: {
     purpose: 'signIn',
@@ -22,18 +25,14 @@ export const codeMessages = {
     purpose: 'setPassword',
     lifetime: { days: 7 },
     subject: "You're invited to Handrail",
-    introduction:
-      'Your admin invited you to Handrail. Open the app, choose the invitation option on the sign-in screen, ' +
-      'and enter these details with a password of your choice.',
+    introduction: `Your admin invited you to Handrail. ${setPasswordSteps}`,
     closing: "If you weren't expecting this, you can ignore it.",
   },
   passwordReset: {
     purpose: 'setPassword',
     lifetime: { hours: 24 },
     subject: 'Choose a new Handrail password',
-    introduction:
-      'Your admin reset your Handrail password. Open the app, choose the password reset option on the sign-in ' +
-      'screen, and enter these details with a new password.',
+    introduction: `Your admin reset your Handrail password. ${setPasswordSteps}`,
     closing: "Your old password no longer works. If you weren't expecting this, ask your admin.",
   },
 } satisfies Record<string, CodeMessage>;
