@@ -25,7 +25,7 @@ export function canChangeAlertState(from: AlertState | 'unknown', to: AlertState
 }
 
 export const maxAlertsPerUpdate = 500;
-export const maxAlertCommentLength = 4000;
+const maxAlertCommentLength = 4000;
 
 /** The length of a snooze or of maintenance, from the server's current time. Null ends it. */
 export const quietMinutesSchema = z

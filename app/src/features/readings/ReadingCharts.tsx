@@ -1,0 +1,64 @@
+import { fieldsByMetric, type Metric, type ReadingHistory, type ReadingRange } from '@handrail/contract';
+import { useState, type ReactElement } from 'react';
+import { severityLabels } from '../../records/labels';
+import { QueryView } from '../../records/QueryView';
+import { FilterChips } from '../../ui/FilterChips';
+import { LineChart } from '../../ui/LineChart';
+import { Section } from '../../ui/Section';
+import { Stack } from '../../ui/Stack';
+import { useResponse } from '../../workspace/queries/useResponse';
+
+const pollIntervalMs = 60_000;
+
+const chartLabels: Record<Metric, string> = { cpu: 'CPU', ram: 'RAM', disk: 'Free disk space' };
+
+const rangeOptions: { value: ReadingRange; label: string }[] = [
+  { value: '1h', label: '1 hour' },
+  { value: '24h', label: '24 hours' },
+  { value: '7d', label: '7 days' },
+];
+
+function MetricChart({ metric, history }: { metric: Metric; history: ReadingHistory }): ReactElement {
+  const { warning, critical } = history.thresholds[metric];
+  return (
+    <LineChart
+      label={chartLabels[metric]}
+      points={history.points.map((point) => ({
+        timeMs: Date.parse(point.sampledAt),
+        value: point[fieldsByMetric[metric]],
+      }))}
+      startMs={Date.parse(history.startAt)}
+      endMs={Date.parse(history.endAt)}
+      maxGapMs={history.maxGapSeconds * 1000}
+      thresholds={[
+        { ...severityLabels.warning, value: warning },
+        { ...severityLabels.critical, value: critical },
+      ]}
+    />
+  );
+}
+
+interface ReadingChartsProps {
+  deviceId: string;
+  metrics: readonly Metric[];
+  initialRange: ReadingRange;
+}
+
+export function ReadingCharts({ deviceId, metrics, initialRange }: ReadingChartsProps): ReactElement {
+  const [range, setRange] = useState(initialRange);
+  const query = useResponse(
+    'getReadingHistory',
+    { id: deviceId, range },
+    { getPollIntervalMs: () => pollIntervalMs },
+  );
+  return (
+    <Section title="History">
+      <Stack paddingVertical="xs">
+        <FilterChips label="Time range" options={rangeOptions} value={range} onChange={setRange} />
+      </Stack>
+      <QueryView query={query} compact={!query.isLoading}>
+        {(history) => metrics.map((metric) => <MetricChart key={metric} metric={metric} history={history} />)}
+      </QueryView>
+    </Section>
+  );
+}
