@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { createOpenAction, parseTargetLink, targetSchema, type Target } from '../navigation/targets';
 import { usePorts } from '../ports/PortsContext';
+import { useMayLockOnResume } from '../session/SessionContext';
 
 const PendingTargetContext = createContext<[Target | undefined, (target: undefined) => void] | null>(null);
 
@@ -22,10 +23,12 @@ export function PendingTargetProvider({ children }: { children: ReactNode }): Re
 export function PendingTargetOpener(): null {
   const navigation = useNavigation();
   const [target, setTarget] = use(PendingTargetContext) ?? [];
+  // iOS delivers a tap before the app becomes active, and so before the app decides whether to lock.
+  const mayLock = useMayLockOnResume();
   useEffect(() => {
-    if (!target) return;
+    if (!target || mayLock) return;
     setTarget?.(undefined);
     navigation.dispatch(createOpenAction(target));
-  }, [navigation, target, setTarget]);
+  }, [navigation, target, setTarget, mayLock]);
   return null;
 }
