@@ -1,10 +1,11 @@
 import { ApiError, MalformedResponseError } from '@handrail/contract';
-import { UnreachableError } from '../session/errors';
+import { saveFailureMessage, SessionSaveError, UnreachableError } from '../session/errors';
 
 /** The message that the app's user sees for a failed read or write. */
 export function describeError(error: unknown): string {
   if (error instanceof ApiError) return error.message;
   if (error instanceof UnreachableError) return "Can't reach the workspace";
+  if (error instanceof SessionSaveError) return saveFailureMessage;
   if (error instanceof MalformedResponseError) {
     return "The answer didn't come from your workspace. If this Wi-Fi has a sign-in page, open that first.";
   }
