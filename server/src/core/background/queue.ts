@@ -50,6 +50,8 @@ export async function startQueue(connection: PoolConfig, taskList: TaskList, log
     concurrency,
     parsedCronItems: [],
     noHandleSignals: true,
+    // Only with batching does graphile-worker retry the saving of a task's result, and await it in `stop`.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: adaptLogger(logger),
   });
   return async () => {
