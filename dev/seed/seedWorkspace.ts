@@ -1,4 +1,5 @@
 import type { SeedContext } from './SeedContext';
+import { seedJobs } from './seedJobs';
 import { seedNotes } from './seedNotes';
 
 /** Keeps start-up quick with a large FLEET_SIZE. */
@@ -16,4 +17,5 @@ export async function seedWorkspace(workspace: Omit<SeedContext, 'devices'>): Pr
   const context = { ...workspace, devices };
 
   await seedNotes(context);
+  await seedJobs(context);
 }

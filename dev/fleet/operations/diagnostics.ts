@@ -42,3 +42,13 @@ export function describeDisks(device: SimulatedDevice, time: Date): string[] {
     'Disk 0: healthy',
   ];
 }
+
+export function describeLargestFolders(device: SimulatedDevice, parentPath = ''): string[] {
+  const [defaultPath, separator, names] =
+    device.platform === 'windows'
+      ? ['C:', '\\', ['Temp', 'Shares', 'Users', 'Backups', 'Logs']]
+      : ['', '/', ['tmp', 'var', 'home', 'usr', 'opt']];
+  const prefix = (parentPath || defaultPath).replace(/[\\/]$/, '') + separator;
+  const largestMegabytes = pickInteger(device.seed, 'largestFolder', 40_000, 90_000);
+  return names.map((name, index) => `${String(largestMegabytes >> index).padStart(9)} MB  ${prefix}${name}`);
+}

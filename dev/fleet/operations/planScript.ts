@@ -1,7 +1,7 @@
 import type { ScriptOperation } from '../../../server/src/fleet/operations';
 import type { FleetState } from '../FleetState';
 import { endFault, type SimulatedDevice } from '../SimulatedDevice';
-import { describeDisks, describeNetwork } from './diagnostics';
+import { describeDisks, describeLargestFolders, describeNetwork } from './diagnostics';
 import type { OperationPlan } from './OperationPlan';
 
 /** Nothing is executed. A few well-known commands are recognized, and the others are ignored. */
@@ -37,7 +37,9 @@ export function planScript(
     }
   }
 
-  const lines: string[] = [];
+  const lines = /\bdu -|Measure-Size/.test(script.source)
+    ? describeLargestFolders(device, script.parameters.FOLDER)
+    : [];
   let exitCode = 0;
   for (const statement of script.source.split(/[\n;]/)) {
     const [command = '', ...words] = statement.trim().split(' ');
