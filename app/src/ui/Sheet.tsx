@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useReducer, type ReactElement } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useReducer, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
@@ -11,8 +11,25 @@ export interface SheetProps extends SheetPanelProps {
   onClosed?: () => void;
 }
 
-export function Sheet({ onClosed, ...panelProps }: SheetProps): ReactElement {
-  const { visible, title, onClose } = panelProps;
+type SheetModalProps = Omit<SheetProps, 'footer'>;
+
+const IsInSequenceContext = createContext(false);
+
+export function Sheet(props: SheetProps): ReactElement {
+  const panel = <SheetPanel {...props} />;
+  return use(IsInSequenceContext) ? panel : <SheetModal {...props}>{panel}</SheetModal>;
+}
+
+/** One presentation for a child that renders one Sheet after another, with no dismissal between them. */
+export function SheetSequence({ children, ...modalProps }: SheetModalProps): ReactElement {
+  return (
+    <SheetModal {...modalProps}>
+      <IsInSequenceContext value>{children}</IsInSequenceContext>
+    </SheetModal>
+  );
+}
+
+function SheetModal({ visible, title, onClose, onClosed, children }: SheetModalProps): ReactElement {
   // Modal's onDismiss is iOS-only, but both platforms unmount a Modal's children when it is dismissed.
   const [dismissalCount, countDismissal] = useReducer((count: number) => count + 1, 0);
   const notifyClosed = useEffectEvent(() => {
@@ -35,9 +52,7 @@ export function Sheet({ onClosed, ...panelProps }: SheetProps): ReactElement {
     >
       <UnmountListener onUnmount={countDismissal} />
       {/* A Modal covers the whole window, so its insets can differ from those of the screen below. */}
-      <SafeAreaProvider>
-        <SheetPanel {...panelProps} />
-      </SafeAreaProvider>
+      <SafeAreaProvider>{children}</SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,3 +1,124 @@
-export function JobScreen(): null {
-  return null;
+import { isJobActive, outputRetentionDays, type JobDetail } from '@handrail/contract';
+import { useState, type ReactElement } from 'react';
+import { useActionLauncher } from '../../navigation/actionLauncher';
+import { HeaderActions } from '../../navigation/HeaderActions';
+import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
+import { QueryStatus } from '../../records/QueryView';
+import { useJobPolling } from '../../records/useJobPolling';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { Screen } from '../../ui/Screen';
+import { Separator } from '../../ui/Separator';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useBottomInset } from '../../ui/useBottomInset';
+import { useWrite } from '../../workspace/queries/useWrite';
+import { useHasPermission } from '../../workspace/useProfile';
+import { CopyOutputButton } from './CopyOutputButton';
+import { JobStatusBar } from './JobStatusBar';
+import { JobSummary } from './JobSummary';
+import { OutputList } from './OutputList';
+import { useJobDetail } from './useJobDetail';
+
+export function JobScreen({ route }: ScreenProps<'Job'>): ReactElement {
+  const { id } = route.params;
+  const pollIntervalMs = useJobPolling();
+  const query = useJobDetail(id, pollIntervalMs);
+  const { data: job, detail } = query;
+  const bottomInset = useBottomInset();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const closeCancelSheet = (): void => setIsCancelling(false);
+  const cancel = useWrite('cancelJob', { onSuccess: closeCancelSheet, onError: closeCancelSheet });
+  const buttons = useJobButtons(detail, () => setIsCancelling(true));
+
+  if (!job) {
+    return (
+      <Screen>
+        <QueryStatus query={query} />
+      </Screen>
+    );
+  }
+
+  const output = detail ? detail.output + detail.currentLine : '';
+  const footer = buttons.length > 0 && (
+    <Stack direction="row" gap="sm" wrap>
+      {buttons.map((button) => (
+        <Button key={button.label} variant="secondary" grow disabled={cancel.isDisabled} {...button} />
+      ))}
+    </Stack>
+  );
+
+  return (
+    <Screen scroll={false} footer={footer}>
+      <HeaderActions>{output ? <CopyOutputButton output={output} /> : null}</HeaderActions>
+      <JobStatusBar job={job} isPolling={pollIntervalMs !== false} />
+      {detail && <QueryStatus query={query} />}
+      <OutputList
+        output={output}
+        bottomInset={footer ? 0 : bottomInset}
+        header={
+          <>
+            <JobSummary job={job} detail={detail} />
+            <Stack padding="lg">
+              <Text variant="label" heading>
+                Output
+              </Text>
+            </Stack>
+            <Separator />
+            <Stack surface padding="xs" />
+          </>
+        }
+        footer={
+          <Stack surface>
+            {!detail && <QueryStatus query={{ ...query, data: undefined }} compact />}
+            <Stack paddingHorizontal="lg" paddingVertical="xs">
+              {detail && !output ? <Text variant="secondary">{explainEmptyOutput(detail)}</Text> : null}
+            </Stack>
+            <Stack padding="xs" />
+            <Separator />
+          </Stack>
+        }
+      />
+      <ConfirmSheet
+        visible={isCancelling}
+        title="Cancel this job?"
+        message="What it has already done on the device is not undone."
+        confirmLabel="Stop it"
+        cancelLabel="Keep running"
+        destructive
+        loading={cancel.isPending}
+        disabled={cancel.isDisabled}
+        onConfirm={() => cancel.submit({ id })}
+        onClose={closeCancelSheet}
+      />
+    </Screen>
+  );
+}
+
+function useJobButtons(job: JobDetail | undefined, onCancel: () => void): ButtonProps[] {
+  const { navigate } = useAppNavigation();
+  const launchAction = useActionLauncher();
+  const canUpdateTickets = useHasPermission('ticket.update');
+  if (!job) return [];
+
+  const { id, deviceId, actionKey, parameters } = job;
+  if (isJobActive(job)) return job.canCancel ? [{ label: 'Cancel job', onPress: onCancel }] : [];
+  const buttons: ButtonProps[] = [];
+  if (job.canRunAgain) {
+    buttons.push({
+      label: 'Run again',
+      onPress: () => launchAction({ deviceIds: [deviceId], actionKey, parameters }),
+    });
+  }
+  if (canUpdateTickets && job.outputState === 'available') {
+    buttons.push({ label: 'Add to ticket', onPress: () => navigate('AddToTicket', { jobId: id }) });
+  }
+  return buttons;
+}
+
+function explainEmptyOutput(job: JobDetail): string {
+  if (job.outputState === 'restricted')
+    return 'Only people who may run commands on this device can read this output.';
+  if (job.outputState === 'expired') return `Output is kept for ${outputRetentionDays} days.`;
+  return isJobActive(job) ? 'No output yet' : 'No output';
 }

@@ -66,11 +66,7 @@ async function planScript(
 ): Promise<ActionPlan> {
   const script = await selectRecord(database.selectFrom('scripts').selectAll(), parameters.scriptId);
   if (script.version !== parameters.scriptVersion) {
-    throw new ApiError(
-      409,
-      'staleVersion',
-      'This script has just been edited. Check it, then choose it again.',
-    );
+    throw new ApiError(409, 'staleVersion', 'This script has just been edited. Check it before you confirm.');
   }
   // Nested as in the request, so that an error names the field's whole path.
   const schema = z.object({
