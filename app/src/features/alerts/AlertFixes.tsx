@@ -7,7 +7,7 @@ import Power from 'lucide-react-native/icons/power';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { useActionLauncher } from '../../navigation/actionLauncher';
+import { useActionLauncher, type ActionRequest } from '../../navigation/actionLauncher';
 import { useAppNavigation } from '../../navigation/routes';
 import { QueryStatus } from '../../records/QueryView';
 import type { IconComponent } from '../../ui/Icon';
@@ -20,7 +20,7 @@ interface Fix {
   title: string;
   icon: IconComponent;
   actionKey: ActionKey;
-  parameters?: Record<string, string>;
+  parameters?: ActionRequest['parameters'];
 }
 
 function listFixes({ cause, subject }: Alert): Fix[] {
@@ -40,7 +40,7 @@ function listFixes({ cause, subject }: Alert): Fix[] {
           title: 'Find largest folders',
           icon: FolderSearch,
           actionKey: 'runScript',
-          parameters: { builtInKey: 'largestFolders' },
+          parameters: { builtInKey: 'largestFolders', variables: { FOLDER: subject } },
         },
         { title: 'Disk diagnostic', icon: HardDrive, actionKey: 'diagnoseDisk' },
       ];

@@ -21,8 +21,7 @@ export function isOutageExpected(now: Date): RawBuilder<boolean> {
   return sql`(not devices.online and exists (
     select from jobs j
     where j.device_id = devices.id and j.started_at is not null and coalesce(j.exit_code, 0) = 0
-      and devices.online_changed_at
-        between j.started_at - interval '2 minutes' and coalesce(j.finished_at, ${now}) + interval '5 minutes'
+      and devices.online_changed_at <= coalesce(j.finished_at, ${now}) + interval '5 minutes'
       and (j.action_key = 'shutdown' or (
         j.action_key = 'reboot' and j.status <> 'succeeded' and j.started_at + interval '30 minutes' > ${now}
       ))

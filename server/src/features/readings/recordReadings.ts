@@ -1,5 +1,5 @@
 import { computeFreePercent, type Volume } from '@handrail/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../core/database/database';
 import type { Services } from '../../core/services';
 import type { HealthSample } from '../../fleet/records';
@@ -37,22 +37,35 @@ export function convertToReading({ deviceId, sampledAt, cpuPct, ramPct, volumes 
   };
 }
 
-/** A reading without volumes keeps the device's last ones. One older than the stored reading is dropped. */
-async function writeReadings(database: Database, readings: Reading[]): Promise<void> {
-  // One array literal for each column is several times faster to encode and parse than rows.
-  const encodeColumn = (getValue: (reading: Reading) => string | number | null): string =>
-    `{${readings.map((reading) => getValue(reading) ?? 'null').join(',')}}`;
+/** True for a reading that reaches the strictest warning threshold in use. */
+async function buildUnhealthyFilter(database: Database): Promise<RawBuilder<boolean>> {
+  const table = await loadThresholdTable(database);
+  const allThresholds = [resolveThresholds(table, null), ...table.values()];
+  return sql`(cpu_pct >= ${Math.min(...allThresholds.map(({ cpu }) => cpu.warning))}
+    or ram_pct >= ${Math.min(...allThresholds.map(({ ram }) => ram.warning))}
+    or disk_free_pct <= ${Math.max(...allThresholds.map(({ disk }) => disk.warning))})`;
+}
 
-  await sql`with latest as (
+/**
+ * A reading without volumes keeps the device's last ones, and one older than the stored reading is dropped.
+ * Returns the ids of the devices whose alerts can change: those that are unhealthy or have a condition.
+ */
+async function writeReadings(database: Database, readings: Reading[]): Promise<string[]> {
+  const isUnhealthy = await buildUnhealthyFilter(database);
+  const encodeArray = (getValue: (reading: Reading) => string | number | null): string =>
+    `{${readings.map((reading) => getValue(reading) ?? 'null').join(',')}}`;
+  const volumeLines = readings.map(({ volumes }) => JSON.stringify(volumes ?? [])).join('\n');
+
+  const { rows } = await sql<{ deviceId: string }>`with latest as (
       insert into latest_readings as stored (device_id, sampled_at, cpu_pct, ram_pct, disk_free_pct, volumes)
-      select device_id, to_timestamp(epoch_ms / 1000), cpu_pct, ram_pct, disk_free_pct, volumes
+      select device_id, to_timestamp(epoch_ms / 1000.0::float8), cpu_pct, ram_pct, disk_free_pct, volumes::jsonb
       from rows from (
-        unnest(${encodeColumn(({ deviceId }) => deviceId)}::bigint[]),
-        unnest(${encodeColumn(({ sampledAt }) => sampledAt.getTime())}::float8[]),
-        unnest(${encodeColumn(({ cpuPct }) => cpuPct)}::smallint[]),
-        unnest(${encodeColumn(({ ramPct }) => ramPct)}::smallint[]),
-        unnest(${encodeColumn(({ diskFreePct }) => diskFreePct)}::smallint[]),
-        jsonb_array_elements(${JSON.stringify(readings.map(({ volumes }) => volumes ?? []))}::jsonb)
+        unnest(${encodeArray(({ deviceId }) => deviceId)}::bigint[]),
+        unnest(${encodeArray(({ sampledAt }) => sampledAt.getTime())}::bigint[]),
+        unnest(${encodeArray(({ cpuPct }) => cpuPct)}::smallint[]),
+        unnest(${encodeArray(({ ramPct }) => ramPct)}::smallint[]),
+        unnest(${encodeArray(({ diskFreePct }) => diskFreePct)}::smallint[]),
+        string_to_table(${volumeLines}, chr(10))
       ) as sample(device_id, epoch_ms, cpu_pct, ram_pct, disk_free_pct, volumes)
       on conflict (device_id) do update set
         sampled_at = excluded.sampled_at,
@@ -62,29 +75,13 @@ async function writeReadings(database: Database, readings: Reading[]): Promise<v
         volumes = case when excluded.disk_free_pct is null then stored.volumes else excluded.volumes end
       where stored.sampled_at <= excluded.sampled_at
       returning device_id, sampled_at, cpu_pct, ram_pct, disk_free_pct
+    ), history as (
+      insert into readings (device_id, sampled_at, cpu_pct, ram_pct, disk_free_pct) table latest
     )
-    insert into readings (device_id, sampled_at, cpu_pct, ram_pct, disk_free_pct) table latest`.execute(
-    database,
-  );
-}
-
-/** The devices whose alerts can change: those with a condition, or past the strictest threshold in use. */
-async function listCandidateIds(database: Database, readings: Reading[]): Promise<string[]> {
-  const table = await loadThresholdTable(database);
-  const allThresholds = [resolveThresholds(table, null), ...table.values()];
-  const minCpuPct = Math.min(...allThresholds.map(({ cpu }) => cpu.warning));
-  const minRamPct = Math.min(...allThresholds.map(({ ram }) => ram.warning));
-  const maxDiskFreePct = Math.max(...allThresholds.map(({ disk }) => disk.warning));
-  const unhealthyReadings = readings.filter(
-    ({ cpuPct, ramPct, diskFreePct }) =>
-      (cpuPct ?? 0) >= minCpuPct || (ramPct ?? 0) >= minRamPct || (diskFreePct ?? Infinity) <= maxDiskFreePct,
-  );
-  const conditions = await database
-    .selectFrom('alertConditions')
-    .select('deviceId')
-    .where(sql<boolean>`device_id = any(${readings.map(({ deviceId }) => deviceId)})`)
-    .execute();
-  return [...unhealthyReadings, ...conditions].map(({ deviceId }) => deviceId);
+    select device_id from latest
+    where ${isUnhealthy} or exists (select from alert_conditions c where c.device_id = latest.device_id)
+  `.execute(database);
+  return rows.map(({ deviceId }) => deviceId);
 }
 
 /** Stores `samples`, at most one for each device, and applies the alert rules, in a fixed number of statements. */
@@ -94,10 +91,8 @@ export async function recordReadings(
 ): Promise<void> {
   if (samples.length === 0) return;
   const now = clock.getTime();
-  const readings = samples.map(convertToReading);
   await createPartitions(database, now);
-  await writeReadings(database, readings);
-  const candidateIds = await listCandidateIds(database, readings);
+  const candidateIds = await writeReadings(database, samples.map(convertToReading));
   if (candidateIds.length === 0) return;
   await database.transaction().execute((transaction) => evaluateDevices(transaction, candidateIds, now));
 }

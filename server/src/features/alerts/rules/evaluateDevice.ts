@@ -1,8 +1,9 @@
 import { buildSearchText, type ThresholdLevel } from '@handrail/contract';
+import { max } from 'date-fns/max';
 import type { MonitoredDevice } from '../loadMonitoredDevices';
 import { advanceCondition, isSameCause, type CauseKey, type Condition } from './Condition';
 import type { RuleContext } from './Finding';
-import { applyOfflineRule, getObservationStart } from './offlineRule';
+import { applyOfflineRule } from './offlineRule';
 import { applyDiskRule, applyUsageRules } from './readingRules';
 import { applyServiceRule } from './serviceRule';
 
@@ -31,14 +32,14 @@ const rules = [applyUsageRules, applyDiskRule, applyOfflineRule, applyServiceRul
 /** Applies every rule to what is stored about one device. A pure function. */
 export function evaluateDevice(device: MonitoredDevice, context: RuleContext): Evaluation {
   const { id: deviceId, name: deviceName, isInMaintenance } = device;
-  const conditionContext = { observationStart: getObservationStart(device, context), isInMaintenance };
+  const observationStart = max([device.onlineChangedAt, context.fleetStatus.since]);
   const findings = rules.flatMap((applyRule) => applyRule(device, context));
 
   const conditions: Condition[] = [];
   const levelChanges: LevelChange[] = [];
   for (const finding of findings) {
     const previous = device.conditions.find((condition) => isSameCause(condition, finding));
-    const condition = advanceCondition(previous, finding, conditionContext);
+    const condition = advanceCondition(previous, finding, { observationStart, isInMaintenance });
     if (condition) conditions.push(condition);
     const previousLevel = previous?.level ?? null;
     if (condition?.level && condition.level !== previousLevel) {

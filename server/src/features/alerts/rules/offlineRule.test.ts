@@ -1,23 +1,16 @@
-import type { Insertable } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '../../../../test/monitoring';
 import { raiseAlert } from '../../../../test/raiseAlert';
+import { insertJob } from '../../../../test/records';
 import type { TestDevice, Workspace } from '../../../../test/workspace';
-import type { Tables } from '../../../core/database/database';
 
-type JobFields = Pick<Insertable<Tables['jobs']>, 'actionKey' | 'status' | 'exitCode'>;
-
-async function insertJob(
-  { database, clock, technician }: Workspace,
-  { id, groupId }: TestDevice,
-  job: JobFields,
-) {
-  const now = clock.getTime();
-  const times = { createdAt: now, startedAt: now, finishedAt: job.status === 'running' ? null : now };
-  await database
-    .insertInto('jobs')
-    .values({ ...job, ...times, deviceId: id, groupId, authorId: technician.id, label: '', searchText: '' })
-    .execute();
+function insertStartedJob(workspace: Workspace, device: TestDevice, job: Parameters<typeof insertJob>[2]) {
+  const startedAt = workspace.clock.getTime();
+  return insertJob(workspace, device, {
+    ...job,
+    startedAt,
+    finishedAt: job?.status === 'running' ? null : startedAt,
+  });
 }
 
 test('a server raises a critical alert after five minutes offline', async ({ monitor }) => {
@@ -28,6 +21,19 @@ test('a server raises a critical alert after five minutes offline', async ({ mon
   expect(await monitor.listAlerts()).toMatchObject([
     { deviceName: 'SRV-DC-01', cause: 'offline', severity: 'critical' },
   ]);
+});
+
+test('a slow clock on the fleet server does not shorten the grace period', async ({
+  workspace,
+  device,
+  monitor,
+}) => {
+  const lastSeenAt = workspace.clock.getTime();
+  await monitor.runChecks(120);
+  workspace.fleet.controls.updateDevice(device.fleetId, { lastSeenAt });
+  await monitor.setOnline(false);
+  await monitor.runChecks(1);
+  expect(await monitor.listAlerts()).toEqual([]);
 });
 
 test('a sleeping laptop raises nothing', async ({ workspace, monitor }) => {
@@ -89,7 +95,7 @@ test('after a restart, only the one of 500 servers that stays away raises an ale
 });
 
 test('a reboot started here raises nothing', async ({ workspace, device, monitor }) => {
-  await insertJob(workspace, device, { actionKey: 'reboot', status: 'running' });
+  await insertStartedJob(workspace, device, { actionKey: 'reboot', status: 'running' });
   await monitor.setOnline(false);
   await monitor.runChecks(25);
   expect(await monitor.listAlerts()).toEqual([]);
@@ -100,14 +106,14 @@ test('a server that is not back 30 minutes after a reboot raises an alert', asyn
   device,
   monitor,
 }) => {
-  await insertJob(workspace, device, { actionKey: 'reboot', status: 'running' });
+  await insertStartedJob(workspace, device, { actionKey: 'reboot', status: 'running' });
   await monitor.setOnline(false);
   await monitor.runChecks(30);
   expect(await monitor.listAlerts()).toHaveLength(1);
 });
 
 test('a shutdown started here raises nothing', async ({ workspace, device, monitor }) => {
-  await insertJob(workspace, device, { actionKey: 'shutdown', status: 'succeeded' });
+  await insertStartedJob(workspace, device, { actionKey: 'shutdown', status: 'succeeded' });
   await monitor.setOnline(false);
   await monitor.runChecks(24 * 60);
   expect(await monitor.listAlerts()).toEqual([]);
@@ -119,7 +125,7 @@ test.for([
 ] as const)(
   'an outage after a $actionKey that $status raises an alert',
   async (job, { workspace, device, monitor }) => {
-    await insertJob(workspace, device, job);
+    await insertStartedJob(workspace, device, job);
     await monitor.setOnline(false);
     await monitor.runChecks(5);
     expect(await monitor.listAlerts()).toHaveLength(1);

@@ -13,14 +13,17 @@ export const minSiteOutageSize = 3;
 /** Once one device of a site outage is past `offlineGraceMs`, the others need only this, so they alert together. */
 export const siteOutageGraceMs = millisecondsInMinute;
 
-/** The time since which the device's connection, and the fleet's, have been unchanged. */
-export function getObservationStart(device: MonitoredDevice, { fleetStatus }: RuleContext): Date {
-  return max([device.onlineChangedAt, fleetStatus.since]);
+/** `onlineChangedAt` can come from the fleet server's clock, so a later reading takes precedence. */
+function getLastContact({ onlineChangedAt, sampledAt }: MonitoredDevice): Date {
+  return max([onlineChangedAt, sampledAt ?? onlineChangedAt]);
 }
 
-export function isConfirmedOffline(device: MonitoredDevice, context: RuleContext): boolean {
-  const observedMs = differenceInMilliseconds(context.now, getObservationStart(device, context));
-  return !device.online && context.fleetStatus.reachable && observedMs >= context.graceMs;
+export function isConfirmedOffline(
+  device: MonitoredDevice,
+  { now, fleetStatus, graceMs }: RuleContext,
+): boolean {
+  const observedMs = differenceInMilliseconds(now, max([getLastContact(device), fleetStatus.since]));
+  return !device.online && fleetStatus.reachable && observedMs >= graceMs;
 }
 
 export function applyOfflineRule(device: MonitoredDevice, context: RuleContext): Finding[] {
@@ -31,6 +34,6 @@ export function applyOfflineRule(device: MonitoredDevice, context: RuleContext):
 
   const isIncident = isConfirmedOffline(device, context) && !device.isOutageExpected;
   const level = device.isServer ? 'critical' : 'warning';
-  const detail = `No contact for ${formatDistanceStrict(device.onlineChangedAt, context.now)}.`;
+  const detail = `No contact for ${formatDistanceStrict(getLastContact(device), context.now)}.`;
   return [{ ...finding, level: isIncident ? level : 'unknown', detail }];
 }
