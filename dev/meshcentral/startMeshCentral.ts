@@ -52,7 +52,7 @@ export async function startMeshCentral(options: MeshCentralServerOptions = {}): 
   };
   const sendAsAdministrator = async (message: ControlMessage): Promise<ControlMessage> => {
     const reply = await client.request(message);
-    if (reply.result === 'ok' || reply.success) return reply;
+    if (String(reply.result).toLowerCase() === 'ok' || reply.success) return reply;
     throw new Error(`MeshCentral answered "${message.action}" with: ${String(reply.result)}`);
   };
 
@@ -110,8 +110,8 @@ async function downloadMeshSettings(settings: MeshCentralSettings, groupId: stri
 function waitForDevice(client: ControlClient, agent: Agent): Promise<string> {
   return retry(
     async () => {
-      const [device] = (await listDevices(client)).devices;
-      if (device?.online && device.bootedAt) return device.id;
+      const device = (await listDevices(client)).devices.find(({ online }) => online);
+      if (device?.bootedAt) return device.id;
       throw new Error(`The agent did not report to MeshCentral. Its output:\n${agent.getOutput()}`);
     },
     { retries: 240, delay: 500 },

@@ -5,6 +5,7 @@ import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
+import { SetupError } from '../../workspace/SetupError';
 import { resolvePackageFile } from '../packages';
 import { stopProcess } from '../stopProcess';
 
@@ -34,7 +35,7 @@ export function assertSandboxAvailable(): void {
     encoding: 'utf8',
   });
   if (probe.status === 0 && process.arch in agentArchitectures) return;
-  throw new Error(
+  throw new SetupError(
     'The MeshCentral agent opens UDP sockets on every interface, so it runs only in a loopback-only namespace. ' +
       'That needs x64 or arm64 Linux with util-linux and iproute2, and root or unprivileged user namespaces. ' +
       `On this ${process.arch} ${process.platform} machine: ${probe.error?.message ?? probe.stderr}`,

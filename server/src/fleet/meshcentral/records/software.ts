@@ -21,7 +21,7 @@ const timeOfDay = /[ T]\d{1,2}:\d\d(:\d\d)?( ?[A-Z]{1,5})*/;
 const minInstallYear = 1971;
 
 /** An ISO date, or null when `text` is unknown, a placeholder, or readable as two different dates. */
-export function parseInstallDate(text: string): string | null {
+function parseInstallDate(text: string): string | null {
   const dateText = text.replace(/\s+/g, ' ').replace(timeOfDay, '');
   if (/^\d{1,7}$/.test(dateText)) return null;
   const dates = dateFormats

@@ -37,7 +37,7 @@ ${pingGateway}`,
 };
 
 /** Prints the 15 largest directories of the `du -k` listing on stdin. */
-const printLargestDirectories = String.raw`sort -rn | head -n 15 | awk -F '\t' '{ printf "%8.1f GB  %s\n", $1 / 1048576, $2 }'`;
+const printLargestDirectories = String.raw`sort -rn | awk -F '\t' 'NR <= 15 { printf "%8.1f GB  %s\n", $1 / 1048576, $2 }'`;
 
 // Directory sizes are limited to the usual causes of a full disk, because a whole volume can take hours.
 export const diagnoseDiskScripts: PlatformScripts = {

@@ -9,6 +9,8 @@ import type { TerminalEvent, TerminalProtocol } from './TerminalProtocol';
 
 /** A relay that the agent never joins stays silent. */
 const startTimeoutMs = 60_000;
+/** A device without a desktop reports that it is prompting and then never answers. */
+const consentTimeoutMs = 120_000;
 const closeTimeoutMs = 10_000;
 
 const statusSchema = z.object({
@@ -27,7 +29,8 @@ export type SessionOutcome =
 export class ScriptSession {
   /** Resolves when the relay has closed. After `abort`, that is when the runner has killed the script. */
   readonly completion: Promise<SessionOutcome>;
-  private phase: 'connecting' | 'awaitingConsent' | 'bootstrapping' | 'running' = 'connecting';
+  private phase: 'connecting' | 'awaitingConsent' | 'uploading' | 'running' = 'connecting';
+  private sentChunkCount = 0;
   private outcome: SessionOutcome | undefined;
   private timer: NodeJS.Timeout | undefined;
   private readonly textDecoder = new StringDecoder('utf8');
@@ -69,16 +72,13 @@ export class ScriptSession {
     const { data: status } = statusSchema.safeParse(parseJson(data));
     if (!status) return;
     if (this.phase === 'connecting' && status.msgid === statusIds.consentRequested) {
-      // The prompt has its own timeout on the device.
-      clearTimeout(this.timer);
+      this.restartTimer(consentTimeoutMs, () => this.abort(createConsentError()));
       this.phase = 'awaitingConsent';
       this.observer.onConsentRequest();
     } else if (this.phase === 'connecting' && status.msg) {
       throw new FleetError('unsupported', `The agent cannot open a terminal: ${status.msg}`);
     } else if (this.phase === 'awaitingConsent') {
-      if (status.msgid !== statusIds.consentGranted) {
-        throw new FleetError('consentDenied', "The device's user did not grant consent");
-      }
+      if (status.msgid !== statusIds.consentGranted) throw createConsentError();
       this.phase = 'connecting';
       this.restartStartTimer();
     }
@@ -87,7 +87,7 @@ export class ScriptSession {
   private handleTerminalOutput(chunk: Buffer): void {
     // The agent discards input until its shell exists, which the shell's first output shows.
     if (this.phase === 'connecting' || this.phase === 'awaitingConsent') {
-      this.phase = 'bootstrapping';
+      this.phase = 'uploading';
       this.restartStartTimer();
       this.sendInput(this.protocol.bootstrapInput);
     }
@@ -99,10 +99,7 @@ export class ScriptSession {
   private handleTerminalEvent(event: TerminalEvent): void {
     switch (event.type) {
       case 'ready':
-        clearTimeout(this.timer);
-        this.observer.onStart();
-        this.phase = 'running';
-        return this.sendInput(this.protocol.uploadInput);
+        return this.sendUploadChunk();
       case 'reply':
         return this.sendInput(event.input);
       case 'output':
@@ -113,6 +110,19 @@ export class ScriptSession {
         this.emitOutput(this.textDecoder.end());
         return this.finish({ type: 'exited', exitCode: event.exitCode });
     }
+  }
+
+  private sendUploadChunk(): void {
+    const chunk = this.protocol.uploadChunks[this.sentChunkCount++];
+    if (chunk === undefined) return;
+    if (this.sentChunkCount < this.protocol.uploadChunks.length) {
+      this.restartStartTimer();
+    } else {
+      clearTimeout(this.timer);
+      this.observer.onStart();
+      this.phase = 'running';
+    }
+    this.sendInput(chunk);
   }
 
   private emitOutput(text: string): void {
@@ -126,15 +136,21 @@ export class ScriptSession {
   /** The runner's exit closes the relay. Closing it from here first could discard the last input. */
   private finish(outcome: SessionOutcome): void {
     this.outcome ??= outcome;
-    clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.socket.terminate(), closeTimeoutMs);
+    this.restartTimer(closeTimeoutMs, () => this.socket.terminate());
   }
 
   private restartStartTimer(): void {
-    clearTimeout(this.timer);
-    this.timer = setTimeout(
-      () => this.abort(new FleetError('timeout', `The terminal did not start within ${startTimeoutMs} ms`)),
-      startTimeoutMs,
+    this.restartTimer(startTimeoutMs, () =>
+      this.abort(new FleetError('timeout', `The terminal did not respond within ${startTimeoutMs} ms`)),
     );
   }
+
+  private restartTimer(timeoutMs: number, onTimeout: () => void): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(onTimeout, timeoutMs);
+  }
+}
+
+function createConsentError(): FleetError {
+  return new FleetError('consentDenied', "The device's user did not grant consent");
 }

@@ -1,11 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { encodeUpload, type Script, type TerminalEvent, type TerminalProtocol } from './TerminalProtocol';
 
-// A pseudo-terminal in raw mode neither echoes, wraps nor repaints, so output crosses it unencoded between two
-// markers: RS nonce "ready", and RS nonce and a three-digit exit code.
+// A pseudo-terminal in raw mode neither echoes, wraps nor repaints, so output crosses it unencoded. The device
+// reports its status with a marker: a record separator, a nonce, and either "rdy" or a three-digit exit code.
 
 const recordSeparator = '\x1e';
-const exitCodeLength = 3;
+const readyStatus = 'rdy';
+const statusLength = 3;
+
+/** A terminal's input buffer holds 4096 bytes on Linux and 1024 on macOS. */
+const optionsByPlatform = {
+  linux: { linesPerChunk: 20, decodeFlag: '-d' },
+  macos: { linesPerChunk: 4, decodeFlag: '-D' },
+};
 
 const runner = `
 script=$(read_block)
@@ -20,8 +27,11 @@ run_script() {
   printf '%s\\n' "$script" | (
     # A read from /dev/tty fails instead of stopping the job.
     trap '' TTIN
-    for assignment; do export "$assignment"; done
-    exec "$0" /dev/fd/3 3<&0 </dev/null
+    [ $# = 0 ] || export "$@"
+    # The agent ignores SIGPIPE, which a shell cannot undo. GNU env can.
+    set -- env --default-signal=PIPE
+    "$@" true 2>/dev/null || set --
+    exec "$@" "$0" /dev/fd/3 3<&0 </dev/null
   ) 2>&1
   printf '\\036%s%03d' "$nonce" $?
 }
@@ -52,50 +62,50 @@ kill -s KILL -- $targets
 
 export function createPosixProtocol(script: Script, platform: 'linux' | 'macos'): TerminalProtocol {
   const nonce = randomBytes(12).toString('hex');
-  const decodeFlag = platform === 'macos' ? '-D' : '-d';
+  const { linesPerChunk, decodeFlag } = optionsByPlatform[platform];
+  const source = script.source.replaceAll('\r\n', '\n');
   const bootstrap = [
     `nonce=${nonce}`,
-    `read_block() { while read -r line && [ "$line" != . ]; do printf %s "$line"; done | base64 ${decodeFlag}; }`,
+    `report_ready() { printf "\\036%s${readyStatus}" $nonce >&2; }`,
+    'read_lines() { while read -r line; do case $line in .) break;; "?") report_ready;; *) printf %s "$line";; esac; done; }',
+    `read_block() { read_lines | base64 ${decodeFlag}; }`,
     'stty raw -echo',
-    'printf "\\036%sready" $nonce',
+    'report_ready',
     'eval "$(read_block)"',
   ].join('; ');
   return {
     // The agent kills its own shell when the relay closes, so the runner is a child that survives to clean up.
     // The script's shell becomes $0. The agent sets no HOME.
     bootstrapInput: ` unset HISTFILE; HOME=~ /bin/sh -c '${bootstrap}' ${script.shell}; exit\n`,
-    uploadInput: encodeUpload(runner, { ...script, source: script.source.replaceAll('\r\n', '\n') }, '\n'),
+    uploadChunks: encodeUpload(runner, { ...script, source }, { linesPerChunk, lineEnding: '\n' }),
     cancelInput: 'cancel\n',
     decodeOutput: createMarkerDecoder(recordSeparator + nonce),
   };
 }
 
 function createMarkerDecoder(marker: string): TerminalProtocol['decodeOutput'] {
-  const readyMarker = `${marker}ready`;
-  let isReady = false;
+  let hasSeenMarker = false;
   // Latin-1 maps each byte to one character.
   let pending = '';
 
   return (chunk) => {
     const events: TerminalEvent[] = [];
     pending += chunk.toString('latin1');
-    if (!isReady) {
-      const readyIndex = pending.indexOf(readyMarker);
-      isReady = readyIndex !== -1;
-      pending = pending.slice(isReady ? readyIndex + readyMarker.length : -readyMarker.length);
-      if (!isReady) return events;
-      events.push({ type: 'ready' });
-    }
-    const outputLength = findMarkerStart(pending, marker);
-    if (outputLength > 0)
-      events.push({ type: 'output', bytes: Buffer.from(pending.slice(0, outputLength), 'latin1') });
-    pending = pending.slice(outputLength);
+    for (;;) {
+      const markerIndex = findMarkerStart(pending, marker);
+      // What precedes the first marker is the shell's prompt and the echo of the bootstrap command.
+      if (hasSeenMarker && markerIndex > 0) {
+        events.push({ type: 'output', bytes: Buffer.from(pending.slice(0, markerIndex), 'latin1') });
+      }
+      pending = pending.slice(markerIndex);
+      const status = pending.slice(marker.length, marker.length + statusLength);
+      if (status.length < statusLength) return events;
 
-    const exitCode = pending.slice(marker.length, marker.length + exitCodeLength);
-    if (exitCode.length === exitCodeLength) {
-      events.push({ type: 'reply', input: 'done\n' }, { type: 'exit', exitCode: Number(exitCode) });
+      hasSeenMarker = true;
+      pending = pending.slice(marker.length + statusLength);
+      if (status === readyStatus) events.push({ type: 'ready' });
+      else events.push({ type: 'reply', input: 'done\n' }, { type: 'exit', exitCode: Number(status) });
     }
-    return events;
   };
 }
 

@@ -1,6 +1,6 @@
 import stripAnsi from 'strip-ansi';
 import { encodeUpload, type Script, type TerminalEvent, type TerminalProtocol } from './TerminalProtocol';
-import { readBlockFunction, windowsRunner } from './windowsRunner';
+import { windowsBootstrap, windowsRunner } from './windowsRunner';
 
 // A Windows terminal sends a rendering of its screen, in which text can repeat, be cut or be missing. Output
 // therefore crosses it as frames, <sequence:type:data:length:sequence>. A message is any number of "part" frames
@@ -10,21 +10,13 @@ const framePattern = /<(\d+):(ready|part|output|exit):([A-Za-z0-9+/=-]*):(\d+):\
 const maxPendingLength = 16 * 1024;
 const acknowledgement: TerminalEvent = { type: 'reply', input: 'a' };
 
-const bootstrap = [
-  "$ErrorActionPreference = 'Stop'",
-  readBlockFunction,
-  // Formatted at run time, so that the echo of this command is not a frame.
-  "[Console]::WriteLine('<{0}:ready::0:{0}>' -f 0)",
-  'Invoke-Expression (Read-Block)',
-].join('; ');
-
 const powerShellPath = String.raw`%SystemRoot%\System32\WindowsPowerShell\v1.0\powershell.exe`;
 
 export function createWindowsProtocol(script: Script): TerminalProtocol {
   return {
     // The terminal is cmd.exe, which keeps no history on disk. An interactive PowerShell would.
-    bootstrapInput: `${powerShellPath} -NoLogo -NoProfile -Command "${bootstrap}" & exit\r`,
-    uploadInput: encodeUpload(windowsRunner, script, '\r'),
+    bootstrapInput: `${powerShellPath} -NoLogo -NoProfile -Command "${windowsBootstrap}" & exit\r`,
+    uploadChunks: encodeUpload(windowsRunner, script, { linesPerChunk: 16, lineEnding: '\r' }),
     cancelInput: 'c',
     decodeOutput: createFrameDecoder(),
   };

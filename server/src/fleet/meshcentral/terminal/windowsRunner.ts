@@ -1,10 +1,19 @@
 // PowerShell source that must stay compatible with Windows PowerShell 5.1.
 
-/** Defines Read-Block, which reads one block of `encodeUpload`. It is typed into cmd.exe, so it has no " or %. */
-export const readBlockFunction =
-  'function Read-Block { $text = New-Object Text.StringBuilder; ' +
-  "while (($line = [Console]::ReadLine()) -ne '.') { if ($null -eq $line) { exit }; [void]$text.Append($line) }; " +
-  '[Text.Encoding]::UTF8.GetString([Convert]::FromBase64String($text.ToString())) }';
+/** Reads and runs `windowsRunner`. It is typed into cmd.exe, so it contains no " or %. */
+export const windowsBootstrap = [
+  "$ErrorActionPreference = 'Stop';",
+  '$global:sequence = 0;',
+  "function Format-Frame($type, $data) { '<{0}:{1}:{2}:{3}:{0}>' -f $global:sequence++, $type, $data, $data.Length };",
+  "function Send-Ready { [Console]::WriteLine((Format-Frame 'ready' '')) };",
+  'function Read-Block {',
+  '$text = New-Object Text.StringBuilder;',
+  "while (($line = [Console]::ReadLine()) -ne '.') {",
+  "if ($null -eq $line) { exit } elseif ($line -eq '?') { Send-Ready } else { [void]$text.Append($line) } };",
+  '[Text.Encoding]::UTF8.GetString([Convert]::FromBase64String($text.ToString())) };',
+  'Send-Ready;',
+  'Invoke-Expression (Read-Block)',
+].join(' ');
 
 /** Runs in the child process. Stdin holds the source and the assignments as comma-separated base64. */
 const loader = `
@@ -23,8 +32,11 @@ try { $HandrailScript = [scriptblock]::Create($source) } catch { $_.Exception.In
 $epilogue = [Environment]::NewLine * 2 + '$global:HandrailSucceeded = $?'
 if ($HandrailScript.Ast.EndBlock.Unnamed) { $HandrailScript = [scriptblock]::Create($source + $epilogue) }
 $global:HandrailSucceeded = $true
-Remove-Variable source, epilogue, assignments, assignment, name, value -ErrorAction Ignore
-& $HandrailScript | Out-Default
+$source = $epilogue = $assignments = $assignment = $name = $value = $null
+# The formatter buffers tables, and an exit discards its buffer unless it is ended explicitly.
+$HandrailOutput = { Out-Default }.GetSteppablePipeline()
+$HandrailOutput.Begin($true)
+try { & $HandrailScript | & { process { $HandrailOutput.Process($_) } } } finally { $HandrailOutput.End() }
 if ($global:HandrailSucceeded) { exit 0 } elseif ($LASTEXITCODE) { exit $LASTEXITCODE } else { exit 1 }
 `;
 
@@ -56,7 +68,6 @@ $groupsPerFrame = [Math]::Max(10, [int]([Console]::WindowWidth / 4) - 10)
 $frameLength = 4 * $groupsPerFrame
 $maxMessageBytes = 3 * $groupsPerFrame * [Math]::Max(20, [Console]::WindowHeight - 4)
 $buffer = New-Object byte[] ([int]($maxMessageBytes / 6))
-$global:sequence = 1
 
 function Read-Acknowledgement {
   while ([Console]::KeyAvailable) {
@@ -72,7 +83,7 @@ function Send-Message($type, $text) {
   $frames = for ($offset = 0; $offset -lt $text.Length; $offset += $frameLength) {
     $data = $text.Substring($offset, [Math]::Min($frameLength, $text.Length - $offset))
     $frameType = if ($offset + $frameLength -lt $text.Length) { 'part' } else { $type }
-    '<{0}:{1}:{2}:{3}:{0}>' -f $global:sequence++, $frameType, $data, $data.Length
+    Format-Frame $frameType $data
   }
   while ($true) {
     [Console]::WriteLine($frames -join [Environment]::NewLine)
