@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFleetStaleSince } from '../features/overview/useFleetStaleSince';
+import { useFleetStaleSince } from '../features/overview/useOverview';
 import { useLastSyncTime } from '../features/sync/useLastSyncTime';
 import { useCurrentTime } from '../records/currentTime';
 import { Banner } from '../ui/Banner';

@@ -11,6 +11,7 @@ import { useUnreadCount } from '../features/notifications/useUnreadCount';
 import { SearchScreen } from '../features/search/SearchScreen';
 import type { TabRoutes } from '../navigation/routes';
 import { Icon, type IconComponent } from '../ui/Icon';
+import { useTheme } from '../ui/theme';
 import { MoreScreen } from './screens/MoreScreen';
 import { OverviewScreen } from './screens/OverviewScreen';
 
@@ -25,6 +26,7 @@ const tabIcons: Record<keyof TabRoutes, IconComponent> = {
 };
 
 export function TabNavigator(): ReactElement {
+  const { colors } = useTheme();
   const unreadCount = useUnreadCount();
   const unreadBadge = {
     tabBarBadge: unreadCount > 99 ? '99+' : unreadCount,
@@ -37,6 +39,8 @@ export function TabNavigator(): ReactElement {
         headerTitleStyle: { fontSize: 28, fontWeight: '700' },
         headerTitleAllowFontScaling: false,
         tabBarAccessibilityLabel: route.name,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarBadgeStyle: { color: colors.onTone },
         tabBarIcon: ({ color }) => <Icon icon={tabIcons[route.name]} color={color} size={24} />,
       })}
     >

@@ -1,3 +1,34 @@
-export function DevicesScreen(): null {
-  return null;
+import { deviceStatuses } from '@handrail/contract';
+import Monitor from 'lucide-react-native/icons/monitor';
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { DeviceList } from '../../records/DeviceList';
+import { deviceStatusLabels, listOptions } from '../../records/labels';
+import { FilterChips } from '../../ui/FilterChips';
+import { Stack } from '../../ui/Stack';
+import { useRecords } from '../../workspace/queries/useRecords';
+
+const statusOptions = [
+  { value: undefined, label: 'All' },
+  ...listOptions(deviceStatuses, deviceStatusLabels),
+];
+
+export function DevicesScreen({ route, navigation }: ScreenProps<'Devices'>): ReactElement {
+  const { customerId, status } = route.params;
+  return (
+    <DeviceList
+      query={useRecords('device', { customerId, status: status && [status] })}
+      empty={{ icon: Monitor, title: status ? 'No device has this status' : 'No devices' }}
+      header={
+        <Stack paddingVertical="xs">
+          <FilterChips
+            label="Status"
+            options={statusOptions}
+            value={status}
+            onChange={(value) => navigation.setParams({ status: value })}
+          />
+        </Stack>
+      }
+    />
+  );
 }

@@ -1,3 +1,18 @@
-export function CustomerRankingScreen(): null {
-  return null;
+import Building from 'lucide-react-native/icons/building';
+import type { ReactElement } from 'react';
+import { CustomerRow } from '../../records/CustomerRow';
+import { RecordList } from '../../records/RecordList';
+import { Screen } from '../../ui/Screen';
+import { usePagedResponse } from '../../workspace/queries/usePagedResponse';
+
+export function CustomerRankingScreen(): ReactElement {
+  return (
+    <Screen scroll={false}>
+      <RecordList
+        query={usePagedResponse('listRankedCustomers', {})}
+        empty={{ icon: Building, title: 'No customer has devices' }}
+        renderRow={(customer) => <CustomerRow customer={customer} />}
+      />
+    </Screen>
+  );
 }

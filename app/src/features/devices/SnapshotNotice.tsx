@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { formatDateTime } from '../../ui/format';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useIsOnline } from '../../workspace/useWorkspaceStatus';
+
+export interface Snapshot<Item> {
+  items: Item[];
+  isLive: boolean;
+  collectedAt: string;
+}
+
+/** Gives the age of a snapshot that was not read from the device just now. */
+export function SnapshotNotice({
+  snapshot,
+}: {
+  snapshot: Snapshot<unknown> | undefined;
+}): ReactElement | null {
+  const isOnline = useIsOnline();
+  if (!snapshot || (snapshot.isLive && isOnline)) return null;
+  return (
+    <Stack paddingHorizontal="lg" paddingVertical="sm">
+      <Text variant="caption">{`As of ${formatDateTime(snapshot.collectedAt)}`}</Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ActionInput, ActionKey } from '@handrail/contract';
+import { useActionLauncher } from '../../navigation/actionLauncher';
+import type { SheetOption } from '../../ui/OptionSheet';
+import { useResponse } from '../../workspace/queries/useResponse';
+import { useIsOnline } from '../../workspace/useWorkspaceStatus';
+
+type ListActionOptions = (
+  actionKeys: readonly ActionKey[],
+  parameters: ActionInput['parameters'],
+) => SheetOption[];
+
+/** Menu options for those of `actionKeys` that the server permits on the device. */
+export function useActionOptions(deviceId: string): ListActionOptions {
+  const launchAction = useActionLauncher();
+  const isOnline = useIsOnline();
+  const permittedActions = useResponse('listDeviceActions', { id: deviceId }).data?.items ?? [];
+  return (actionKeys, parameters) =>
+    permittedActions
+      .filter((action) => actionKeys.some((key) => key === action.key))
+      .map(({ key, label, destructive, unavailableReason }) => ({
+        label,
+        destructive,
+        subtitle: unavailableReason ?? undefined,
+        disabled: !isOnline || unavailableReason !== null,
+        onSelect: () => launchAction({ deviceIds: [deviceId], actionKey: key, parameters }),
+      }));
+}
