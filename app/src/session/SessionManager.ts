@@ -148,7 +148,11 @@ export class SessionManager {
 
   private async openSession(scope: SessionScope, keys: SessionKeys | null): Promise<void> {
     if (!this.signedIn) throw new SessionClosedError();
-    if (!keys) return this.signOut('keyDestroyed');
+    if (!keys) {
+      // The background poll also deletes the keys, along with the poll item, when the server refuses it.
+      const pollItem = await scope.run(() => readPollItem(this.ports));
+      return this.signOut(pollItem ? 'keyDestroyed' : 'revoked');
+    }
     const { expiry } = this.signedIn;
     const session = await scope.runInOrder(() =>
       openActiveSession(this.ports, {
@@ -182,12 +186,10 @@ export class SessionManager {
     this.checkExpiry();
     this.dispatchLockEvent(appState);
     if (appState !== 'active') return;
-    if (this.state.getState().status === 'storageFailed') {
-      // Retrying a failed prompt here would loop, because closing a prompt makes the app active.
-      if (!isLocked(this.lock.getState())) void this.restoreSession();
-    } else if (this.lock.getState().phase === 'unlocked') {
-      this.checkPasscode().catch(() => undefined);
-    }
+    const { phase } = this.lock.getState();
+    if (phase === 'unlocked') this.checkPasscode().catch(() => undefined);
+    // With the lock on a retry would loop, because it prompts, and closing a prompt makes the app active.
+    if (phase === 'disabled' && this.state.getState().status === 'storageFailed') void this.restoreSession();
   }
 
   /** Removing the passcode destroys the stored keys, while those in memory would keep working. */
