@@ -13,6 +13,8 @@ export interface NotificationEvent {
   scope: RecordScope | null;
   /** Narrows the recipients. By default they are all the accounts that may see the target. */
   accountIds?: readonly string[];
+  /** The notification replaces each recipient's older one with the same key, so that reminders do not pile up. */
+  replacesKey?: string;
 }
 
 async function listAdminIds(transaction: DatabaseTransaction): Promise<string[]> {
@@ -33,6 +35,13 @@ export async function createNotifications(
     const viewerIds = scope ? await listViewerIds(transaction, scope) : await listAdminIds(transaction);
     const recipientIds = viewerIds.filter((id) => accountIds?.includes(id) ?? true);
     if (recipientIds.length === 0) continue;
+    if (notification.replacesKey) {
+      await transaction
+        .deleteFrom('notifications')
+        .where('replacesKey', '=', notification.replacesKey)
+        .where('accountId', 'in', recipientIds)
+        .execute();
+    }
     const row = {
       ...notification,
       ...scope,

@@ -14,6 +14,7 @@ create table notifications (
   group_id bigint,
   ticket_id bigint,
   customer_id bigint,
+  replaces_key text,
   search_text text collate "C" not null,
   version integer not null default 1,
   txid xid8 not null default pg_current_xact_id(),
@@ -23,6 +24,7 @@ create table notifications (
 create index on notifications (account_id, created_at, id);
 create index on notifications (device_id) where device_id is not null;
 create index on notifications (ticket_id) where ticket_id is not null;
+create index on notifications (replaces_key, account_id) where replaces_key is not null;
 create index on notifications (txid);
 create trigger track_change before update on notifications for each row execute function track_change();
 create trigger tombstone_deleted after delete on notifications for each row execute function insert_tombstone('notification');

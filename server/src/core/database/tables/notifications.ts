@@ -16,5 +16,6 @@ export interface NotificationTables {
     groupId: string | null;
     ticketId: string | null;
     customerId: string | null;
+    replacesKey: string | null;
   };
 }
