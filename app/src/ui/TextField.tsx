@@ -71,6 +71,7 @@ export function TextField({
             styles.input,
             { color: colors.text },
             inputProps.multiline && styles.multiline,
+            inputProps.multiline && !hideLabel && styles.textArea,
             mono && monospaceStyle,
           ]}
         />
@@ -112,5 +113,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontSize: 16,
   },
-  multiline: { minHeight: 88, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: { maxHeight: 220, textAlignVertical: 'top' },
+  textArea: { minHeight: 88 },
 });
