@@ -20,3 +20,8 @@ export const recordSchemas = {
 };
 
 export type RecordsByKind = { [Kind in RecordKind]: z.output<(typeof recordSchemas)[Kind]> };
+
+/** The other kinds are listed newest first. */
+export function isSortedByName(kind: RecordKind): boolean {
+  return kind === 'device' || kind === 'customer';
+}

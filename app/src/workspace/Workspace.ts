@@ -4,6 +4,7 @@ import { createContext, use } from 'react';
 import type { StoreApi } from 'zustand/vanilla';
 import type { CallEndpoint } from '../session/ActiveSession';
 import type { RecordStore } from './store/RecordStore';
+import type { SyncState } from './sync/syncNextPage';
 
 export type Connection = 'online' | 'noNetwork' | 'unreachable' | 'demo';
 
@@ -11,6 +12,8 @@ export interface WorkspaceStatus {
   connection: Connection;
   /** The last write to the store failed, most likely because the phone's storage is full. */
   hasStoreFailed: boolean;
+  /** Absent in the demo, and until the first page of the first sync has been saved. */
+  sync?: SyncState | null;
 }
 
 /** What screens read and write: the data of one session, or of the demo. */
@@ -21,7 +24,7 @@ export interface Workspace {
   queryClient: QueryClient;
   /** Also saves the records in the response to the store. In the demo it rejects without sending. */
   callEndpoint: CallEndpoint;
-  /** Checks the connection, then refreshes what is on screen. Never rejects. */
+  /** Checks the connection, refreshes what is on screen and starts a sync. Never rejects. */
   refresh(): Promise<void>;
   /** Starts the workspace's timers and subscriptions, and returns the function that stops them. */
   start(): () => void;

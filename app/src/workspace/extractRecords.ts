@@ -4,6 +4,10 @@ import type { KindedRecord } from './store/RecordStore';
 
 /** Finds the records in a response, wherever its schema uses or extends a record's schema. */
 export function extractRecords(schema: unknown, value: unknown): KindedRecord[] {
+  if (typeof value !== 'object' || value === null) return [];
+  if (schema instanceof z.ZodNullable || schema instanceof z.ZodOptional) {
+    return extractRecords(schema.unwrap(), value);
+  }
   if (schema instanceof z.ZodArray) {
     return (value as unknown[]).flatMap((element) => extractRecords(schema.element, element));
   }
@@ -14,8 +18,9 @@ export function extractRecords(schema: unknown, value: unknown): KindedRecord[] 
   const kind = recordKinds.find(
     (candidate) => recordSchemas[candidate].shape.version === schema.shape.version,
   );
-  if (!kind)
+  if (!kind) {
     return Object.entries(schema.shape).flatMap(([name, child]) => extractRecords(child, fields[name]));
+  }
 
   const record = schema === recordSchemas[kind] ? value : recordSchemas[kind].parse(value);
   return [{ kind, record } as KindedRecord];

@@ -3,21 +3,27 @@ import { createStore } from 'zustand/vanilla';
 import type { Ports } from '../ports/Ports';
 import type { ActiveSession, CallEndpoint } from '../session/ActiveSession';
 import { UnreachableError } from '../session/errors';
-import { extractRecords } from './extractRecords';
+import { createStoringCaller } from './createStoringCaller';
 import { openStore } from './openStore';
+import { monitorWrites } from './store/monitorWrites';
+import { createSynchronizer } from './sync/createSynchronizer';
+import { loadSyncState } from './sync/syncNextPage';
 import type { Workspace, WorkspaceStatus } from './Workspace';
 
 const reconnectIntervalMs = 5000;
+const syncIntervalMs = 15_000;
 
 export async function openWorkspace(
   session: ActiveSession,
-  { connectivity, lifecycle }: Ports,
+  { clock, connectivity, lifecycle, settings }: Ports,
 ): Promise<Workspace> {
-  const { store, queryClient } = await openStore(session.database);
   const status = createStore<WorkspaceStatus>(() => ({
     connection: connectivity.isConnected() ? 'online' : 'noNetwork',
     hasStoreFailed: false,
   }));
+  const database = monitorWrites(session.database, (hasStoreFailed) => status.setState({ hasStoreFailed }));
+  const { store, queryClient } = await openStore(database, settings.appVersion);
+  status.setState({ sync: await loadSyncState(store) });
 
   async function trackConnection<Result>(request: Promise<Result>): Promise<Result> {
     try {
@@ -35,40 +41,60 @@ export async function openWorkspace(
     }
   }
 
-  const callEndpoint: CallEndpoint = async (name, input, options) => {
-    const response = await trackConnection(session.callEndpoint(name, input, options));
-    // The server has acted, so a failure to store its answer must not fail the call.
-    await store.saveRecords(extractRecords(endpoints[name].response, response)).catch(() => {
-      status.setState({ hasStoreFailed: true });
-    });
-    return response;
-  };
-
-  async function checkConnection(): Promise<void> {
+  async function refreshProfile(): Promise<void> {
     await trackConnection(session.refreshProfile()).catch(() => undefined);
   }
 
+  const callAndStore = createStoringCaller(
+    (name, input, options) => trackConnection(session.callEndpoint(name, input, options)),
+    store,
+  );
+  const synchronize = createSynchronizer(
+    { store, clock, callEndpoint: callAndStore, onReset: () => void refreshProfile() },
+    (sync) => status.setState({ sync }),
+  );
+
+  const callEndpoint: CallEndpoint = async (name, input, options) => {
+    const response = await callAndStore(name, input, options);
+    // A write also changes records that are not in its answer, as resolving an alert does to its device.
+    if (endpoints[name].method !== 'GET') void synchronize();
+    return response;
+  };
+
   async function refresh(): Promise<void> {
-    await Promise.all([checkConnection(), queryClient.invalidateQueries({ queryKey: ['server'] })]);
+    void synchronize();
+    await Promise.all([refreshProfile(), queryClient.invalidateQueries({ queryKey: ['server'] })]);
+  }
+
+  function repeatWhile(
+    connection: WorkspaceStatus['connection'],
+    intervalMs: number,
+    task: () => Promise<void>,
+  ): () => void {
+    const timer = setInterval(() => {
+      if (lifecycle.getState() === 'active' && status.getState().connection === connection) void task();
+    }, intervalMs);
+    return () => clearInterval(timer);
   }
 
   function start(): () => void {
-    void checkConnection();
-    const reconnectTimer = setInterval(() => {
-      if (status.getState().connection === 'unreachable') void checkConnection();
-    }, reconnectIntervalMs);
-    const unsubscribeFromNetwork = connectivity.subscribe((isConnected) => {
-      if (isConnected) void refresh();
-      else status.setState({ connection: 'noNetwork' });
-    });
-    const unsubscribeFromLifecycle = lifecycle.subscribe((state) => {
-      if (state === 'active') void refresh();
-    });
-    return () => {
-      clearInterval(reconnectTimer);
-      unsubscribeFromNetwork();
-      unsubscribeFromLifecycle();
-    };
+    void refreshProfile();
+    void synchronize();
+    const cleanups = [
+      repeatWhile('online', syncIntervalMs, synchronize),
+      repeatWhile('unreachable', reconnectIntervalMs, refreshProfile),
+      status.subscribe(({ connection }, previous) => {
+        if (connection === 'online' && previous.connection === 'unreachable') void synchronize();
+      }),
+      connectivity.subscribe((isConnected) => {
+        if (isConnected) void refresh();
+        else status.setState({ connection: 'noNetwork' });
+      }),
+      lifecycle.subscribe((state) => {
+        if (state === 'active') void refresh();
+      }),
+    ];
+    return () => cleanups.forEach((cleanup) => cleanup());
   }
 
   return { profile: session.profile, status, store, queryClient, callEndpoint, refresh, start };

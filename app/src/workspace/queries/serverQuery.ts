@@ -1,29 +1,18 @@
-import {
-  ApiError,
-  buildRequest,
-  type EndpointInput,
-  type EndpointName,
-  type EndpointResponse,
-} from '@handrail/contract';
+import type { EndpointInput, EndpointName, EndpointResponse } from '@handrail/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getRequestPath, isAccessLost, storeResponse } from '../requests';
 import { useIsOnline } from '../useWorkspaceStatus';
 import { useWorkspace } from '../Workspace';
 import { useIsScreenFocused } from './useIsScreenFocused';
+
+export { getRequestPath, isAccessLost };
 
 export interface ServerQueryOptions<Data> {
   enabled?: boolean;
   /** Polls while the screen is focused. Return false to stop. */
   getPollIntervalMs?: (data: Data | undefined) => number | false;
-}
-
-/** Identifies a read, both in the query cache and among the stored responses. */
-export function getRequestPath<Name extends EndpointName>(name: Name, input: EndpointInput<Name>): string {
-  return buildRequest(name, input, { baseUrl: '' }).url;
-}
-
-/** True when the server no longer lets this person read the data, so the stored copy must go too. */
-export function isAccessLost(error: unknown): boolean {
-  return error instanceof ApiError && (error.status === 403 || error.status === 404);
+  /** Saves each answer under its request path, for use offline. */
+  storesResponse?: boolean;
 }
 
 /** A covered screen makes no requests, and refreshes when it is focused again. */
@@ -39,13 +28,17 @@ export function useServerQueryDefaults(enabled = true): {
 export function useServerQuery<Name extends EndpointName>(
   name: Name,
   input: EndpointInput<Name>,
-  { enabled, getPollIntervalMs }: ServerQueryOptions<EndpointResponse<Name>> = {},
+  { enabled, getPollIntervalMs, storesResponse }: ServerQueryOptions<EndpointResponse<Name>> = {},
 ): UseQueryResult<EndpointResponse<Name>> {
-  const { callEndpoint } = useWorkspace();
+  const { callEndpoint, store } = useWorkspace();
+  const path = getRequestPath(name, input);
   return useQuery<EndpointResponse<Name>>({
     ...useServerQueryDefaults(enabled),
-    queryKey: ['server', getRequestPath(name, input)],
-    queryFn: () => callEndpoint(name, input),
+    queryKey: ['server', path],
+    queryFn() {
+      const request = callEndpoint(name, input);
+      return storesResponse ? storeResponse(store, path, request) : request;
+    },
     refetchInterval: ({ state }) => getPollIntervalMs?.(state.data) ?? false,
   });
 }

@@ -1,9 +1,10 @@
 import type { EndpointInput, EndpointName, EndpointResponse, Page } from '@handrail/contract';
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { getRequestPath, storeResponse } from '../requests';
 import { useIsOnline } from '../useWorkspaceStatus';
 import { useWorkspace } from '../Workspace';
 import { mapQuery, type ListQuery } from './Query';
-import { getRequestPath, useServerQueryDefaults, type ServerQueryOptions } from './serverQuery';
+import { useServerQueryDefaults, type ServerQueryOptions } from './serverQuery';
 import { useStoredFallback } from './useResponse';
 
 type PagedEndpointName = {
@@ -21,28 +22,31 @@ function joinPages<Item>({ pages }: { pages: Page<Item>[] }): Page<Item> {
 export function useServerPages<Name extends PagedEndpointName>(
   name: Name,
   input: EndpointInput<Name>,
-  { enabled, getPollIntervalMs }: ServerQueryOptions<Page<PageItem<Name>>> = {},
+  { enabled, getPollIntervalMs, storesResponse }: ServerQueryOptions<Page<PageItem<Name>>> = {},
 ): UseInfiniteQueryResult<Page<PageItem<Name>>> {
-  const { callEndpoint } = useWorkspace();
+  const { callEndpoint, store } = useWorkspace();
+  const path = getRequestPath(name, input);
   return useInfiniteQuery({
     ...useServerQueryDefaults(enabled),
-    queryKey: ['server', getRequestPath(name, input), 'pages'],
+    queryKey: ['server', path, 'pages'],
     initialPageParam: undefined as string | undefined,
-    queryFn: async ({ pageParam: cursor }) =>
-      (await callEndpoint(name, { ...input, cursor })) as Page<PageItem<Name>>,
+    queryFn({ pageParam: cursor }) {
+      const request = callEndpoint(name, { ...input, cursor }) as Promise<Page<PageItem<Name>>>;
+      return storesResponse && !cursor ? storeResponse(store, path, request) : request;
+    },
     getNextPageParam: (page) => page.nextCursor,
     refetchInterval: ({ state }) => getPollIntervalMs?.(state.data && joinPages(state.data)) ?? false,
     select: joinPages<PageItem<Name>>,
   });
 }
 
-/** Reads a paged endpoint whose order or members the store cannot derive from its records. */
+/** Reads a paged endpoint whose order or members the store cannot derive from its records. Stores the first page. */
 export function usePagedResponse<Name extends PagedEndpointName>(
   name: Name,
   input: EndpointInput<Name>,
   options?: ServerQueryOptions<Page<PageItem<Name>>>,
 ): ListQuery<PageItem<Name>> {
-  const server = useServerPages(name, input, options);
+  const server = useServerPages(name, input, { ...options, storesResponse: true });
   const canLoadMore = useIsOnline() && server.hasNextPage;
   return {
     ...mapQuery(useStoredFallback(getRequestPath(name, input), server), (page) => page.items),

@@ -42,7 +42,7 @@ export function useRecords<Kind extends RecordKind>(
   });
 
   const fetched = server.data?.items as RecordsByKind[Kind][] | undefined;
-  const records = hasStoreFailed ? (fetched ?? stored.data) : stored.data;
+  const records = hasStoreFailed ? (fetched ?? stored.data) : (stored.data ?? fetched);
   // An empty store proves nothing until the server has answered.
   const isUnconfirmed = !records?.length && !fetched && (server.isLoading || server.isError);
 

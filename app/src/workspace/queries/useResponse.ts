@@ -1,21 +1,16 @@
 import type { EndpointInput, EndpointName, EndpointResponse } from '@handrail/contract';
-import { useEffect } from 'react';
-import { useWorkspace } from '../Workspace';
+import { getRequestPath, isAccessLost } from '../requests';
 import type { Query } from './Query';
-import { getRequestPath, isAccessLost, useServerQuery, type ServerQueryOptions } from './serverQuery';
+import { useServerQuery, type ServerQueryOptions } from './serverQuery';
 import { useStoreQuery } from './useStoreQuery';
 
-/** Keeps the server's latest answer for `path` in the store, and uses the stored one until there is one. */
+/** Uses the stored response for `path` until the server has answered. */
 export function useStoredFallback<Data>(path: string, server: Query<Data>): Query<Data> {
-  const { store, status } = useWorkspace();
-  const stored = useStoreQuery(['response', path], () => store.getResponse(path) as Promise<Data | null>);
-  const latest = isAccessLost(server.error) ? null : server.data;
-  useEffect(() => {
-    if (latest !== undefined)
-      store.saveResponse(path, latest).catch(() => status.setState({ hasStoreFailed: true }));
-  }, [store, status, path, latest]);
-
-  const data = (latest === undefined ? stored.data : latest) ?? undefined;
+  const stored = useStoreQuery(
+    ['response', path],
+    (store) => store.getResponse(path) as Promise<Data | null>,
+  );
+  const data = isAccessLost(server.error) ? undefined : (server.data ?? stored.data ?? undefined);
   return {
     data,
     isLoading: data === undefined && (stored.isPending || server.isLoading),
@@ -31,6 +26,6 @@ export function useResponse<Name extends EndpointName>(
 ): Query<EndpointResponse<Name>> {
   return useStoredFallback<EndpointResponse<Name>>(
     getRequestPath(name, input),
-    useServerQuery(name, input, options),
+    useServerQuery(name, input, { ...options, storesResponse: true }),
   );
 }

@@ -1,44 +1,44 @@
-import {
-  buildSearchText,
-  foldText,
-  type RecordKind,
-  type RecordsByKind,
-  type Searchable,
-} from '@handrail/contract';
+import { recordKinds, type RecordKind, type RecordsByKind } from '@handrail/contract';
 import type { Database, SqlStatement } from '../../ports/database';
+import {
+  buildPruneStatements,
+  buildRecordDeletions,
+  unconfirmedDeletions,
+  unconfirmedRecords,
+} from './deleteStatements';
+import {
+  buildCountQuery,
+  buildListQuery,
+  buildSearchQuery,
+  buildUpsert,
+  type KindedRecord,
+  type RecordFilter,
+} from './recordStatements';
+import { listMentionKeys, parseDraftOwner, type RecordReference } from './references';
 
-/** Each key is a field of the record. An array matches any of its values, and `none` matches null. */
-export type RecordFilter = Record<string, string | readonly string[] | undefined>;
-
-export type KindedRecord = { [Kind in RecordKind]: { kind: Kind; record: RecordsByKind[Kind] } }[RecordKind];
+export type { KindedRecord, RecordFilter };
 
 /** What a write changed. Reads are keyed by the same topics. */
-export type StoreTopic = RecordKind | 'local';
+export type StoreTopic = RecordKind | 'local' | 'response';
 
-function buildSortKey({ record }: KindedRecord): string {
-  const sortValue =
-    'name' in record ? foldText(record.name) : 'updatedAt' in record ? record.updatedAt : record.createdAt;
-  return `${sortValue}\n${record.id.padStart(18, '0')}`;
-}
-
-function buildUpsert(entry: KindedRecord): SqlStatement {
-  const { kind, record } = entry;
-  const searchText = buildSearchText(kind, record as unknown as Searchable<RecordKind>);
-  return {
-    sql: `insert into records (kind, id, version, sort_key, search_text, json) values (?, ?, ?, ?, ?, ?)
-      on conflict do update set version = excluded.version, sort_key = excluded.sort_key,
-        search_text = excluded.search_text, json = excluded.json
-      where excluded.version >= version`,
-    parameters: [kind, record.id, record.version, buildSortKey(entry), searchText, JSON.stringify(record)],
-  };
+interface StoreListener {
+  onChange(topic: StoreTopic, path?: string): Promise<unknown>;
+  /** Data was deleted that the person may no longer see, so copies of it in memory must go too. */
+  onRemoval(): void;
 }
 
 /** The phone's copy of the server's records and responses, and the values that only the phone has. */
 export class RecordStore {
+  private removalSequence = 0;
+  private pruneSequence: number;
+
   constructor(
     private readonly database: Database,
-    private readonly onChange: (topics: StoreTopic[]) => Promise<unknown>,
-  ) {}
+    private lastSequence: number,
+    private readonly listener: StoreListener,
+  ) {
+    this.pruneSequence = lastSequence;
+  }
 
   /** In the order of `ids`, without those that are not stored. */
   getRecords<Kind extends RecordKind>(kind: Kind, ids: readonly string[]): Promise<RecordsByKind[Kind][]> {
@@ -55,61 +55,118 @@ export class RecordStore {
     filter: RecordFilter,
     limit: number,
   ): Promise<RecordsByKind[Kind][]> {
-    const conditions = ['kind = ?', `json ->> 'removedAt' is null`];
-    const parameters: string[] = [kind];
-    for (const [field, value] of Object.entries(filter)) {
-      if (value === undefined) continue;
-      const values = value === 'none' ? [] : [value].flat();
-      conditions.push(
-        `json ->> '${field}' ${value === 'none' ? 'is null' : `in (${values.map(() => '?').join()})`}`,
-      );
-      parameters.push(...values);
-    }
-    const direction = kind === 'device' || kind === 'customer' ? 'asc' : 'desc';
-    return this.selectJson({
-      sql: `select json from records where ${conditions.join(' and ')} order by sort_key ${direction} limit ?`,
-      parameters: [...parameters, limit],
-    });
+    return this.selectJson(buildListQuery(kind, filter, limit));
   }
 
-  /** A record older than the stored version is ignored. */
-  async saveRecords(entries: readonly KindedRecord[]): Promise<void> {
+  /** In the order of the search endpoint. */
+  searchRecords<Kind extends RecordKind>(
+    kind: Kind,
+    query: string,
+    limit: number,
+  ): Promise<RecordsByKind[Kind][]> {
+    return this.selectJson(buildSearchQuery(kind, query, limit));
+  }
+
+  async countRecords(kind: RecordKind, filter: RecordFilter): Promise<number> {
+    const [row] = await this.database.selectRows<{ count: number }>(buildCountQuery(kind, filter));
+    return row?.count ?? 0;
+  }
+
+  /** A logical clock. Take a value before sending a request, to order its answer against later writes. */
+  takeSequence(): number {
+    this.lastSequence += 1;
+    return this.lastSequence;
+  }
+
+  /** If true, an answer to a request sent at `sequence` may hold a removed record, and must not be saved. */
+  hasRemovedSince(sequence: number): boolean {
+    return this.removalSequence > sequence;
+  }
+
+  /** A record older than the stored one is ignored. */
+  async saveRecords(entries: readonly KindedRecord[], sequence = this.takeSequence()): Promise<void> {
     if (entries.length === 0) return;
-    await this.database.executeBatch(entries.map(buildUpsert));
-    await this.onChange([...new Set(entries.map(({ kind }) => kind))]);
-  }
-
-  async deleteRecord(kind: RecordKind, id: string): Promise<void> {
     await this.database.executeBatch([
-      { sql: 'delete from records where kind = ? and id = ?', parameters: [kind, id] },
-      { sql: `delete from responses where path || '/' glob ?`, parameters: [`/${kind}s/${id}[/?]*`] },
+      buildUpsert(entries, sequence),
+      { sql: 'update store_state set last_sequence = ?', parameters: [this.lastSequence] },
     ]);
-    await this.onChange([kind]);
+    await this.notifyChange(entries.map(({ kind }) => kind));
   }
 
-  async getResponse(path: string): Promise<unknown> {
-    const [response] = await this.selectJson({
-      sql: 'select json from responses where path = ?',
-      parameters: [path],
-    });
-    return response ?? null;
+  deleteRecord(kind: RecordKind, id: string): Promise<void> {
+    return this.deleteRecords([{ kind, id }]);
   }
 
-  saveResponse(path: string, response: unknown): Promise<void> {
-    return this.database.executeBatch([
+  /** Also deletes the records' drafts, and every stored response that may name one of them. */
+  async deleteRecords(references: readonly RecordReference[]): Promise<void> {
+    if (references.length === 0) return;
+    this.removalSequence = this.takeSequence();
+    await this.database.executeBatch(buildRecordDeletions(references));
+    await this.notifyRemoval();
+  }
+
+  /** Records stay readable, but `finishFullSync` deletes those that have not been saved again. */
+  async beginFullSync({ keepsResponses }: { keepsResponses: boolean }): Promise<void> {
+    const sequence = this.takeSequence();
+    this.removalSequence = sequence;
+    await this.database.executeBatch([
       {
-        sql: 'insert or replace into responses (path, json) values (?, ?)',
-        parameters: [path, JSON.stringify(response)],
+        sql: 'update store_state set last_sequence = ?, full_sync_sequence = ?',
+        parameters: [sequence, sequence],
       },
+      ...(keepsResponses ? [] : [{ sql: 'delete from responses' }]),
+    ]);
+    if (!keepsResponses) await this.notifyRemoval();
+  }
+
+  async finishFullSync(): Promise<void> {
+    const rows = await this.database.selectRows({ sql: `select 1 from ${unconfirmedRecords} limit 1` });
+    if (rows.length === 0) return;
+    await this.database.executeBatch(unconfirmedDeletions);
+    await this.notifyRemoval();
+  }
+
+  /** Dropped together with the records that it describes. */
+  getSyncState(): Promise<unknown> {
+    return this.selectValue({
+      sql: 'select sync_state as json from store_state where sync_state is not null',
+    });
+  }
+
+  saveSyncState(state: unknown): Promise<void> {
+    return this.database.executeBatch([
+      { sql: 'update store_state set sync_state = ?', parameters: [JSON.stringify(state)] },
     ]);
   }
 
-  async getLocalValue(key: string): Promise<unknown> {
-    const [value] = await this.selectJson({
-      sql: 'select json from local_values where key = ?',
-      parameters: [key],
+  getResponse(path: string): Promise<unknown> {
+    return this.selectValue({ sql: 'select json from responses where path = ?', parameters: [path] });
+  }
+
+  async listRecentResponsePaths(maxAgeSeconds: number): Promise<string[]> {
+    const rows = await this.database.selectRows<{ path: string }>({
+      sql: 'select path from responses where abs(unixepoch() - saved_at) < ?',
+      parameters: [maxAgeSeconds],
     });
-    return value ?? null;
+    return rows.map(({ path }) => path);
+  }
+
+  /** Null deletes the response. */
+  async saveResponse(path: string, response: unknown): Promise<void> {
+    const json = JSON.stringify(response);
+    await this.database.executeBatch([
+      response === null
+        ? { sql: 'delete from responses where path = ?', parameters: [path] }
+        : {
+            sql: 'insert or replace into responses (path, mention_keys, json) values (?, ?, ?)',
+            parameters: [path, JSON.stringify(listMentionKeys(path, json)), json],
+          },
+    ]);
+    await this.listener.onChange('response', path);
+  }
+
+  getLocalValue(key: string): Promise<unknown> {
+    return this.selectValue({ sql: 'select json from local_values where key = ?', parameters: [key] });
   }
 
   /** Null deletes the value. */
@@ -122,7 +179,33 @@ export class RecordStore {
             parameters: [key, JSON.stringify(value)],
           },
     ]);
-    await this.onChange(['local']);
+    await this.listener.onChange('local');
+  }
+
+  async listDraftOwners(): Promise<RecordReference[]> {
+    const rows = await this.database.selectRows<{ key: string }>({ sql: 'select key from local_values' });
+    return rows.flatMap(({ key }) => parseDraftOwner(key) ?? []);
+  }
+
+  /** Deletes the oldest history and responses, but no record that was saved since the previous call. */
+  async pruneOldData(): Promise<void> {
+    const maxSequence = this.pruneSequence;
+    this.pruneSequence = this.lastSequence;
+    await this.database.executeBatch(buildPruneStatements(maxSequence));
+  }
+
+  private async notifyChange(topics: readonly StoreTopic[]): Promise<void> {
+    await Promise.all([...new Set(topics)].map((topic) => this.listener.onChange(topic)));
+  }
+
+  private notifyRemoval(): Promise<void> {
+    this.listener.onRemoval();
+    return this.notifyChange([...recordKinds, 'response']);
+  }
+
+  private async selectValue(statement: SqlStatement): Promise<unknown> {
+    const [value] = await this.selectJson(statement);
+    return value ?? null;
   }
 
   private async selectJson<Value>(statement: SqlStatement): Promise<Value[]> {

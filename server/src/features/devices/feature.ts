@@ -4,6 +4,7 @@ import { selectRecord } from '../../core/database/recordQuery';
 import { selectPage } from '../../core/database/selectPage';
 import type { Feature } from '../../core/feature';
 import type { Services } from '../../core/services';
+import { searchRecords } from '../search/searchRecords';
 import { createDetailHandlers } from './deviceDetails';
 import { selectDevices } from './selectDevices';
 
@@ -12,12 +13,14 @@ export function createDevicesFeature(services: Services): Feature<typeof deviceE
   return {
     handlers: {
       ...createDetailHandlers(services),
-      listDevices: ({ customerId, status, ...page }, { actor }) =>
-        selectPage(
-          selectDevices(database, actor).where(matchesFilter({ customerId, status, removedAt: null })),
-          page,
-          { name: 'devices.sortName', id: 'devices.id' },
-        ),
+      listDevices: ({ query, customerId, status, ...page }, { actor }) =>
+        query
+          ? searchRecords(database, actor, 'device', { ...page, query, filter: { customerId, status } })
+          : selectPage(
+              selectDevices(database, actor).where(matchesFilter({ customerId, status, removedAt: null })),
+              page,
+              { name: 'devices.sortName', id: 'devices.id' },
+            ),
       getDevice: ({ id }, { actor }) => selectRecord(selectDevices(database, actor), id),
     },
   };

@@ -1,1 +1,5 @@
-export type SearchTables = Record<never, never>;
+import type { Generated } from 'kysely';
+
+export interface SearchTables {
+  accessRevisions: { accountId: string; accessVersion: string; revision: Generated<number> };
+}

@@ -1,0 +1,129 @@
+import { isSortedByName, type ParsedQuery, type RankRule, type RecordKind } from '@handrail/contract';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Actor } from '../../core/access/Actor';
+import type { Database, Tables } from '../../core/database/database';
+import { selectRecordsOfKind } from '../sync/selectRecordsOfKind';
+import { buildIndexCondition, computeRank, containsWords, usesPrefixLookup } from './conditions';
+
+export interface Match {
+  rank: number;
+  sortKey: string;
+  id: string;
+}
+
+type MatchQuery = SelectQueryBuilder<Tables, never, Match>;
+
+const sortColumnsByKind: Record<RecordKind, string> = {
+  device: 'sortName',
+  customer: 'searchText',
+  alert: 'createdAt',
+  ticket: 'updatedAt',
+  job: 'createdAt',
+  notification: 'createdAt',
+};
+
+/** When at least one row in this many matches, reading in list order is cheaper than the search index. */
+const scannedRowsPerMatch = 100;
+
+/** Finds the matches of one query among the records of one kind, at a cost that does not grow with their number. */
+export class MatchFinder {
+  private readonly table: RawBuilder<unknown>;
+  private readonly sortKey: RawBuilder<string>;
+  private readonly listOrder: RawBuilder<unknown>;
+  private readonly matches: MatchQuery;
+
+  constructor(
+    private readonly database: Database,
+    actor: Actor,
+    private readonly kind: RecordKind,
+    private readonly query: ParsedQuery,
+    filter: RawBuilder<boolean>,
+  ) {
+    // Notifications are indexed in list order only within an account.
+    this.table =
+      kind === 'notification'
+        ? sql`(select * from notifications where account_id = ${actor.id})`
+        : sql.table(`${kind}s`);
+    this.sortKey = sql.ref(sortColumnsByKind[kind]);
+    this.listOrder = isSortedByName(kind) ? sql`sort_key, id` : sql`sort_key desc, id desc`;
+    this.matches = selectRecordsOfKind(database, actor, kind)
+      .clearSelect()
+      .select([computeRank(query).as('rank'), this.sortKey.as('sortKey'), sql<string>`id`.as('id')])
+      .where(filter)
+      .where(containsWords(query));
+  }
+
+  /** The best matches that follow `after`, in order. */
+  async findMatches(after: Match | undefined, limit: number): Promise<Match[]> {
+    const found: Match[] = [];
+    for (const [rank, { rule }] of [...this.query.ranks.entries()].slice(after?.rank)) {
+      const isAfterCursor = after?.rank === rank ? this.isAfter(after) : sql<boolean>`true`;
+      found.push(...(await this.findInRank(rank, rule, isAfterCursor, limit - found.length)));
+      if (found.length === limit) break;
+    }
+    return found;
+  }
+
+  private isAfter({ sortKey, id }: Match): RawBuilder<boolean> {
+    return sql`(${this.sortKey}, id) ${isSortedByName(this.kind) ? sql`>` : sql`<`} (${sortKey}, ${id})`;
+  }
+
+  private async findInRank(
+    rank: number,
+    rule: RankRule,
+    isAfterCursor: RawBuilder<boolean>,
+    limit: number,
+  ): Promise<Match[]> {
+    const matches = this.matches.where(computeRank(this.query), '=', rank).where(isAfterCursor);
+    const indexedMatches = matches.where(buildIndexCondition(rule, this.query));
+    // Customers are few enough to need no search index.
+    if (this.kind === 'customer') return this.execute(this.sortMatches(matches, limit));
+    if (rule === 'startsName') return indexedMatches.orderBy(this.listOrder).limit(limit).execute();
+
+    const firstMatches = await this.scanFirstRows(matches, isAfterCursor, limit);
+    if (firstMatches.length === limit) return firstMatches;
+    const canReadByWeek = !isSortedByName(this.kind) && !usesPrefixLookup(rule, this.query);
+    return this.execute(
+      canReadByWeek
+        ? this.readByWeek(indexedMatches, isAfterCursor, limit)
+        : this.sortMatches(indexedMatches, limit),
+    );
+  }
+
+  private scanFirstRows(
+    matches: MatchQuery,
+    isAfterCursor: RawBuilder<boolean>,
+    limit: number,
+  ): Promise<Match[]> {
+    const firstRows = sql`select ${this.sortKey} as sort_key from ${this.table} as source
+      where ${isAfterCursor} order by ${this.listOrder} limit ${limit * scannedRowsPerMatch}`;
+    const boundedMatches = matches.where(
+      sql<boolean>`${this.sortKey} between (select low from bounds) and (select high from bounds)`,
+    );
+    return this.execute(sql`
+      with bounds as (select min(sort_key) as low, max(sort_key) as high from (${firstRows}) as first_rows)
+      ${this.sortMatches(boundedMatches, limit)}`);
+  }
+
+  /** Stops at the newest week that fills the page. A lateral join keeps the order of its weeks. */
+  private readByWeek(
+    matches: MatchQuery,
+    isAfterCursor: RawBuilder<boolean>,
+    limit: number,
+  ): RawBuilder<Match> {
+    const weekMatches = matches.where(sql<boolean>`array[get_week_number(${this.sortKey})] @> array[week]`);
+    return sql`select matches.* from (
+        select generate_series(get_week_number(max(${this.sortKey})), get_week_number(min(${this.sortKey})), -1) as week
+        from ${this.table} as source where ${isAfterCursor}
+      ) as weeks, lateral (${this.sortMatches(weekMatches, limit)}) as matches limit ${limit}`;
+  }
+
+  /** OFFSET 0 hides the order from the planner, which could otherwise scan the whole table in that order. */
+  private sortMatches(matches: MatchQuery, limit: number): RawBuilder<Match> {
+    return sql`select * from ${matches.offset(sql.lit(0))} as unsorted order by ${this.listOrder} limit ${limit}`;
+  }
+
+  private async execute(query: RawBuilder<Match>): Promise<Match[]> {
+    return (await query.execute(this.database)).rows;
+  }
+}

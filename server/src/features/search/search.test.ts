@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import { expect } from 'vitest';
+import { createWorkspaceTest } from '../../../test/fixtures';
+import { listAllPages } from '../../../test/listAllPages';
+import { insertAlert, insertJob, insertTicket } from '../../../test/records';
+
+const test = createWorkspaceTest({ fleetSize: 14, hasBackgroundWork: false });
+
+test('a group holds five matches and a cursor for the rest', async ({ workspace: { technician } }) => {
+  const { devices } = await technician.search({ query: 'srv-' });
+  const rest = await technician.search({ query: 'srv-', kind: 'device', cursor: devices.nextCursor! });
+
+  expect(devices.items).toHaveLength(5);
+  expect(rest.devices).toMatchObject({ items: [{ name: 'SRV-WEB-01' }], nextCursor: null });
+});
+
+test("another customer's records are not found", async ({ workspace }) => {
+  const device = await workspace.findDevice('RECEPTION-01');
+  await insertAlert(workspace, device);
+  await insertJob(workspace, device);
+  await insertTicket(workspace, device, { subject: 'Reception printer' });
+  const countMatches = async (account: typeof workspace.admin) =>
+    Object.values(await account.search({ query: 'reception' })).flatMap<unknown>(({ items }) => items).length;
+
+  expect(await countMatches(workspace.technician)).toBe(4);
+  expect(await countMatches(workspace.helpdesk)).toBe(0);
+});
+
+test('a device that has left the fleet is not found', async ({ workspace }) => {
+  workspace.fleet.controls.removeDevice((await workspace.findDevice('SRV-DC-01')).fleetId);
+  await workspace.reconcile();
+
+  expect((await workspace.technician.search({ query: 'srv-dc' })).devices.items).toEqual([]);
+});
+
+test('the device list applies its filters to a query', async ({ workspace }) => {
+  const { customerId } = await workspace.findDevice('RECEPTION-01');
+  const { items } = await workspace.technician.listDevices({ query: 'server01', customerId });
+
+  expect(items).toMatchObject([{ name: 'SERVER01', customerName: 'Contoso Legal' }]);
+});
+
+test.for(['recent', 'early', 'rl', 'sparse'])(
+  'pages of "%s" hold each match once, newest first',
+  async (query, { workspace }) => {
+    const { database, technician } = workspace;
+    const { id, groupId } = await workspace.findDevice('SRV-DC-01');
+    // More rows than a search reads in list order, several to a timestamp, over many weeks.
+    await sql`insert into alerts (device_id, group_id, cause, severity, state, title, search_text, created_at)
+    select ${id}, ${groupId}, 'cpu', 'warning', 'resolved', title, title || ' fault' || chr(10), now() - age / 3 * interval '2 hours'
+    from generate_series(1, 2000) as age,
+      coalesce(case when age % 97 = 0 then 'sparse' when age < 30 then 'recent' when age > 1970 then 'early' end, 'other') as title`.execute(
+      database,
+    );
+    const expected = await database
+      .selectFrom('alerts')
+      .select('id')
+      .where('title', 'like', `%${query}%`)
+      .orderBy('createdAt', 'desc')
+      .orderBy('id', 'desc')
+      .execute();
+
+    const found = await listAllPages(
+      async (cursor) => (await technician.search({ query, kind: 'alert', cursor })).alerts,
+    );
+
+    expect(expected.length).toBeGreaterThan(15);
+    expect(found).toMatchObject(expected);
+  },
+);
+
+test.for([
+  { field: 'query', input: { query: ' a ' } },
+  { field: 'kind', input: { query: 'srv', cursor: 'abc' } },
+  { field: 'cursor', input: { query: 'srv', kind: 'alert', cursor: 'abc' } },
+] as const)('a wrong $field is refused by name', async ({ field, input }, { workspace }) => {
+  await expect(workspace.technician.search(input)).rejects.toMatchObject({
+    status: 400,
+    errors: [{ field }],
+  });
+});
