@@ -13,6 +13,12 @@ interface PackageManifest {
   codegenConfig?: { name: string };
 }
 
+/** The projects link React Native directly, and on Android burnt only calls ToastAndroid. */
+const exemptPackages: Record<NativePlatform, readonly string[]> = {
+  ios: ['react-native'],
+  android: ['react-native', 'burnt'],
+};
+
 function readManifest(directory: string): PackageManifest {
   return JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8')) as PackageManifest;
 }
@@ -49,7 +55,7 @@ async function listLinkedPackages(platform: NativePlatform): Promise<string[]> {
 export async function findAutolinkingProblems(platform: NativePlatform): Promise<string[]> {
   const linkedPackages = await listLinkedPackages(platform);
   return listNativeDependencies(platform)
-    .filter((name) => !linkedPackages.includes(name))
+    .filter((name) => !linkedPackages.includes(name) && !exemptPackages[platform].includes(name))
     .map((name) => `${name} has native code but is not autolinked`);
 }
 
