@@ -1,6 +1,5 @@
 import { X509Certificate } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
-import { attempt, pickBy } from 'es-toolkit';
 import { z } from 'zod';
 import { getCredentials, isLoopback } from './core/serverUrls';
 import type { WorkspaceSettings } from './core/services';
@@ -17,7 +16,13 @@ function defineInteger(min: number, max: number): z.ZodType<number> {
 
 function defineUrl(requirement: string, isAcceptable: (url: URL) => boolean): z.ZodType<string> {
   const message = `must be ${requirement}.`;
-  const isValid = (text: string): boolean => attempt(() => isAcceptable(new URL(text)))[1] ?? false;
+  function isValid(text: string): boolean {
+    try {
+      return isAcceptable(new URL(text));
+    } catch {
+      return false;
+    }
+  }
   return z.string(message).trim().refine(isValid, message);
 }
 
@@ -200,7 +205,7 @@ export function readSettings<Name extends keyof Settings>(
   sectionNames: Name[],
   environment: NodeJS.ProcessEnv = process.env,
 ): Pick<Settings, Name> {
-  const variables = pickBy(environment, (value) => Boolean(value?.trim()));
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
   const results = sectionNames.map((name) => ({ name, ...sections[name].safeParse(variables) }));
   const problems = results
     .flatMap(({ error }) => error?.issues ?? [])

@@ -1,4 +1,3 @@
-import { once } from 'es-toolkit';
 import { connectDatabase, type Database } from '../core/database/database';
 import { migrateDatabase } from '../core/database/migrate';
 import type { Stop } from '../core/feature';
@@ -45,13 +44,14 @@ export async function withContext(runCommand: (context: AdminContext) => Promise
     return createMailer(mail);
   }
 
+  const opened: { database?: Promise<Database>; fleet?: Promise<Fleet> } = {};
   try {
     await runCommand({
       clock: { getTime: () => new Date() },
       logger,
-      getDatabase: once(openDatabase),
-      getFleet: once(openFleet),
-      getMailer: once(openMailer),
+      getDatabase: () => (opened.database ??= openDatabase()),
+      getFleet: () => (opened.fleet ??= openFleet()),
+      getMailer: openMailer,
     });
   } finally {
     await Promise.all(stops.map((stop) => stop()));

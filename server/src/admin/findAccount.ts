@@ -1,7 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { Database, Tables } from '../core/database/database';
 
-export type AccountRow = Selectable<Tables['accounts']>;
+type AccountRow = Selectable<Tables['accounts']>;
 
 export function findAccount(database: Database, email: string): Promise<AccountRow> {
   return database

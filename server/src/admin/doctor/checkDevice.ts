@@ -53,17 +53,15 @@ export async function checkDevice(context: AdminContext, query: string): Promise
   if (!online) throw new Error(`${name} is offline. Choose a device that is online.`);
   if (platform === 'unknown') throw new Error(`${name} runs ${os}. Choose a Windows, macOS or Linux device.`);
 
-  await database
-    .transaction()
-    .execute((transaction) =>
-      recordAudit(transaction, {
-        actorId: null,
-        action: 'device.probe',
-        targetType: 'fleetDevice',
-        targetId: id,
-        details: { name },
-      }),
-    );
+  await database.transaction().execute((transaction) =>
+    recordAudit(transaction, {
+      actorId: null,
+      action: 'device.probe',
+      targetType: 'fleetDevice',
+      targetId: id,
+      details: { name },
+    }),
+  );
   printLine(`Checking ${name} (${os}).`);
   const readings = await runCheck(
     'Readings',

@@ -1,0 +1,15 @@
+import { expect, test } from 'vitest';
+import { createPowerShellTerminal } from '../../../test/meshcentral/powerShellTerminal';
+import { deviceIds } from '../../../test/meshcentral/records';
+import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
+import { observeOperation } from '../../../test/observeOperation';
+import { buildProbe, evaluateProbe } from './deviceProbe';
+
+test('the Windows probe passes through the connector', async () => {
+  const { peer, fleet } = await startPeer();
+  peer.handleTerminal = createPowerShellTerminal();
+
+  const { output, exitCode } = await observeOperation(fleet, deviceIds.windows, buildProbe('windows')).result;
+
+  expect(evaluateProbe(output, exitCode).filter(({ passed }) => !passed)).toEqual([]);
+});
