@@ -1,0 +1,71 @@
+import { remoteIdSchema } from '@handrail/contract';
+import { subDays } from 'date-fns/subDays';
+import pMap from 'p-map';
+import type { DatabaseTransaction } from '../../core/database/database';
+import type { Services } from '../../core/services';
+import { FleetError } from '../../fleet/FleetError';
+import { refreshDeviceSearchText } from '../mirror/searchText';
+
+const concurrency = 4;
+const maxDevicesPerRun = 2000;
+
+interface RemoteIdChange {
+  deviceId: string;
+  remoteId: string | null;
+  checkedAt: Date;
+  /** An id from the device never replaces one that an admin typed. */
+  source: 'device' | 'admin';
+}
+
+export async function saveRemoteId(transaction: DatabaseTransaction, change: RemoteIdChange): Promise<void> {
+  const { deviceId, remoteId, checkedAt, source } = change;
+  const row = { deviceId, checkedAt, isManual: source === 'admin' && remoteId !== null };
+  const accepted = await transaction
+    .insertInto('remoteIdSources')
+    .values(row)
+    .onConflict((conflict) => {
+      const update = conflict.column('deviceId').doUpdateSet(row);
+      return source === 'admin' ? update : update.where('remoteIdSources.isManual', '=', false);
+    })
+    .returning('deviceId')
+    .executeTakeFirst();
+  if (!accepted) return;
+
+  const { numUpdatedRows } = await transaction
+    .updateTable('devices')
+    .set({ remoteId })
+    .where('id', '=', deviceId)
+    .where('remoteId', 'is distinct from', remoteId)
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) await refreshDeviceSearchText(transaction, { deviceIds: [deviceId] });
+}
+
+/** Reads the id from the device and saves it. A device that cannot be read keeps its stored id. */
+export async function discoverRemoteId(
+  { database, fleet, clock }: Services,
+  device: { id: string; fleetId: string; remoteId: string | null },
+): Promise<string | null> {
+  const reportedId = await fleet.readRemoteId(device.fleetId).catch((error: unknown) => {
+    if (error instanceof FleetError && error.code !== 'unreachable') return device.remoteId;
+    throw error;
+  });
+  const remoteId = remoteIdSchema.safeParse(reportedId).data ?? null;
+  const change = { deviceId: device.id, remoteId, checkedAt: clock.getTime(), source: 'device' } as const;
+  await database.transaction().execute((transaction) => saveRemoteId(transaction, change));
+  return remoteId;
+}
+
+/** Asks each online device once a day. */
+export async function discoverRemoteIds(services: Services, signal?: AbortSignal): Promise<void> {
+  const dueBefore = subDays(services.clock.getTime(), 1).toISOString();
+  const devices = await services.database
+    .selectFrom('devices')
+    .leftJoin('remoteIdSources', 'deviceId', 'id')
+    .select(['id', 'fleetId', 'remoteId'])
+    .where('online', '=', true)
+    .where('isManual', 'is not', true)
+    .where(({ eb }) => eb('checkedAt', 'is', null).or('checkedAt', '<', dueBefore))
+    .limit(maxDevicesPerRun)
+    .execute();
+  await pMap(devices, (device) => discoverRemoteId(services, device), { concurrency, signal });
+}
