@@ -32,7 +32,7 @@ export class ScriptSession {
   private phase: 'connecting' | 'awaitingConsent' | 'uploading' | 'running' = 'connecting';
   private sentChunkCount = 0;
   private outcome: SessionOutcome | undefined;
-  private timer: NodeJS.Timeout | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
   private readonly textDecoder = new StringDecoder('utf8');
 
   constructor(

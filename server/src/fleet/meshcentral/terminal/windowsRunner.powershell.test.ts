@@ -36,6 +36,7 @@ test.each([
   { ending: 'a success after a failed program', source: "sh -c 'exit 5'; 'recovered'", exitCode: 0 },
   { ending: 'a failed cmdlet', source: 'Get-Item /no/such/file', exitCode: 1 },
   { ending: 'an exception', source: "throw 'broken'", exitCode: 1 },
+  { ending: 'an unknown command', source: "Get-Misspelled; 'unreached'", exitCode: 1 },
   { ending: 'a syntax error', source: 'if (', exitCode: 1 },
   { ending: 'an error that the script continues after', source: "Write-Error 'minor'; 'next'", exitCode: 0 },
   { ending: 'named blocks', source: 'param($Code = 4) begin {} process { exit $Code }', exitCode: 4 },

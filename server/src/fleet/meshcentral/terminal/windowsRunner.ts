@@ -36,7 +36,14 @@ $source = $epilogue = $assignments = $assignment = $name = $value = $null
 # The formatter buffers tables, and an exit discards its buffer unless it is ended explicitly.
 $HandrailOutput = { Out-Default }.GetSteppablePipeline()
 $HandrailOutput.Begin($true)
-try { & $HandrailScript | & { process { $HandrailOutput.Process($_) } } } finally { $HandrailOutput.End() }
+try {
+  & $HandrailScript | & { process { $HandrailOutput.Process($_) } }
+} catch {
+  $HandrailOutput.Process(($_ | Out-String))
+  exit 1
+} finally {
+  $HandrailOutput.End()
+}
 if ($global:HandrailSucceeded) { exit 0 } elseif ($LASTEXITCODE) { exit $LASTEXITCODE } else { exit 1 }
 `;
 
