@@ -4,7 +4,7 @@ import { profilesByKind } from './catalog/deviceKinds';
 import { getNoise, getSmoothNoise } from './noise';
 import { hasFault, type SimulatedDevice } from './SimulatedDevice';
 
-export interface SimulatedHealth {
+interface SimulatedHealth {
   cpuPct: number;
   ramPct: number;
   volumes: Volume[];

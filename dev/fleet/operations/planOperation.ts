@@ -6,6 +6,7 @@ import type { FleetState } from '../FleetState';
 import { endFault, type SimulatedDevice } from '../SimulatedDevice';
 import { describeDisks, describeNetwork } from './diagnostics';
 import type { OperationPlan } from './OperationPlan';
+import { planBuiltInScript } from './planBuiltInScript';
 import { planScript } from './planScript';
 
 type OperationOfType<Type> = Extract<FleetOperation, { type: Type }>;
@@ -107,6 +108,6 @@ export function planOperation(
     case 'endProcess':
       return planEndProcess(operation);
     case 'script':
-      return planScript(state, device, operation);
+      return planBuiltInScript(state, device, operation) ?? planScript(state, device, operation);
   }
 }

@@ -1,7 +1,7 @@
 import type { ScriptOperation } from '../../../server/src/fleet/operations';
 import type { FleetState } from '../FleetState';
-import { endFault, type SimulatedDevice } from '../SimulatedDevice';
-import { describeDisks, describeLargestFolders, describeNetwork } from './diagnostics';
+import type { SimulatedDevice } from '../SimulatedDevice';
+import { describeDisks, describeNetwork } from './diagnostics';
 import type { OperationPlan } from './OperationPlan';
 
 /** Nothing is executed. A few well-known commands are recognized, and the others are ignored. */
@@ -37,9 +37,7 @@ export function planScript(
     }
   }
 
-  const lines = /\bdu -|Measure-Size/.test(script.source)
-    ? describeLargestFolders(device, script.parameters.FOLDER)
-    : [];
+  const lines: string[] = [];
   let exitCode = 0;
   for (const statement of script.source.split(/[\n;]/)) {
     const [command = '', ...words] = statement.trim().split(' ');
@@ -53,10 +51,5 @@ export function planScript(
   return {
     lines: lines.length > 0 ? lines : [`Simulated ${script.shell} script finished on ${device.name}.`],
     exitCode,
-    applyEffect() {
-      if (/\b(Remove-Item|rm|delete)\b/i.test(script.source)) endFault(device, 'disk', state.clock.getTime());
-      if (/start-Service.*Spooler/i.test(script.source))
-        state.setServiceState(device.id, 'Spooler', 'running');
-    },
   };
 }
