@@ -1,6 +1,8 @@
+import { seedAlerts } from './seedAlerts';
 import type { SeedContext } from './SeedContext';
 import { seedJobs } from './seedJobs';
 import { seedNotes } from './seedNotes';
+import { seedReadings } from './seedReadings';
 
 /** Keeps start-up quick with a large FLEET_SIZE. */
 const maxSeededDeviceCount = 200;
@@ -16,6 +18,8 @@ export async function seedWorkspace(workspace: Omit<SeedContext, 'devices'>): Pr
     .execute();
   const context = { ...workspace, devices };
 
+  await seedAlerts(context);
+  await seedReadings(context);
   await seedNotes(context);
   await seedJobs(context);
 }

@@ -8,13 +8,19 @@ import { getFleetStatus } from '../mirror/fleetStatus';
 import { isInMaintenance, isOutageExpected, isWatched } from './predicates';
 
 /** For each customer with a device past the grace period, its watched offline devices that have no alert yet. */
-async function listUnreportedOutages(database: Database, now: Date): Promise<string[][]> {
+async function listUnreportedOutages(
+  database: Database,
+  now: Date,
+  reachableSince: string,
+): Promise<string[][]> {
+  const offlineSince = sql`greatest(online_changed_at, sampled_at, ${reachableSince})`;
   const outages = await database
     .selectFrom('devices')
+    .leftJoin('latestReadings', 'latestReadings.deviceId', 'devices.id')
     .select(sql<string[]>`array_agg(id)`.as('deviceIds'))
     .where('status', '=', 'offline')
     .where('removedAt', 'is', null)
-    .where('onlineChangedAt', '<=', subMilliseconds(now, siteOutageGraceMs).toISOString())
+    .where(offlineSince, '<=', subMilliseconds(now, siteOutageGraceMs))
     .where(sql<boolean>`${isWatched} and not (${isInMaintenance(now)} or ${isOutageExpected(now)})`)
     .where(
       sql<boolean>`not exists (
@@ -22,7 +28,7 @@ async function listUnreportedOutages(database: Database, now: Date): Promise<str
       )`,
     )
     .groupBy('customerId')
-    .having(sql`min(online_changed_at)`, '<=', subMilliseconds(now, offlineGraceMs))
+    .having(sql`min(${offlineSince})`, '<=', subMilliseconds(now, offlineGraceMs))
     .execute();
   return outages.map(({ deviceIds }) => deviceIds);
 }
@@ -41,13 +47,14 @@ async function listDevicesWithEndingConditions(database: Database): Promise<stri
 /** Applies the alert rules to the devices that went offline or came back. */
 export async function checkConnectivity(services: Services): Promise<void> {
   const { database, clock } = services;
-  if (!(await getFleetStatus(services)).reachable) return;
+  const { reachable, since } = await getFleetStatus(services);
+  if (!reachable) return;
   const now = clock.getTime();
 
   const endingIds = await listDevicesWithEndingConditions(database);
   await database.transaction().execute((transaction) => evaluateDevices(transaction, endingIds, now));
 
-  for (const deviceIds of await listUnreportedOutages(database, now)) {
+  for (const deviceIds of await listUnreportedOutages(database, now, since)) {
     const graceMs = deviceIds.length >= minSiteOutageSize ? siteOutageGraceMs : offlineGraceMs;
     await database
       .transaction()
