@@ -1,5 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
-import { listUnmetRequirements, viewerSchemes, type ReadAppFile, type Requirements } from './requirements';
+import { viewerSchemes } from '@handrail/contract';
+import { listUnmetRequirements, type ReadAppFile, type Requirements } from './requirements';
 
 /** Attributes are strings under their name; child elements are arrays under their tag. */
 interface XmlElement {
@@ -35,7 +36,7 @@ function createElementMatcher(xml: string): (path: string, attributes: Record<st
 function checkManifest(xml: string): Requirements {
   const hasElement = createElementMatcher(xml);
   return {
-    'The manifest must query every viewer scheme': viewerSchemes.every((scheme) =>
+    'The manifest must query every viewer scheme': Object.values(viewerSchemes).every((scheme) =>
       hasElement('manifest/queries/intent/data', { scheme }),
     ),
     'The manifest must register the handrail scheme': hasElement(

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
-import { listUnmetRequirements, viewerSchemes, type ReadAppFile, type Requirements } from './requirements';
+import { viewerSchemes } from '@handrail/contract';
+import { listUnmetRequirements, type ReadAppFile, type Requirements } from './requirements';
 
 // Node and Vitest disagree on the default import of a transpiled CommonJS package.
 const require = createRequire(import.meta.url);
@@ -23,8 +24,8 @@ function checkInfoPlist(info: InfoPlist): Requirements {
   const scene =
     info.UIApplicationSceneManifest?.UISceneConfigurations?.UIWindowSceneSessionRoleApplication?.[0];
   return {
-    'LSApplicationQueriesSchemes must list every viewer scheme': viewerSchemes.every((scheme) =>
-      info.LSApplicationQueriesSchemes?.includes(scheme),
+    'LSApplicationQueriesSchemes must list every viewer scheme': Object.values(viewerSchemes).every(
+      (scheme) => info.LSApplicationQueriesSchemes?.includes(scheme),
     ),
     'CFBundleURLTypes must register the handrail scheme': info.CFBundleURLTypes?.some((urlType) =>
       urlType.CFBundleURLSchemes?.includes('handrail'),

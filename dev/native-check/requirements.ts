@@ -7,6 +7,3 @@ export type ReadAppFile = (relativePath: string) => Promise<string>;
 export function listUnmetRequirements(requirements: Requirements): string[] {
   return Object.keys(requirements).filter((description) => !requirements[description]);
 }
-
-/** The schemes that the app probes to detect installed viewers. */
-export const viewerSchemes = ['rustdesk', 'handrail-remote'];

@@ -48,7 +48,8 @@ function createSignedInReporter() {
 async function readSentEnvelope() {
   await waitFor(() => expect(nativeSdk.captureEnvelope).toHaveBeenCalledTimes(1));
   const envelope = Buffer.from(nativeSdk.captureEnvelope.mock.lastCall![0], 'base64').toString();
-  const [_envelopeHeader, _itemHeader, payload] = envelope.split('\n');
+  // The event follows the envelope header and the item header.
+  const [, , payload] = envelope.split('\n');
   return { envelope, event: JSON.parse(payload!) };
 }
 

@@ -23,7 +23,7 @@ export function createNodeEngine(): SqliteEngine {
   async function loadFileSystem(): Promise<SqliteFileSystem> {
     const { capi, oo1, wasm } = await loadSqlite();
 
-    function writeFile(fileName: string, contents: Uint8Array): void {
+    async function writeFile(fileName: string, contents: Uint8Array): Promise<void> {
       // The library's `instanceof Uint8Array` check rejects arrays from Jest's realm, so pass a pointer.
       const pointer = wasm.alloc(Math.max(contents.length, 1));
       wasm.heap8u().set(contents, pointer);

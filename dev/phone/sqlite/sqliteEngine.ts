@@ -3,8 +3,8 @@ import type { SqlStatement } from '../../../app/src/ports/database';
 
 export interface SqliteFileSystem {
   openFile(fileName: string): Database;
-  writeFile(fileName: string, contents: Uint8Array): void | Promise<unknown>;
-  deleteFile(fileName: string): void;
+  writeFile(fileName: string, contents: Uint8Array): Promise<unknown>;
+  deleteFile(fileName: string): Promise<unknown>;
 }
 
 /** Connections are identified by number so that every call can cross a worker boundary. */
@@ -95,7 +95,7 @@ export function createSqliteEngine(
       for (const [connectionId, connection] of connections) {
         if (connection.fileName === fileName) closeConnection(connectionId);
       }
-      fileSystem.deleteFile(fileName);
+      await fileSystem.deleteFile(fileName);
     },
     async exportFile(fileName) {
       const { capi } = await loadSqlite();

@@ -41,8 +41,8 @@ async function openFileSystem(): Promise<SqliteFileSystem> {
   return {
     // Like the phone's write-ahead log, this avoids a flush on every commit.
     openFile: (fileName) => new pool.OpfsSAHPoolDb(getPath(fileName)).exec('PRAGMA synchronous = OFF'),
-    writeFile: (fileName, contents) => pool.importDb(getPath(fileName), contents),
-    deleteFile: (fileName) => pool.unlink(getPath(fileName)),
+    writeFile: async (fileName, contents) => pool.importDb(getPath(fileName), contents),
+    deleteFile: async (fileName) => pool.unlink(getPath(fileName)),
   };
 }
 
