@@ -1,6 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { launchApp, type LaunchedApp } from '../../test/launchApp';
+import { createEventQueue } from '../ports/eventQueue';
+import { SecureStoreError } from '../ports/security';
+import { App } from './App';
 
 const portalPage = { status: 200, body: '<html><body>Welcome to the guest Wi-Fi</body></html>' };
 
@@ -59,6 +62,26 @@ describe('the lock', () => {
     expect(screen.queryByLabelText('Handrail')).not.toBeOnTheScreen();
   });
 
+  test('a link that arrives before the app is active waits for Unlock', async () => {
+    const app = await launchApp({ role: 'technician' });
+    const { ports } = app.phone;
+    const { id } = await app.workspace.findDevice('SRV-DC-01');
+    // The simulated phone's own links always arrive after the app is active.
+    const earlyLinks = createEventQueue<string>();
+    screen.unmount();
+    render(
+      <App ports={{ ...ports, links: { ...ports.links, subscribeToIncoming: earlyLinks.subscribe } }} />,
+    );
+    await enableLock(app);
+    await app.controlPhone((controls) => controls.moveToBackground());
+    await app.controlPhone((controls) => controls.advanceClock(2 * millisecondsInMinute));
+
+    await act(async () => earlyLinks.emit(`handrail://device/${id}`));
+    await app.controlPhone((controls) => controls.moveToForeground());
+
+    expect(await screen.findByText('Inventory')).toBeOnTheScreen();
+  });
+
   test('unmounts every workspace screen', async () => {
     const app = await launchApp({ role: 'technician' });
     await enableLock(app);
@@ -105,6 +128,16 @@ describe('faults', () => {
     expect(await screen.findByText("Can't save to this phone. Free up some storage.")).toBeOnTheScreen();
   });
 
+  test('a token refresh on a full disk is explained', async () => {
+    const app = await launchApp({ role: 'admin' });
+    await app.openMoreItem('Workspace policy');
+    fireEvent.press(await screen.findByRole('radio', { name: '1 day' }));
+    app.workspace.clock.advance(16 * millisecondsInMinute);
+    jest.spyOn(app.phone.ports.secureStore, 'writeItem').mockRejectedValue(new SecureStoreError('unknown'));
+    await app.pressButton('Save policy');
+    expect(await screen.findByText("Can't save to this phone. Free up some storage.")).toBeOnTheScreen();
+  });
+
   test('a captive portal shows the banner and keeps the data on screen', async () => {
     const app = await launchApp({ role: 'technician' });
     await openAccount(app);
@@ -141,6 +174,7 @@ describe('faults', () => {
       },
     });
     await app.openTab('More');
+    Object.defineProperty(app.phone.ports.settings, 'appVersion', { value: 'development' });
     await app.pressButton('Restart');
 
     expect(await app.findTab('More')).toBeOnTheScreen();
