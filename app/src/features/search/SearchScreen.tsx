@@ -32,7 +32,7 @@ export function SearchScreen(): ReactElement {
     <Screen scroll={false}>
       <Stack paddingHorizontal="lg" paddingVertical="sm" surface>
         <SearchField
-          label="Search"
+          label="Search the workspace"
           placeholder="Devices, customers, tickets…"
           value={text}
           maxLength={maxQueryLength}

@@ -46,6 +46,6 @@ export function useAllMatches<Kind extends RecordKind>(
     isLoading: isUnconfirmed && !server.isError,
     error: server.error ?? stored.error,
     loadMore,
-    isLoadingMore: server.isFetchingNextPage,
+    isLoadingMore: server.isFetchingNextPage || (server.isLoading && !isUnconfirmed),
   };
 }

@@ -1,11 +1,9 @@
 import type { EndpointInput, EndpointName, EndpointResponse } from '@handrail/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getRequestPath, isAccessLost, storeResponse } from '../requests';
+import { getRequestPath, storeResponse } from '../requests';
 import { useIsOnline } from '../useWorkspaceStatus';
 import { useWorkspace } from '../Workspace';
 import { useIsScreenFocused } from './useIsScreenFocused';
-
-export { getRequestPath, isAccessLost };
 
 export interface ServerQueryOptions<Data> {
   enabled?: boolean;

@@ -1,12 +1,12 @@
 import { ApiError, type EndpointInput, type EndpointName, type EndpointResponse } from '@handrail/contract';
-import { millisecondsInHour, secondsInDay, secondsInHour } from 'date-fns/constants';
+import { millisecondsInMinute, secondsInDay, secondsInHour } from 'date-fns/constants';
 import { listRecentConnections } from '../recentConnections';
 import { getRequestPath } from '../requests';
 import type { SyncDependencies } from './syncNextPage';
 
 /** Most of these requests make the server ask the device, so one run sends only a few. */
-const maxRequestsPerRun = 15;
-const retryDelayMs = millisecondsInHour;
+const maxRequestsPerRun = 20;
+const retryDelayMs = 10 * millisecondsInMinute;
 
 /** Returns a task that keeps the Device screen of favorites and recent connections readable offline. */
 export function createDetailPrefetcher({
@@ -51,6 +51,8 @@ export function createDetailPrefetcher({
     for (const { id } of await store.getRecords('device', [...new Set(deviceIds)])) {
       await prefetch('getDeviceHealth', { id }, savedThisHour);
       await prefetch('listNotes', { deviceId: id }, savedThisHour);
+      await prefetch('getReadingHistory', { id, range: '24h' }, savedToday);
+      await prefetch('getDeviceMonitoring', { id }, savedToday);
       await prefetch('listInventory', { id }, savedToday);
       await prefetch('listSoftware', { id }, savedToday);
       await prefetch('listServices', { id }, savedToday);

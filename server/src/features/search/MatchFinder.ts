@@ -25,7 +25,14 @@ const sortColumnsByKind: Record<RecordKind, string> = {
 /** When at least one row in this many matches, reading in list order is cheaper than the search index. */
 const scannedRowsPerMatch = 100;
 
-/** Finds the matches of one query among the records of one kind, at a cost that does not grow with their number. */
+/** The rows that an index holds in list order. Unlike those that the actor may see, their number bounds a scan. */
+function selectOrderedRows(kind: RecordKind, actor: Actor): RawBuilder<unknown> {
+  if (kind === 'device') return sql`(select * from devices where removed_at is null)`;
+  if (kind === 'notification') return sql`(select * from notifications where account_id = ${actor.id})`;
+  return sql.table(`${kind}s`);
+}
+
+/** Finds the best matches of one query among the records of one kind, without reading all of its matches. */
 export class MatchFinder {
   private readonly table: RawBuilder<unknown>;
   private readonly sortKey: RawBuilder<string>;
@@ -39,11 +46,7 @@ export class MatchFinder {
     private readonly query: ParsedQuery,
     filter: RawBuilder<boolean>,
   ) {
-    // Notifications are indexed in list order only within an account.
-    this.table =
-      kind === 'notification'
-        ? sql`(select * from notifications where account_id = ${actor.id})`
-        : sql.table(`${kind}s`);
+    this.table = selectOrderedRows(kind, actor);
     this.sortKey = sql.ref(sortColumnsByKind[kind]);
     this.listOrder = isSortedByName(kind) ? sql`sort_key, id` : sql`sort_key desc, id desc`;
     this.matches = selectRecordsOfKind(database, actor, kind)
@@ -75,18 +78,22 @@ export class MatchFinder {
     limit: number,
   ): Promise<Match[]> {
     const matches = this.matches.where(computeRank(this.query), '=', rank).where(isAfterCursor);
-    const indexedMatches = matches.where(buildIndexCondition(rule, this.query));
+    const indexCondition = buildIndexCondition(rule, this.query);
     // Customers are few enough to need no search index.
     if (this.kind === 'customer') return this.execute(this.sortMatches(matches, limit));
-    if (rule === 'startsName') return indexedMatches.orderBy(this.listOrder).limit(limit).execute();
+    if (rule === 'startsName')
+      return matches.where(indexCondition).orderBy(this.listOrder).limit(limit).execute();
 
     const firstMatches = await this.scanFirstRows(matches, isAfterCursor, limit);
     if (firstMatches.length === limit) return firstMatches;
-    const canReadByWeek = !isSortedByName(this.kind) && !usesPrefixLookup(rule, this.query);
+    if (this.kind === 'device') {
+      const isCandidate = sql<boolean>`id = any(array(select id from device_search_texts where ${indexCondition}))`;
+      return this.execute(this.sortMatches(matches.where(isCandidate), limit));
+    }
     return this.execute(
-      canReadByWeek
-        ? this.readByWeek(indexedMatches, isAfterCursor, limit)
-        : this.sortMatches(indexedMatches, limit),
+      usesPrefixLookup(rule, this.query)
+        ? this.sortMatches(matches.where(indexCondition), limit)
+        : this.readByWeek(matches.where(indexCondition), isAfterCursor, limit),
     );
   }
 

@@ -1,8 +1,9 @@
 import type { ParsedQuery, RankRule } from '@handrail/contract';
-import { range } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 
 const trigramLength = 3;
+const maxTermCount = 16;
 
 function joinWithAnd(conditions: RawBuilder<unknown>[]): RawBuilder<boolean> {
   return sql`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
@@ -35,9 +36,10 @@ function listQueryTerms(word: string): string[] {
   });
 }
 
+/** One condition for each term: within a single tsquery, the index would look for a match beyond the given week. */
 function hasTrigrams(text: RawBuilder<string>, words: string[]): RawBuilder<boolean> {
-  const terms = words.flatMap(listQueryTerms);
-  return terms.length > 0 ? sql`extract_trigrams(${text}) @@ ${terms.join(' & ')}::tsquery` : sql`true`;
+  const terms = uniq(words.flatMap(listQueryTerms)).slice(0, maxTermCount);
+  return joinWithAnd(terms.map((term) => sql`extract_trigrams(${text}) @@ ${term}::tsquery`));
 }
 
 /** Holds for every match of `rule`, and an index serves it. */

@@ -16,6 +16,7 @@ import { matchesFilter } from '../../core/database/matchesFilter';
 import { decodeCursor, encodeCursor } from '../../core/http/cursor';
 import { selectRecordsOfKind } from '../sync/selectRecordsOfKind';
 import { MatchFinder } from './MatchFinder';
+import { mayHaveMatches } from './mayHaveMatches';
 
 interface SearchRequest extends PageRequest {
   query: string;
@@ -37,7 +38,9 @@ export async function searchRecords<Kind extends RecordKind>(
   const parsedQuery = parseSearchQuery(kind, query);
   const isListed = matchesFilter({ ...filter, removedAt: kind === 'device' ? null : undefined });
   const finder = new MatchFinder(database, actor, kind, parsedQuery, isListed);
-  const matches = parsedQuery.words.length > 0 ? await finder.findMatches(after, limit + 1) : [];
+  const matches = (await mayHaveMatches(database, kind, parsedQuery))
+    ? await finder.findMatches(after, limit + 1)
+    : [];
   if (matches.length === 0) return { items: [], nextCursor: null };
 
   const ids = matches.slice(0, limit).map(({ id }) => id);

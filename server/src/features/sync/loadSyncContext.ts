@@ -8,7 +8,7 @@ const databaseIdentity = sql<string>`concat_ws(':',
   (pg_control_system()).system_identifier,
   (select oid from pg_database where datname = current_database()),
   'tombstones'::regclass::oid,
-  left(pg_walfile_name(pg_current_wal_lsn()), 8)
+  (pg_control_checkpoint()).timeline_id
 )`;
 
 /** The key changes with the database's identity and the actor's access, which invalidates every earlier cursor. */

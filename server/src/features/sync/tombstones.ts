@@ -16,13 +16,12 @@ export function selectTombstones(
   database: Database,
   actor: Actor,
 ): RecordQuery<'tombstones', { id: string; kind: RecordKind; recordId: string }> {
-  const hasDevice = isDeviceVisible(actor, 'tombstones');
-  const hasCustomer = isCustomerVisible(actor, 'tombstones.customerId');
-  return database.selectFrom('tombstones').select(['id', 'kind', 'recordId']).where(sql<boolean>`case
-      when kind in ('customer', 'ticket') then ${hasCustomer}
-      when kind = 'notification' then account_id = ${actor.id}
-        and (group_id is null or ${hasDevice}) and (customer_id is null or ${hasCustomer})
-      else ${hasDevice} end`);
+  return database
+    .selectFrom('tombstones')
+    .select(['id', 'kind', 'recordId'])
+    .where(sql<boolean>`(account_id is null or account_id = ${actor.id})`)
+    .where(sql<boolean>`(customer_id is null or ${isCustomerVisible(actor, 'tombstones.customerId')})`)
+    .where(sql<boolean>`(group_id is null or kind = 'ticket' or ${isDeviceVisible(actor, 'tombstones')})`);
 }
 
 /** Leaves out records that the actor can still see, such as a device that moved between two visible groups. */
