@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { usePorts } from '../../ports/PortsContext';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
@@ -10,6 +10,9 @@ import { Text } from '../../ui/Text';
 import { describeError } from '../../workspace/describeError';
 import type { Write } from '../../workspace/queries/useWrite';
 import type { ChosenAction, SheetState } from './steps';
+
+/** Confirm appears where the previous sheet was tapped, so a double tap must not reach it. */
+const doubleTapWindowMs = 500;
 
 interface ConfirmActionSheetProps {
   sheet: SheetState;
@@ -40,6 +43,11 @@ export function ConfirmActionSheet({
       return !needsPrompt || deviceSecurity.authenticateOwner(label);
     },
   });
+  const [isInDoubleTapWindow, setIsInDoubleTapWindow] = useState(destructive);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsInDoubleTapWindow(false), doubleTapWindowMs);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <ConfirmSheet
@@ -47,7 +55,7 @@ export function ConfirmActionSheet({
       title={label}
       destructive={destructive}
       loading={ownerCheck.isPending || write.isPending}
-      disabled={disabled || write.isDisabled}
+      disabled={disabled || write.isDisabled || isInDoubleTapWindow}
       error={ownerCheck.error ? describeError(ownerCheck.error) : write.errorMessage}
       onConfirm={() => ownerCheck.mutate(undefined, { onSuccess: (isOwner) => isOwner && onConfirm() })}
     >

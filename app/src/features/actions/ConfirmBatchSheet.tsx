@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { QueryView } from '../../records/QueryView';
 import { SkippedDevices } from '../../records/SkippedDevices';
 import { formatCount } from '../../ui/format';
-import { Section } from '../../ui/Section';
+import { Row } from '../../ui/Row';
 import { ValueRow } from '../../ui/ValueRow';
 import { useWrite } from '../../workspace/queries/useWrite';
 import { useIsOnline } from '../../workspace/useWorkspaceStatus';
@@ -55,11 +55,11 @@ export function ConfirmBatchSheet({
               <ValueRow label="Someone is signed in to" value={formatCount(signedInCount, 'device')} />
             )}
             {customers.length > 0 && (
-              <Section title={formatCount(customers.length, 'customer')}>
-                {customers.map(({ id, name, deviceCount }) => (
-                  <ValueRow key={id} label={name} value={deviceCount} />
-                ))}
-              </Section>
+              <Row
+                title={formatCount(customers.length, 'customer')}
+                subtitle={customers.map(({ name, deviceCount }) => `${name} (${deviceCount})`).join(', ')}
+                maxLines={0}
+              />
             )}
             <SkippedDevices title={`${skipped.length} will be skipped`} devices={skipped} />
           </>

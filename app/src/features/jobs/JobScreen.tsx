@@ -18,7 +18,7 @@ import { CopyOutputButton } from './CopyOutputButton';
 import { JobStatusBar } from './JobStatusBar';
 import { JobSummary } from './JobSummary';
 import { OutputList } from './OutputList';
-import { useJobDetail } from './useJobDetail';
+import { isOutputPartial, useJobDetail } from './useJobDetail';
 
 export function JobScreen({ route }: ScreenProps<'Job'>): ReactElement {
   const { id } = route.params;
@@ -63,6 +63,9 @@ export function JobScreen({ route }: ScreenProps<'Job'>): ReactElement {
               <Text variant="label" heading>
                 Output
               </Text>
+              {detail && isOutputPartial(detail) && (
+                <Text variant="caption">Only its end is stored on this phone.</Text>
+              )}
             </Stack>
             <Separator />
             <Stack surface padding="xs" />

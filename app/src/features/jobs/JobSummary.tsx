@@ -56,7 +56,8 @@ export function JobSummary({ job, detail }: { job: Job; detail?: JobDetail }): R
 /** Opens the script or command as it was confirmed, with its values. */
 function SourceRow({ job }: { job: JobDetail }): ReactElement {
   const [visible, setVisible] = useState(false);
-  const title = job.actionKey === 'runCommand' ? 'Command' : 'Script';
+  const isCommand = job.actionKey === 'runCommand';
+  const title = isCommand ? 'Command' : 'Script and values';
   const variables = actionInputSchema.safeParse(job).data?.parameters.variables ?? {};
   return (
     <>
@@ -64,9 +65,11 @@ function SourceRow({ job }: { job: JobDetail }): ReactElement {
         chevron
         title={title}
         subtitle={
-          <Text mono tone="neutral" numberOfLines={1}>
-            {job.source?.trim().split('\n', 1)}
-          </Text>
+          isCommand && (
+            <Text mono tone="neutral" numberOfLines={2}>
+              {job.source}
+            </Text>
+          )
         }
         onPress={() => setVisible(true)}
       />

@@ -9,16 +9,24 @@ import { getRequestPath, isAccessLost } from '../../workspace/requests';
 import { ignoreStoreFailure } from '../../workspace/store/monitorWrites';
 import { useWorkspace } from '../../workspace/Workspace';
 
+/** The store keeps only the end of a longer output, because every poll rewrites the stored copy. */
+const maxStoredLength = 256 * 1024;
+
+export function isOutputPartial({ output, nextOffset }: JobDetail): boolean {
+  return output.length < nextOffset;
+}
+
 /** Fetches only the output after that of `known`, and returns the job with all of its output. */
 async function fetchJob(
   callEndpoint: CallEndpoint,
   id: string,
   known?: JobDetail | null,
 ): Promise<JobDetail> {
-  const page = await callEndpoint('getJob', { id, offset: known?.nextOffset });
+  const knownOutput = known && !isOutputPartial(known) ? known.output : '';
+  const page = await callEndpoint('getJob', { id, offset: knownOutput.length });
   if (page.outputState !== 'available') return page;
-  const job = { ...page, output: (known?.output ?? '') + page.output };
-  return job.hasMoreOutput ? fetchJob(callEndpoint, id, job) : job;
+  const job = { ...page, output: knownOutput + page.output };
+  return job.hasMoreOutput && !isOutputPartial(job) ? fetchJob(callEndpoint, id, job) : job;
 }
 
 /** `detail` is undefined while only the job's record is stored, which has no output. */
@@ -47,9 +55,10 @@ export function useJobDetail(
   useEffect(() => {
     if (mustDelete) store.deleteRecord('job', id).catch(ignoreStoreFailure);
   }, [store, id, mustDelete]);
-  // A poll that brings no change keeps the identity of `server.data`, so megabytes are not written again.
   useEffect(() => {
-    if (server.data && !isGone) store.saveResponse(path, server.data).catch(ignoreStoreFailure);
+    if (!server.data || isGone) return;
+    const output = server.data.output.slice(-maxStoredLength);
+    store.saveResponse(path, { ...server.data, output }).catch(ignoreStoreFailure);
   }, [store, path, isGone, server.data]);
 
   if (isGone) return { data: undefined, isLoading: false, error: server.error };
