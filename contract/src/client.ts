@@ -76,7 +76,8 @@ export function parseResponse<Name extends EndpointName>(
   }
 
   const endpoint: Endpoint = endpoints[name];
-  if (status >= 200 && status < 300) return parseBody(endpoint.response) as EndpointResponse<Name>;
+  const isSuccess = endpoint.redirects ? status === 302 : status >= 200 && status < 300;
+  if (isSuccess) return parseBody(endpoint.response) as EndpointResponse<Name>;
   const { code, detail, errors } = parseBody(problemSchema);
   throw new ApiError(status, code, detail, errors);
 }

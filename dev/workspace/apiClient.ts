@@ -21,7 +21,7 @@ export function createApiClient(getOptions: () => RequestOptions | Promise<Reque
     name,
     async (input: EndpointInput<EndpointName> = {}, overrides?: Partial<RequestOptions>) => {
       const { url, ...request } = buildRequest(name, input, { ...(await getOptions()), ...overrides });
-      const response = await fetch(url, request);
+      const response = await fetch(url, { ...request, redirect: 'manual' });
       return parseResponse(name, { status: response.status, body: await response.text() });
     },
   ]);

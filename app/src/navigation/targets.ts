@@ -1,16 +1,8 @@
-import { targetTypes, type TargetType } from '@handrail/contract';
+import { alertListTarget, notificationListTarget, type Target, type TargetType } from '@handrail/contract';
 import { StackActions, type NavigationAction } from '@react-navigation/native';
-import { z } from 'zod';
+import type { Routes } from './routes';
 
-export const targetSchema = z.object({
-  targetType: z.enum(targetTypes),
-  targetId: z.string().regex(/^[\w-]{1,64}$/),
-});
-
-/** The record that a notification or a link points to. */
-export type Target = z.output<typeof targetSchema>;
-
-const routesByTargetType: Record<Exclude<TargetType, 'workspace'>, string> = {
+const routesByTargetType: Record<Exclude<TargetType, 'workspace'>, keyof Routes> = {
   device: 'Device',
   alert: 'Alert',
   ticket: 'Ticket',
@@ -20,12 +12,8 @@ const routesByTargetType: Record<Exclude<TargetType, 'workspace'>, string> = {
 };
 
 export function createOpenAction({ targetType, targetId }: Target): NavigationAction {
-  if (targetType === 'workspace') return StackActions.popTo('Tabs', { screen: 'Overview' });
-  return StackActions.push(routesByTargetType[targetType], { id: targetId });
-}
-
-/** Parses `handrail://<type>/<id>`. */
-export function parseTargetLink(url: string): Target | undefined {
-  const [, targetType, targetId] = /^handrail:\/\/([^/]+)\/([^/]+)$/.exec(url) ?? [];
-  return targetSchema.safeParse({ targetType, targetId }).data;
+  if (targetType !== 'workspace') return StackActions.push(routesByTargetType[targetType], { id: targetId });
+  if (targetId === alertListTarget.targetId) return StackActions.push('Alerts', { state: 'open' });
+  const screen = targetId === notificationListTarget.targetId ? 'Notifications' : 'Overview';
+  return StackActions.popTo('Tabs', { screen });
 }

@@ -16,6 +16,8 @@ export interface Endpoint {
   response: z.ZodType;
   /** Answers 201 and honours the Idempotency-Key header. */
   creates?: true;
+  /** Answers 302, with the response's `location` field as the Location header. */
+  redirects?: true;
 }
 
 export type EndpointTable = Record<string, Endpoint>;

@@ -6,9 +6,11 @@ import {
   type Endpoint,
   type EndpointName,
 } from '@handrail/contract';
+import { retry } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { assertPermission } from '../access/Actor';
+import { isDeadlock } from '../database/database';
 import { createNotFoundError } from '../errors';
 import type { AuthenticatedRequest, Caller, Handlers, PublicRequest } from '../feature';
 import { computeKeyedHash } from '../hashing';
@@ -27,7 +29,10 @@ type UntypedHandler = (input: unknown, request: PublicRequest | AuthenticatedReq
 
 const declarablePermissions = new Set<string>([...permissionKeys, 'public', 'signedIn', 'pollToken']);
 const fieldsSchema = z.record(z.string(), z.unknown()).default({});
+const redirectSchema = z.object({ location: z.string() });
 const headersSchema = z.object({ 'idempotency-key': z.string().min(1).max(200).optional() });
+/** PostgreSQL resolves a deadlock by rolling one transaction back, so its request can be repeated. */
+const deadlockRetryOptions = { retries: 3, shouldRetry: isDeadlock };
 
 function parseRequestInput(endpoint: Endpoint, request: FastifyRequest): unknown {
   const pathFields = fieldsSchema.parse({ ...(request.params as object) });
@@ -77,9 +82,13 @@ export function registerEndpoints(http: FastifyInstance, routing: Routing): void
       method: endpoint.method,
       url: endpoint.path,
       async handler(request, reply) {
+        const result = await retry(() => handleRequest(name, request, routing), deadlockRetryOptions);
         // Parsing strips every field that the contract does not declare.
-        const body = endpoint.response.parse(await handleRequest(name, request, routing));
+        const body = endpoint.response.parse(result);
         if (body === undefined) return reply.code(204).send();
+        if (endpoint.redirects) {
+          return reply.code(302).header('Location', redirectSchema.parse(body).location).send(body);
+        }
         return reply.code(endpoint.creates ? 201 : 200).send(body);
       },
     });

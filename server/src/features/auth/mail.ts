@@ -13,7 +13,7 @@ function reportMailFailure({ logger }: MailServices, cause: unknown): never {
 /** Bypasses the queue, so that no code rests in the database and the caller learns of a failure. */
 export async function sendAccountMail(
   services: MailServices,
-  message: { to: string; subject: string; text: string },
+  message: { to: string; subject: string; text: string; priority?: 'high' | 'normal' },
 ): Promise<void> {
   const { transporter, fromAddress } = requireMailer(services);
   await transporter

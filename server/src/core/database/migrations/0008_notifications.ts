@@ -30,4 +30,36 @@ create trigger track_change before update on notifications for each row execute 
 create trigger tombstone_deleted after delete on notifications for each row execute function insert_tombstone('notification');
 create trigger tombstone_moved after update of group_id, customer_id on notifications
   for each row when (old.group_id <> new.group_id or old.customer_id <> new.customer_id) execute function insert_tombstone('notification');
+
+-- An account has a row once it has changed a setting.
+create table notification_settings (
+  account_id bigint primary key references accounts,
+  min_severity text not null,
+  channels text[] not null,
+  quiet_hours jsonb,
+  topic_revision integer not null,
+  tested_at timestamptz(3)
+);
+
+-- The next two tables have no foreign keys, whose cascades could deadlock with the replacement of notifications.
+
+-- The notifications that a session's phone has announced.
+create table notification_receipts (
+  session_id bigint not null,
+  notification_id bigint not null,
+  created_at timestamptz(3) not null,
+  primary key (session_id, notification_id)
+);
+
+-- The outbox. A row is deleted when its notification has been sent, or must no longer be.
+create table notification_deliveries (
+  notification_id bigint not null,
+  channel text not null,
+  account_id bigint not null,
+  is_critical boolean not null,
+  due_at timestamptz(3) not null,
+  attempt_count integer not null default 0,
+  primary key (notification_id, channel)
+);
+create index on notification_deliveries (account_id, channel, is_critical, due_at);
 `;

@@ -1,0 +1,59 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { formatTime } from '../../ui/format';
+import { OptionSheet } from '../../ui/OptionSheet';
+import { ValueRow } from '../../ui/ValueRow';
+
+interface TimeOfDayRowProps {
+  label: string;
+  /** HH:mm */
+  value: string;
+  excludedValue: string;
+  /** The options start at this hour and wrap around, so that the usual choices need no scrolling. */
+  firstHour: number;
+  disabled: boolean;
+  onChange: (value: string) => void;
+}
+
+function listHalfHours(firstHour: number): string[] {
+  const hours = Array.from({ length: 24 }, (_, offset) => String((firstHour + offset) % 24).padStart(2, '0'));
+  return hours.flatMap((hour) => [`${hour}:00`, `${hour}:30`]);
+}
+
+function formatTimeOfDay(time: string): string {
+  // Any date will do on which clocks did not change.
+  return formatTime(Date.parse(`2020-01-15T${time}:00`));
+}
+
+export function TimeOfDayRow({
+  label,
+  value,
+  excludedValue,
+  firstHour,
+  disabled,
+  onChange,
+}: TimeOfDayRowProps): ReactElement {
+  const [isPicking, setIsPicking] = useState(false);
+  return (
+    <>
+      <ValueRow
+        label={label}
+        value={formatTimeOfDay(value)}
+        icon={ChevronRight}
+        disabled={disabled}
+        onPress={() => setIsPicking(true)}
+      />
+      <OptionSheet
+        visible={isPicking}
+        title={label}
+        onClose={() => setIsPicking(false)}
+        options={listHalfHours(firstHour).map((time) => ({
+          label: formatTimeOfDay(time),
+          checked: time === value,
+          disabled: time === excludedValue,
+          onSelect: () => onChange(time),
+        }))}
+      />
+    </>
+  );
+}

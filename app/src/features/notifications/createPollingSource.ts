@@ -1,0 +1,15 @@
+import type { Ports } from '../../ports/Ports';
+import { sendPollRequest } from '../../session/sendPollRequest';
+import type { NotificationSource } from './NotificationSource';
+
+/** Calls the workspace with only the poll token, so it also works while the app is locked or not mounted. */
+export function createPollingSource(ports: Ports): NotificationSource {
+  return {
+    async fetchNew() {
+      return (await sendPollRequest(ports, 'pollNotifications', {})) ?? { ids: [], items: [] };
+    },
+    async markAnnounced(ids) {
+      await sendPollRequest(ports, 'markNotificationsAnnounced', { ids });
+    },
+  };
+}
