@@ -65,7 +65,7 @@ export interface Server {
   services: Services;
   features: BackgroundWork[];
   startBackgroundWork(): Promise<void>;
-  /** Finishes requests in flight, then stops background work. The caller closes the fleet and the mailer. */
+  /** Finishes requests in flight and stops background work. The caller closes the fleet and the mailer. */
   close(): Promise<void>;
 }
 
@@ -92,11 +92,10 @@ export async function buildServer({ connection, ...dependencies }: ServerOptions
     services,
     features,
     async startBackgroundWork() {
-      stopBackgroundWork = await startBackgroundWork(features, connection, logger);
+      stopBackgroundWork = startBackgroundWork(features, connection, logger);
     },
     async close() {
-      await http.close();
-      await stopBackgroundWork?.();
+      await Promise.all([http.close(), stopBackgroundWork?.()]);
       await database.destroy();
     },
   };

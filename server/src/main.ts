@@ -6,6 +6,7 @@ import { createMailer } from './startup/createMailer';
 import { createDatabaseSetupError, describeError } from './startup/errors';
 
 const shutdownTimeoutMs = 25_000;
+const fleetShutdownGraceMs = 10_000;
 
 /** The listeners stay, because npm forwards a terminal's Ctrl-C, so the signal arrives twice. */
 function waitForStopSignal(): Promise<NodeJS.Signals> {
@@ -47,6 +48,8 @@ async function runServer(): Promise<void> {
     logger.error({ shutdownTimeoutMs }, 'Shutdown timed out');
     process.exit(1);
   }, shutdownTimeoutMs).unref();
+  // A request to an unresponsive agent would otherwise outlast `shutdownTimeoutMs`.
+  setTimeout(() => void fleet.close(), fleetShutdownGraceMs).unref();
   await server.close();
   await fleet.close();
   mailer?.transporter.close();

@@ -38,7 +38,7 @@ export interface PeriodicTask {
 }
 
 export interface BackgroundWork {
-  /** Handlers for `enqueueTask`. Any process runs them, and one that throws is retried. */
+  /** Handlers for `enqueueTask`. The leader runs each at least once: it is retried after an error or a crash. */
   queuedTasks?: TaskList;
   /** Run by the one process that is the leader. */
   periodicTasks?: PeriodicTask[];

@@ -39,7 +39,6 @@ export class ScriptedPeer {
   private readonly webSockets = new WebSocketServer({ server: this.server });
   private readonly controlSockets = new Set<WebSocket>();
 
-  /** Listens until the current test finishes. */
   async listen(): Promise<this> {
     this.webSockets.on('connection', (socket, { url, headers }) => {
       if (url!.includes('meshrelay.ashx')) return this.acceptRelay(socket);
@@ -49,15 +48,20 @@ export class ScriptedPeer {
       socket.send(JSON.stringify({ action: 'close', cause: 'noauth', msg: 'noauth-2d' }));
     });
     await once(this.server.listen(0, '127.0.0.1'), 'listening');
-    onTestFinished(() => this.stop());
     return this;
+  }
+
+  getSettings(path = '') {
+    const url = `https://127.0.0.1:${(this.server.address() as AddressInfo).port}${path}`;
+    return { url, username: 'handrail', password: this.password, caCertificate: certificate.cert };
   }
 
   /** A connector that is closed when the current test finishes. */
   createFleet({ path = '', ...overrides }: Partial<MeshCentralSettings> & { path?: string } = {}) {
-    const url = `https://127.0.0.1:${(this.server.address() as AddressInfo).port}${path}`;
-    const settings = { url, username: 'handrail', password: this.password, caCertificate: certificate.cert };
-    const fleet = createMeshCentralFleet({ ...settings, ...overrides }, pino({ level: 'silent' }));
+    const fleet = createMeshCentralFleet(
+      { ...this.getSettings(path), ...overrides },
+      pino({ level: 'silent' }),
+    );
     onTestFinished(() => fleet.close());
     return fleet;
   }
@@ -140,7 +144,9 @@ export class ScriptedPeer {
   }
 }
 
+/** The peer listens until the current test finishes. */
 export async function startPeer() {
   const peer = await new ScriptedPeer().listen();
+  onTestFinished(() => peer.stop());
   return { peer, fleet: peer.createFleet() };
 }

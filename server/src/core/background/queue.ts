@@ -1,9 +1,10 @@
-import { Logger as WorkerLogger, run, runMigrations, type TaskList } from 'graphile-worker';
+import { addAbortListener } from 'node:events';
+import { mapValues } from 'es-toolkit';
+import { Logger as WorkerLogger, run, runMigrations, type Task, type TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import { createPool, type Database } from '../database/database';
-import type { Stop } from '../feature';
 
 const concurrency = 4;
 
@@ -25,8 +26,11 @@ export async function enqueueTask(
     max_attempts => ${maxAttempts}, job_key => ${key ?? null})`.execute(database);
 }
 
+/** Omits graphile-worker's messages, which quote errors and so would bypass the logger's serializer. */
 function adaptLogger(logger: Logger): WorkerLogger {
-  return new WorkerLogger(() => (level, message) => logger[level === 'error' ? 'error' : 'debug'](message));
+  return new WorkerLogger(() => (level, _message, details) => {
+    if (level === 'error') logger.error({ err: details?.error ?? details?.fatalError }, 'Task queue error');
+  });
 }
 
 export async function migrateQueue(connection: PoolConfig, logger: Logger): Promise<void> {
@@ -42,20 +46,51 @@ export async function migrateQueue(connection: PoolConfig, logger: Logger): Prom
   }
 }
 
-export async function startQueue(connection: PoolConfig, taskList: TaskList, logger: Logger): Promise<Stop> {
-  const pgPool = createPool({ ...connection, max: concurrency }, logger);
-  const runner = await run({
-    pgPool,
-    taskList,
-    concurrency,
-    parsedCronItems: [],
-    noHandleSignals: true,
-    // Only with batching does graphile-worker retry the saving of a task's result, and await it in `stop`.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    logger: adaptLogger(logger),
-  });
-  return async () => {
-    await runner.stop();
-    await pgPool.end();
+/** graphile-worker stores the message of a task's error in the database, so the original is only its cause. */
+function wrapTaskErrors(task: Task): Task {
+  return async (payload, helpers) => {
+    try {
+      await task(payload, helpers);
+    } catch (cause) {
+      throw new Error(`Task ${helpers.job.task_identifier} failed`, { cause });
+    }
   };
+}
+
+/**
+ * Runs queued tasks until `signal` aborts or one of the queue's own queries fails, and is then called again.
+ * Only the leader calls it, so a task that is locked at the start was abandoned by an earlier call.
+ */
+export async function runQueue(
+  connection: PoolConfig,
+  taskList: TaskList,
+  logger: Logger,
+  signal: AbortSignal,
+): Promise<void> {
+  // The additional connection listens for new tasks.
+  const pgPool = createPool({ ...connection, max: concurrency + 1 }, logger);
+  try {
+    // graphile-worker itself would keep these locks for four hours.
+    await pgPool.query(`select graphile_worker.force_unlock_workers(
+      array(select locked_by from graphile_worker.jobs where locked_by is not null))`);
+    const runner = await run({
+      pgPool,
+      taskList: mapValues(taskList, (task) => task && wrapTaskErrors(task)),
+      concurrency,
+      parsedCronItems: [],
+      noHandleSignals: true,
+      // Without batching, a failure to save a task's result is an unhandled rejection. With it, the runner stops.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+      logger: adaptLogger(logger),
+    });
+    // `stop` rejects when the runner has already stopped.
+    const stopRunner = (): void => void runner.stop().catch(() => undefined);
+    // A fetch whose response was lost has locked a task that no worker received.
+    runner.events.on('worker:getJob:error', stopRunner);
+    addAbortListener(signal, stopRunner);
+    await runner.promise;
+    signal.removeEventListener('abort', stopRunner);
+  } finally {
+    await pgPool.end();
+  }
 }

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { AlertTables } from './tables/alerts';
@@ -35,11 +35,27 @@ const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPT
 const types = new pg.TypeOverrides();
 types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
 
+const sessionSettings = `
+  -- JIT compilation takes longer than any query here runs.
+  set jit = off;
+  -- By default, a host that loses power or its network keeps its locks for two hours.
+  set tcp_keepalives_idle = '30s';
+  set tcp_keepalives_interval = '10s';
+  set tcp_keepalives_count = 3;
+  set tcp_user_timeout = '60s'`;
+
 export function createPool(connection: pg.PoolConfig, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionTimeoutMillis: 10_000, keepAlive: true, ...connection });
   // An unhandled "error" event would end the process when PostgreSQL restarts.
   const logError = ({ message }: Error): void =>
     logger.warn({ reason: message }, 'PostgreSQL connection lost');
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    // When Kysely's own hook fails, it never releases the connection, which shrinks the pool permanently.
+    onConnect: (client) => client.query(sessionSettings),
+    ...connection,
+  });
   pool.on('error', logError);
   pool.on('connect', (client) => client.on('error', logError));
   return pool;
@@ -47,14 +63,13 @@ export function createPool(connection: pg.PoolConfig, logger: Logger): pg.Pool {
 
 export function connectDatabase(connection: pg.PoolConfig, logger: Logger): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool: createPool({ ...connection, types }, logger),
-      // JIT compilation takes longer than any query here runs.
-      onCreateConnection: async (client) =>
-        void (await client.executeQuery(CompiledQuery.raw('set jit = off'))),
-    }),
+    dialect: new PostgresDialect({ pool: createPool({ ...connection, types }, logger) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+}
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '40P01';
 }
 
 export function violatesConstraint(error: unknown, constraintName: string): boolean {
