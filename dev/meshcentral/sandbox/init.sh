@@ -11,8 +11,11 @@ ip link set lo up
 mount -n -t tmpfs tmpfs /run
 mkdir -p /run/systemd/system
 
-"$node_path" relay.mjs "$port" | {
+start_agent() {
   read -r _listening
   cd agent
-  setpriv --no-new-privs --inh-caps=-all --ambient-caps=-all --bounding-set=-all "$@" ./meshagent </dev/null >&2
+  exec setpriv --no-new-privs --inh-caps=-all --ambient-caps=-all --bounding-set=-all "$@" ./meshagent </dev/null >&2
 }
+
+# The relay exits with the process that started the sandbox, and this shell with the relay.
+"$node_path" relay.mjs "$port" > >(start_agent "$@")

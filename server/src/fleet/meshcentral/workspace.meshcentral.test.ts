@@ -52,6 +52,12 @@ async function listProcessNames() {
   return (await technician.listProcesses({ id })).items.map(({ name }) => name);
 }
 
+test('opening a device reads its CPU, RAM and disk', async () => {
+  const reading = expect.any(Number);
+  const openDevice = () => technician.getDeviceHealth({ id }).then(() => technician.getDevice({ id }));
+  await expect.poll(openDevice).toMatchObject({ cpuPct: reading, ramPct: reading, diskFreePct: reading });
+});
+
 test("a job has the device's output and exit code", async () => {
   const job = await startCommand("uname -n; echo 'è ç 微' >&2; exit 3");
   expect(await waitForJob(technician, job)).toMatchObject({

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { encodeUpload, type Script, type TerminalEvent, type TerminalProtocol } from './TerminalProtocol';
 
-// A pseudo-terminal in raw mode neither echoes, wraps nor repaints, so output crosses it unencoded. The device
-// reports its status with a marker: a record separator, a nonce, and either "rdy" or a three-digit exit code.
+// With echo and output processing off, a pseudo-terminal passes bytes unchanged, so output is not encoded. The
+// device reports its status with a marker: a record separator, a nonce, and "rdy" or a three-digit exit code.
 
 const recordSeparator = '\x1e';
 const readyStatus = 'rdy';
@@ -69,7 +69,8 @@ export function createPosixProtocol(script: Script, platform: 'linux' | 'macos')
     `report_ready() { printf "\\036%s${readyStatus}" $nonce >&2; }`,
     'read_lines() { while read -r line; do case $line in .) break;; "?") report_ready;; *) printf %s "$line";; esac; done; }',
     `read_block() { read_lines | base64 ${decodeFlag}; }`,
-    'stty raw -echo',
+    // Input stays line-buffered: bash's `read` discards what one read of a terminal returns beyond a line.
+    'stty -echo -opost',
     'report_ready',
     'eval "$(read_block)"',
   ].join('; ');

@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { isProcessRunning } from '../../../../test/meshcentral/isProcessRunning';
 import { createPowerShellTerminal } from '../../../../test/meshcentral/powerShellTerminal';
 import { deviceIds } from '../../../../test/meshcentral/records';
 import { startPeer } from '../../../../test/meshcentral/ScriptedPeer';
@@ -21,8 +21,7 @@ async function runScript(...options: Parameters<typeof startScript>) {
   return (await startScript(...options)).result;
 }
 
-async function isRunning(pid: string) {
-  return /^State:\s+[^Z\s]/m.test(await readFile(`/proc/${pid}/status`, 'utf8').catch(() => ''));
+test(await readFile(`/proc/${pid}/status`, 'utf8').catch(() => ''));
 }
 
 test('keeps stdout and stderr in order and returns the exit code', async () => {
@@ -97,16 +96,16 @@ test('aborting kills the script and its child', async () => {
     Start-Sleep 600`);
   await expect.poll(() => operation.output).toContain('started');
   const pids = operation.output.match(/\d+/g)!;
-  expect(await Promise.all(pids.map(isRunning))).toEqual([true, true]);
+  expect(await Promise.all(pids.map(isProcessRunning))).toEqual([true, true]);
 
   operation.abort(new Error('cancelled'));
   await expect(operation.result).rejects.toThrow('cancelled');
-  await expect.poll(() => Promise.all(pids.map(isRunning))).toEqual([false, false]);
+  await expect.poll(() => Promise.all(pids.map(isProcessRunning))).toEqual([false, false]);
 });
 
 test('finishes although a process that the script started holds its output open', async () => {
   const { output, exitCode } = await runScript('(Start-Process sleep 600 -PassThru).Id');
   const pid = /^\d+/.exec(output)![0];
-  expect({ exitCode, isRunning: await isRunning(pid) }).toEqual({ exitCode: 0, isRunning: true });
+  expect({ exitCode, isRunning: await isProcessRunning(pid) }).toEqual({ exitCode: 0, isRunning: true });
   process.kill(Number(pid));
 });
