@@ -19,6 +19,11 @@ export function defineText(maxLength: number): z.ZodString {
   return z.string().trim().min(1, 'Enter some text').max(maxLength, `Use at most ${maxLength} characters`);
 }
 
+/** Required user text on one line: each run of white space becomes one space. */
+export function defineLine(maxLength: number): z.ZodString {
+  return defineText(maxLength).overwrite((text) => text.replace(/\s+/g, ' '));
+}
+
 /** A query filter that accepts an array, or comma-separated values in any letter case. */
 export function defineEnumFilter<const Values extends EnumValues>(
   values: Values,

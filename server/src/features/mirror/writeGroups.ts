@@ -15,10 +15,11 @@ async function insertGroup(transaction: DatabaseTransaction, { id, name }: Fleet
     .execute();
 }
 
-/** A customer with several groups keeps its name. */
+/** A customer that has several groups, or that an admin renamed, keeps its name. */
 async function renameCustomer(
   transaction: DatabaseTransaction,
   customerId: string,
+  previousName: string,
   name: string,
 ): Promise<void> {
   const groups = await transaction
@@ -32,6 +33,7 @@ async function renameCustomer(
     .updateTable('customers')
     .set({ name, searchText: buildSearchText('customer', { name }) })
     .where('id', '=', customerId)
+    .where('name', '=', previousName)
     .execute();
   await refreshDeviceSearchText(transaction, { customerId });
 }
@@ -56,7 +58,7 @@ export async function writeGroups(
         .where('id', '=', stored.id)
         .returning('customerId')
         .executeTakeFirstOrThrow();
-      if (stored.name !== group.name) await renameCustomer(transaction, customerId, group.name);
+      if (stored.name !== group.name) await renameCustomer(transaction, customerId, stored.name, group.name);
     }
   }
 

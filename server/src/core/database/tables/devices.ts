@@ -1,9 +1,13 @@
 import type { Contact, DeviceStatus, Platform, Severity, Volume } from '@handrail/contract';
-import type { GeneratedAlways } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { DefaultedJson, Id, Json, SynchronizedColumns, Timestamp } from './columns';
 
 export interface DeviceTables {
-  customers: SynchronizedColumns & { name: string; contacts: DefaultedJson<Contact[]> };
+  customers: SynchronizedColumns & {
+    name: string;
+    contacts: DefaultedJson<Contact[]>;
+    isReserved: Generated<boolean>;
+  };
   deviceGroups: { id: Id; fleetId: string; name: string; customerId: string; removedAt: Timestamp | null };
   devices: SynchronizedColumns & {
     fleetId: string;

@@ -1,0 +1,44 @@
+import { compile } from 'html-to-text';
+import type { ParsedMail } from 'mailparser';
+import { maxSourceTextLength } from './limits';
+
+const singleSpacing = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
+
+const convertHtml = compile({
+  wordwrap: false,
+  limits: { maxDepth: 200 },
+  selectors: [
+    { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
+    { selector: 'img', format: 'skip' },
+    { selector: 'title', format: 'skip' },
+    // Outlook makes a paragraph of every line.
+    { selector: 'p.MsoNormal', format: 'block', options: singleSpacing },
+    // Mail uses tables for layout, and aligned columns would not fit a phone.
+    { selector: 'tr', format: 'block', options: singleSpacing },
+    ...['td', 'th'].map((selector) => ({
+      selector,
+      format: 'inlineSurround',
+      options: { prefix: '', suffix: ' ' },
+    })),
+    ...['h1', 'h2', 'h3', 'h4', 'h5', 'h6'].map((selector) => ({ selector, options: { uppercase: false } })),
+  ],
+});
+
+function normalizeLines(text: string): string {
+  return text
+    .split(/\r\n?|\n/)
+    .map((line) => line.trimEnd())
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n');
+}
+
+/** Prefers the HTML part, which is what the sender saw. The plain alternative is often only a stub. */
+export function extractText({ html, text = '' }: ParsedMail): { text: string; isTruncated: boolean } {
+  // An embedded image would use up the length limit before the text that follows it.
+  const markup = (html || '').replace(/;base64,[\w+/=\r\n]+/g, '');
+  const convertedText = convertHtml(markup.slice(0, maxSourceTextLength)).trim();
+  return {
+    text: normalizeLines((convertedText || text).slice(0, maxSourceTextLength)),
+    isTruncated: Math.max(markup.length, text.length) > maxSourceTextLength,
+  };
+}
