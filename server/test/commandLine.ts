@@ -1,30 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { join } from 'node:path';
-import { pickBy } from 'es-toolkit';
-import { execaNode } from 'execa';
 import { onTestFinished, vi } from 'vitest';
 import { createDatabase, dropDatabase, generateDatabaseName } from '../../dev/workspace/databases';
+import { spawnEntry, type Environment } from '../../dev/workspace/spawnEntry';
 import type { AdminContext } from '../src/admin/context';
 import type { Workspace } from './workspace';
-
-export type Environment = Record<string, string | undefined>;
-
-/** The child runs in a directory without a .env file, and inherits only the variables of a PostgreSQL login. */
-function spawnEntry(entry: string, environment: Environment, commandArguments: string[], input = '') {
-  const inherited = pickBy(process.env, (_value, name) =>
-    /^(PATH|HOME|USER|PG(?!DATABASE).*)$/.test(String(name)),
-  );
-  return execaNode(join(import.meta.dirname, '../src', entry), commandArguments, {
-    nodeOptions: ['--import', 'tsx'],
-    cwd: import.meta.dirname,
-    env: { ...inherited, ...environment },
-    extendEnv: false,
-    ipc: false,
-    reject: false,
-    input,
-  });
-}
 
 export function runAdmin(environment: Environment, commandArguments: string[], input?: string) {
   return spawnEntry('admin/main.ts', environment, commandArguments, input);

@@ -5,7 +5,8 @@ import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startMeshCentral, type MeshCentral } from '../../../dev/meshcentral/startMeshCentral';
 import { createApiClient } from '../../../dev/workspace/apiClient';
 import { startMailSink } from '../../../dev/workspace/mailSink';
-import { createEmptyDatabase, runAdmin, spawnServer, type Environment } from '../../test/commandLine';
+import type { Environment } from '../../../dev/workspace/spawnEntry';
+import { createEmptyDatabase, runAdmin, spawnServer } from '../../test/commandLine';
 import { getLatestCode } from '../../test/signIn';
 
 const credentials = { email: 'sam@handrail.example', password: crypto.randomUUID() };

@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { expect, onTestFinished } from 'vitest';
+import type { Environment } from '../../../../dev/workspace/spawnEntry';
 import {
   getMailEnvironment,
   getUnreachableFleetEnvironment,
   openResettingPort,
   runAdmin,
   runWithSimulatedFleet,
-  type Environment,
 } from '../../../test/commandLine';
 import { test } from '../../../test/fixtures';
 import type { Workspace } from '../../../test/workspace';

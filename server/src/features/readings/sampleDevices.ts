@@ -8,6 +8,10 @@ import { recordReadings, type DeviceSample } from './recordReadings';
 const batchSize = 1000;
 const concurrency = 64;
 
+type SamplingServices = Pick<Services, 'database' | 'clock'> & {
+  fleet: Pick<Services['fleet'], 'readHealth'>;
+};
+
 interface SampledDevice {
   id: string;
   fleetId: string;
@@ -15,7 +19,7 @@ interface SampledDevice {
 
 /** Null when the device does not answer. */
 async function readSample(
-  { fleet, clock }: Services,
+  { fleet, clock }: SamplingServices,
   { id, fleetId }: SampledDevice,
   includeVolumes: boolean,
 ): Promise<DeviceSample | null> {
@@ -25,7 +29,7 @@ async function readSample(
 }
 
 /** Reads and records one device's CPU, RAM and volumes. Resolves to false when it does not answer. */
-export async function sampleDevice(services: Services, device: SampledDevice): Promise<boolean> {
+export async function sampleDevice(services: SamplingServices, device: SampledDevice): Promise<boolean> {
   const sample = await readSample(services, device, true);
   if (sample) await recordReadings(services, [sample]);
   return sample !== null;
@@ -33,7 +37,7 @@ export async function sampleDevice(services: Services, device: SampledDevice): P
 
 /** One round over the online devices. A device's first reading always includes its volumes. */
 export async function sampleDevices(
-  services: Services,
+  services: SamplingServices,
   { includeVolumes, signal }: { includeVolumes: boolean; signal?: AbortSignal },
 ): Promise<void> {
   let lastId: string | undefined = '0';

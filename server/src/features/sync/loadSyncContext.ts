@@ -13,7 +13,7 @@ const databaseIdentity = sql<string>`concat_ws(':',
 
 /** The key changes with the database's identity and the actor's access, which invalidates every earlier cursor. */
 export async function loadSyncContext(
-  { database, clock, settings }: Services,
+  { database, clock, settings }: Pick<Services, 'database' | 'clock'> & { settings: { secretKey: string } },
   actor: Actor,
 ): Promise<{ now: Checkpoint; cursorKey: Buffer }> {
   const { snapshot, identity, accessRevision } = await database
