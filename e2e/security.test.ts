@@ -2,12 +2,6 @@ import { hourMs, minuteMs } from '../server/test/signIn';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
-async function enableLock(app: AppDriver) {
-  await app.openMoreItem('Security');
-  await app.getField('App lock').click();
-  await expect.poll(async () => (await app.getPhoneState()).secureItems['key.open']).toBeUndefined();
-}
-
 async function leaveApp(app: AppDriver, durationMs: number) {
   await app.controlPhone('moveToBackground');
   await app.controlPhone('advanceClock', durationMs);
@@ -17,7 +11,7 @@ async function leaveApp(app: AppDriver, durationMs: number) {
 test.beforeEach(({ app, workspace }) => app.signIn(workspace.technician));
 
 test('acceptance 5: after 2 minutes in the background, Unlock appears before any data', async ({ app }) => {
-  await enableLock(app);
+  await app.enableLock();
   await app.controlPhone('setPromptResponse', 'wait');
 
   await leaveApp(app, 2 * minuteMs);
@@ -49,7 +43,7 @@ test('acceptance 6: with a duration of 1 day, 25 hours later the app is at Sign-
 });
 
 test('a relaunch is locked, and "Sign out" there returns to Sign-in', async ({ app }) => {
-  await enableLock(app);
+  await app.enableLock();
   await app.controlPhone('setPromptResponse', 'cancel');
   await app.page.reload();
   await expect(app.getButton('Unlock')).toBeEnabled();

@@ -58,7 +58,9 @@ export class LaunchedApp {
 
   /** React Navigation gives a tab the role `button` on iOS. */
   findTab(name: string) {
-    return screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name: new RegExp(`^${name}(,|$)`) });
+    return screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', {
+      name: new RegExp(`(^|, )${name}(,|$)`),
+    });
   }
 
   async openTab(name: string) {

@@ -24,7 +24,7 @@ export class AppDriver {
   }
 
   getTab(name: string) {
-    return this.page.getByRole('tab', { name: new RegExp(`^${name}`) });
+    return this.page.getByRole('tab', { name: new RegExp(`^(Unread: .+, )?${name}`) });
   }
 
   async pressButton(name: string | RegExp) {
@@ -50,6 +50,13 @@ export class AppDriver {
   async openMoreItem(title: string) {
     await this.openTab('More');
     await this.pressButton(title);
+  }
+
+  /** Starts from any tab, and ends at Security. */
+  async enableLock() {
+    await this.openMoreItem('Security');
+    await this.getField('App lock').click();
+    await expect.poll(async () => (await this.getPhoneState()).secureItems['key.open']).toBeUndefined();
   }
 
   /** Opens a record through its `handrail://` link, from any screen. */

@@ -7,7 +7,7 @@ import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { FavoritesScreen } from '../features/favorites/FavoritesScreen';
 import { NotificationsScreen } from '../features/notifications/NotificationsScreen';
-import { useUnreadCount } from '../features/notifications/useUnreadCount';
+import { formatUnreadCount, useUnreadCount } from '../features/notifications/useUnreadCount';
 import { SearchScreen } from '../features/search/SearchScreen';
 import type { TabRoutes } from '../navigation/routes';
 import { Icon, type IconComponent } from '../ui/Icon';
@@ -29,8 +29,9 @@ export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const unreadCount = useUnreadCount();
   const unreadBadge = {
-    tabBarBadge: unreadCount > 99 ? '99+' : unreadCount,
-    tabBarAccessibilityLabel: `Notifications, ${unreadCount} unread`,
+    tabBarBadge: formatUnreadCount(unreadCount),
+    // WCAG 2.5.3: the name contains the visible text, in which the badge comes first.
+    tabBarAccessibilityLabel: `Unread: ${formatUnreadCount(unreadCount)}, Notifications`,
   };
   return (
     <Navigator

@@ -4,15 +4,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useWrite } from '../../workspace/queries/useWrite';
 import { useHasPermission } from '../../workspace/useProfile';
-import { useUnreadCount } from './useUnreadCount';
-
-/** The phone stores only the newest notifications, so a larger count could be too low. */
-const maxExactCount = 99;
-
-function describeUnreadCount(count: number): string {
-  if (count === 0) return 'All read';
-  return count > maxExactCount ? `${maxExactCount}+ unread` : `${count} unread`;
-}
+import { formatUnreadCount, useUnreadCount } from './useUnreadCount';
 
 /** "Mark all read" leaves out notifications after `newestCreatedAt`, which the person has not been shown. */
 export function UnreadBar({ newestCreatedAt }: { newestCreatedAt: string }): ReactElement {
@@ -22,7 +14,9 @@ export function UnreadBar({ newestCreatedAt }: { newestCreatedAt: string }): Rea
   return (
     <Stack direction="row" justify="space-between" paddingHorizontal="xs" wrap>
       <Stack padding="md">
-        <Text variant="label">{describeUnreadCount(unreadCount)}</Text>
+        <Text variant="label">
+          {unreadCount === 0 ? 'All read' : `${formatUnreadCount(unreadCount)} unread`}
+        </Text>
       </Stack>
       {canMarkRead && (
         <Button

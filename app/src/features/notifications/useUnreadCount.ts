@@ -11,3 +11,8 @@ export function useUnreadCountQuery(): UseQueryResult<number> {
 export function useUnreadCount(): number {
   return useUnreadCountQuery().data ?? 0;
 }
+
+/** The phone stores only the newest notifications, so a large count could be too low. */
+export function formatUnreadCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}
