@@ -37,6 +37,7 @@ else
   echo unknown
 fi`,
   linux: `
+case $SERVICE_NAME in *[*?[/]*) echo unknown; exit ;; esac
 if [ -d /run/systemd/system ]; then
   case $(systemctl show --property=LoadState,ActiveState -- "$SERVICE_NAME") in
     *LoadState=not-found*) echo unknown ;;

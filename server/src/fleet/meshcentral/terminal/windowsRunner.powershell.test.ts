@@ -21,9 +21,6 @@ async function runScript(...options: Parameters<typeof startScript>) {
   return (await startScript(...options)).result;
 }
 
-test(await readFile(`/proc/${pid}/status`, 'utf8').catch(() => ''));
-}
-
 test('keeps stdout and stderr in order and returns the exit code', async () => {
   const result = await runScript("'one'; [Console]::Error.WriteLine('two'); Write-Host 'è ç 微'; exit 7");
   expect(result).toEqual({ output: 'one\ntwo\nè ç 微\n', exitCode: 7 });
