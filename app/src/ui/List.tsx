@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { ContentColumn } from './ContentColumn';
+import { ListCell } from './ListCell';
 import { Separator } from './Separator';
 import { Stack } from './Stack';
 import { spacing, useTheme } from './theme';
@@ -53,6 +54,7 @@ export function List<Item>({
           {renderRow(item, index)}
         </ContentColumn>
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={<ContentColumn>{header}</ContentColumn>}
       ListFooterComponent={
         <ContentColumn style={{ paddingBottom: bottomInset + spacing.xl }}>

@@ -1,0 +1,14 @@
+import { useFlashListContext } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+
+/** FlashList throws on a layout event that arrives after its row was removed, as by a filter. This drops it. */
+export function ListCell({ index, onLayout, ...viewProps }: ViewProps & { index: number }): ReactElement {
+  const list = useFlashListContext();
+
+  function forwardLayout(event: LayoutChangeEvent): void {
+    if (list?.getRef()?.getLayout(index)) onLayout?.(event);
+  }
+
+  return <View {...viewProps} onLayout={forwardLayout} />;
+}
