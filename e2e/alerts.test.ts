@@ -32,13 +32,13 @@ test('at most four taps lead from a notification to a running fix, and the alert
   workspace,
   page,
 }) => {
-  await raiseAlert(workspace, { deviceName: 'SRV-PRINT-01', cause: 'service' });
   await app.signIn(workspace.technician);
-  const notification = (await workspace.technician.listNotifications({})).items[0]!;
+  await app.controlPhone('moveToBackground');
+  await raiseAlert(workspace, { deviceName: 'SRV-PRINT-01', cause: 'service' });
+  await page.evaluate(`window.tapCount = 0; addEventListener('pointerdown', () => window.tapCount++, true)`);
+  await app.controlPhone('moveToForeground');
 
-  // The first tap is outside the app, on the notification's link.
-  await page.evaluate(`window.tapCount = 1; addEventListener('pointerdown', () => window.tapCount++, true)`);
-  await app.openRecord(notification.targetType, notification.targetId);
+  await app.pressButton('Notification: SRV-PRINT-01: Print Spooler stopped');
   await app.pressButton('Start service');
   await app.pressButton('Confirm');
   await expect(app.getText('Succeeded')).toBeVisible();

@@ -36,14 +36,14 @@ export function AlertSelectionBar({ alerts, onChangeSelection }: AlertSelectionB
 
   return (
     <>
+      {alerts.some(({ state }) => state === 'open') && (
+        <Text variant="caption">Acknowledge an open alert before you resolve it.</Text>
+      )}
       <SelectionBar
         count={alerts.length}
         onCancel={() => onChangeSelection(null)}
         actions={[buildAction('Resolve', 'resolved'), buildAction('Acknowledge', 'acknowledged')]}
       />
-      {alerts.some(({ state }) => state === 'open') && (
-        <Text variant="caption">Acknowledge an open alert before you resolve it.</Text>
-      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
+import { DiscardGuard } from '../../navigation/DiscardGuard';
 import { severityLabels } from '../../records/labels';
 import { Button } from '../../ui/Button';
 import { FormField } from '../../ui/FormField';
@@ -96,6 +97,7 @@ export function ThresholdsForm({ customerId, thresholds, isCustom }: ThresholdsF
           <FormField {...fieldProps} name="sustainedMinutes" label="Minutes that CPU or RAM must stay high" />
         </Stack>
       </Section>
+      <DiscardGuard hasChanges={isDirty} />
     </Screen>
   );
 }
