@@ -1,3 +1,18 @@
-export function CustomersScreen(): null {
-  return null;
+import Building from 'lucide-react-native/icons/building';
+import type { ReactElement } from 'react';
+import { CustomerRow } from '../../records/CustomerRow';
+import { RecordList } from '../../records/RecordList';
+import { Screen } from '../../ui/Screen';
+import { useRecords } from '../../workspace/queries/useRecords';
+
+export function CustomersScreen(): ReactElement {
+  return (
+    <Screen scroll={false}>
+      <RecordList
+        query={useRecords('customer', {})}
+        empty={{ icon: Building, title: 'No customers', text: 'Ask an admin for access to a device group.' }}
+        renderRow={(customer) => <CustomerRow customer={customer} />}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import { ApiError, type Script } from '@handrail/contract';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
+import { DraftNotice } from '../../records/DraftNotice';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -13,10 +14,10 @@ import { useScriptForm } from './useScriptForm';
 /** Without `script`, it creates one. */
 export function ScriptEditor({ script }: { script?: Script }): ReactElement {
   const navigation = useAppNavigation();
-  const { form, isOutdated, hasDraft, restoreDraft, discardDraft } = useScriptForm(script);
+  const { form, isOutdated, draft } = useScriptForm(script);
 
   function closeEditor(): void {
-    discardDraft();
+    draft.discardDraft();
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -53,18 +54,7 @@ export function ScriptEditor({ script }: { script?: Script }): ReactElement {
   );
   return (
     <Screen footer={footer}>
-      {hasDraft && (
-        <Stack surface padding="lg">
-          <Notice
-            tone="accent"
-            text="You left unsaved changes here."
-            actions={[
-              { label: 'Restore', onPress: restoreDraft },
-              { label: 'Discard', onPress: discardDraft },
-            ]}
-          />
-        </Stack>
-      )}
+      <DraftNotice draft={draft} />
       <ScriptFields control={form.control} />
       {script && <DeleteScriptSection script={script} onDeleted={closeEditor} />}
     </Screen>

@@ -1,8 +1,8 @@
 import { scriptInputSchema, type EndpointInput, type ParsedInput, type Script } from '@handrail/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useDraft } from '../../workspace/queries/useDraft';
+import { useFormDraft, type FormDraft } from '../../workspace/queries/useFormDraft';
 
 type ScriptValues = EndpointInput<'createScript'>;
 export type ScriptForm = UseFormReturn<ScriptValues, unknown, ParsedInput<'createScript'>>;
@@ -22,10 +22,7 @@ interface ScriptFormState {
   form: ScriptForm;
   /** Someone else saved the script after this person began to edit it. */
   isOutdated: boolean;
-  /** Changes from an earlier visit are stored, and have not been restored. */
-  hasDraft: boolean;
-  restoreDraft: () => void;
-  discardDraft: () => void;
+  draft: FormDraft;
 }
 
 function convertToValues(script: Script): ScriptValues {
@@ -37,7 +34,6 @@ function convertToValues(script: Script): ScriptValues {
 /** The form follows the server's copy until it is edited. Its edits are kept as a draft. */
 export function useScriptForm(script: Script | undefined): ScriptFormState {
   const [baseScript, setBaseScript] = useState(script);
-  const [draft, setDraft] = useDraft(`script:${script?.id ?? 'new'}`);
   const form = useForm({
     resolver: zodResolver(scriptInputSchema),
     values: baseScript ? convertToValues(baseScript) : newScriptValues,
@@ -46,25 +42,5 @@ export function useScriptForm(script: Script | undefined): ScriptFormState {
   const isOutdated = script?.version !== baseScript?.version;
   if (isOutdated && !isDirty) setBaseScript(script);
 
-  const saveDraft = useEffectEvent((values: ScriptValues, hasChanges?: boolean) => {
-    if (hasChanges) setDraft(JSON.stringify(values));
-    else if (isDirty) setDraft(null);
-  });
-  const { subscribe } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true, isDirty: true },
-        callback: (state) => saveDraft(state.values, state.isDirty),
-      }),
-    [subscribe],
-  );
-
-  return {
-    form,
-    isOutdated,
-    hasDraft: draft !== '' && !isDirty,
-    restoreDraft: () => form.reset(JSON.parse(draft), { keepDefaultValues: true }),
-    discardDraft: () => setDraft(null),
-  };
+  return { form, isOutdated, draft: useFormDraft(form, `script:${script?.id ?? 'new'}`) };
 }

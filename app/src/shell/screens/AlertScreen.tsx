@@ -7,6 +7,7 @@ import { AlertFixes } from '../../features/alerts/AlertFixes';
 import { AlertSummary } from '../../features/alerts/AlertSummary';
 import { CommentComposer } from '../../features/alerts/CommentComposer';
 import { AlertChart } from '../../features/readings/AlertChart';
+import { AlertTicketLink } from '../../features/tickets/AlertTicketLink';
 import type { ScreenProps } from '../../navigation/routes';
 import { QueryView } from '../../records/QueryView';
 import { Row } from '../../ui/Row';
@@ -56,6 +57,7 @@ export function AlertScreen({ route, navigation }: ScreenProps<'Alert'>): ReactE
             </Stack>
             {alert.state !== 'resolved' && <AlertFixes alert={alert} />}
             <AlertChart alert={alert} />
+            <AlertTicketLink alert={alert} />
             <AlertComments comments={alert.comments} />
           </>
         )}
