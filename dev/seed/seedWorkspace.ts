@@ -1,8 +1,10 @@
 import { seedAlerts } from './seedAlerts';
+import { seedContacts } from './seedContacts';
 import type { SeedContext } from './SeedContext';
 import { seedJobs } from './seedJobs';
 import { seedNotes } from './seedNotes';
 import { seedReadings } from './seedReadings';
+import { seedTickets } from './seedTickets';
 
 /** Keeps start-up quick with a large FLEET_SIZE. */
 const maxSeededDeviceCount = 200;
@@ -22,4 +24,6 @@ export async function seedWorkspace(workspace: Omit<SeedContext, 'devices'>): Pr
   await seedReadings(context);
   await seedNotes(context);
   await seedJobs(context);
+  await seedContacts(context);
+  await seedTickets(context);
 }

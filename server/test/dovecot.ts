@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chmod, chown, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { connect, createServer, type AddressInfo, type Server } from 'node:net';
-import { tmpdir, userInfo } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { execa } from 'execa';
 import { ImapFlow } from 'imapflow';
 import { vi } from 'vitest';
+import { getUnprivilegedUser } from './unprivilegedUser';
 
 const host = '127.0.0.1';
 const mailboxPath = 'Support';
@@ -24,18 +25,6 @@ async function findFreePort() {
   const port = await listenOnFreePort(server);
   await once(server.close(), 'close');
   return port;
-}
-
-/** Dovecot refuses to handle logins or mail as root. */
-async function getUnprivilegedUser() {
-  const name = userInfo().uid === 0 ? 'nobody' : userInfo().username;
-  const readId = async (flag: string) => (await execa('id', [flag, name])).stdout;
-  return {
-    name,
-    group: await readId('-gn'),
-    uid: Number(await readId('-u')),
-    gid: Number(await readId('-g')),
-  };
 }
 
 /** Writes a configuration in the syntax of Dovecot 2.3, and returns its path. */

@@ -41,7 +41,7 @@ export async function queueReply(
   await enqueueReply(transaction, messageId);
 }
 
-/** The queue itself waits four hours before it retries the task of a process that was killed. */
+/** Caps the queue's exponential backoff, so that a reply goes out within minutes of the mail server's return. */
 export async function requeueStalledReplies({ database, clock }: Services): Promise<void> {
   const replies = await database
     .selectFrom('ticketMessages')
