@@ -5,10 +5,33 @@ import type { Actor } from './Actor';
 /** `devices`, or a table that has `deviceId` and `groupId` columns. */
 type DeviceScopedTable = string;
 
-export function isAnyOf(column: string, ids: Iterable<string>): RawBuilder<boolean> {
-  const elements = [...ids].join(',');
+/** PostgreSQL estimates each element of a list, which for a thousand takes longer than most queries run. */
+const maxPlainListLength = 100;
+
+function isInList(column: string, ids: readonly (string | number)[]): RawBuilder<boolean> {
   // A constant lets the planner drop the branch, and so use an index for the other side of an OR.
-  return elements ? sql`${sql.ref(column)} = any(${`{${elements}}`}::bigint[])` : sql`false`;
+  if (ids.length === 0) return sql`false`;
+  // Only after an equality does an index return rows in the order of its remaining columns.
+  if (ids.length === 1) return sql`${sql.ref(column)} = ${ids[0]}::bigint`;
+  return sql`${sql.ref(column)} = any(${`{${ids.join()}}`}::bigint[])`;
+}
+
+/** A long list that fills most of its range, such as an admin's customers, becomes that range without its gaps. */
+export function isAnyOf(column: string, ids: Iterable<string>): RawBuilder<boolean> {
+  const list = [...ids];
+  if (list.length <= maxPlainListLength) return isInList(column, list);
+
+  const sortedIds = Float64Array.from(list.map(Number)).sort();
+  const [first = 0, last = 0] = [sortedIds.at(0), sortedIds.at(-1)];
+  if (!Number.isSafeInteger(last) || last - first >= 2 * list.length) return isInList(column, list);
+
+  const gaps: number[] = [];
+  let previous = first;
+  for (const id of sortedIds) {
+    for (let gap = previous + 1; gap < id; gap++) gaps.push(gap);
+    previous = id;
+  }
+  return sql`(${sql.ref(column)} between ${first} and ${last} and not ${isInList(column, gaps)})`;
 }
 
 function getDeviceIdColumn(table: DeviceScopedTable): string {
