@@ -9,6 +9,7 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
+import { describeError } from '../../workspace/describeError';
 import { useFormDraft } from '../../workspace/queries/useFormDraft';
 import { useWrite } from '../../workspace/queries/useWrite';
 import { ContactFields } from './ContactFields';
@@ -32,12 +33,13 @@ export function CustomerEditor({ id, settings }: { id: string; settings: Custome
       if (navigation.isFocused()) navigation.goBack();
     },
     onError(error) {
-      if (!(error instanceof ApiError)) return;
-      for (const { field, message } of error.errors) form.setError(field as FieldName, { message });
+      const fieldErrors = error instanceof ApiError ? error.errors : [];
+      for (const { field, message } of fieldErrors) form.setError(field as FieldName, { message });
+      if (fieldErrors.length === 0) form.setError('root', { message: describeError(error) });
     },
   });
   const saveCustomer = form.handleSubmit((values) => update.submit({ id, version, ...values }));
-  const errorMessage = Object.keys(errors).length > 0 ? 'Check the marked fields.' : update.errorMessage;
+  const errorMessage = Object.keys(errors).length > 0 && (errors.root?.message ?? 'Check the marked fields.');
 
   return (
     <Screen
@@ -50,7 +52,7 @@ export function CustomerEditor({ id, settings }: { id: string; settings: Custome
               actions={[{ label: 'Use their version', variant: 'surface', onPress: () => form.reset() }]}
             />
           ) : (
-            isDirty && errorMessage && <Notice tone="critical" text={errorMessage} />
+            errorMessage && <Notice tone="critical" text={errorMessage} />
           )}
           <Button
             label={isOutdated ? 'Save anyway' : 'Save'}

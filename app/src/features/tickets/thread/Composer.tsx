@@ -2,7 +2,7 @@ import { endpoints, type Ticket } from '@handrail/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
 import { FilterChips } from '../../../ui/FilterChips';
 import { Stack } from '../../../ui/Stack';
@@ -45,7 +45,10 @@ export function Composer({ ticket }: { ticket: Ticket }): ReactElement {
     onSuccess(_response, sent) {
       const [currentBody, setCurrentBody] = drafts[sent.kind];
       // Text typed while the request was in flight is kept.
-      if (currentBody === sent.body) setCurrentBody(null);
+      if (currentBody !== sent.body) return;
+      setCurrentBody(null);
+      // The keyboard covers the new message.
+      Keyboard.dismiss();
     },
   });
   const [body, setBody] = drafts[kind];

@@ -2,11 +2,14 @@ import { compile } from 'html-to-text';
 import type { ParsedMail } from 'mailparser';
 import { maxSourceTextLength } from './limits';
 
+/** Parsing time grows with the square of the number of unclosed tags. */
+const maxTagCount = 15_000;
+
 const singleSpacing = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 
 const convertHtml = compile({
   wordwrap: false,
-  limits: { maxDepth: 200 },
+  limits: { maxDepth: 80 },
   selectors: [
     { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
     { selector: 'img', format: 'skip' },
@@ -36,9 +39,10 @@ function normalizeLines(text: string): string {
 export function extractText({ html, text = '' }: ParsedMail): { text: string; isTruncated: boolean } {
   // An embedded image would use up the length limit before the text that follows it.
   const markup = (html || '').replace(/;base64,[\w+/=\r\n]+/g, '');
-  const convertedText = convertHtml(markup.slice(0, maxSourceTextLength)).trim();
+  const boundedMarkup = markup.slice(0, maxSourceTextLength).split('<', maxTagCount).join('<');
+  const convertedText = convertHtml(boundedMarkup).trim();
   return {
     text: normalizeLines((convertedText || text).slice(0, maxSourceTextLength)),
-    isTruncated: Math.max(markup.length, text.length) > maxSourceTextLength,
+    isTruncated: markup.length > boundedMarkup.length || text.length > maxSourceTextLength,
   };
 }

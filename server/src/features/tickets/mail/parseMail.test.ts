@@ -29,6 +29,11 @@ test('text after a large embedded image is kept', async () => {
   expect(await parseMessage({ html })).toMatchObject({ body: 'See above', isTruncated: false });
 });
 
+test('HTML with too many tags is cut and marked as truncated', async () => {
+  const html = `<p>Start</p>${'<br>'.repeat(20_000)}End`;
+  expect(await parseMessage({ html })).toMatchObject({ body: 'Start', isTruncated: true });
+});
+
 test.for([
   ['iso-8859-1', 'Gr=FC=DFe', 'Grüße'],
   ['koi8-r', '=F0=D2=C9=D7=C5=D4', 'Привет'],
@@ -111,4 +116,20 @@ test('any bytes give text that PostgreSQL can store', async () => {
     }),
     { seed: 1 },
   );
+});
+
+test('any diagnostic in a bounce gives a reason of one storable line', async () => {
+  const text = fc.string({
+    unit: fc.constantFrom('550 ', ';', '\r\n ', '\r\n', '\0', '\x1b', '😀'),
+    size: 'large',
+  });
+  const property = fc.asyncProperty(text, async (diagnostic) => {
+    const { origin } = await parseLines(
+      'From: mailer-daemon@example.com',
+      '',
+      `Diagnostic-Code: ${diagnostic}`,
+    );
+    expect(origin).toMatchObject({ reason: expect.stringMatching(/^[^\p{Control}\p{Surrogate}]{1,300}$/u) });
+  });
+  await fc.assert(property, { seed: 1 });
 });
