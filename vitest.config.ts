@@ -4,7 +4,7 @@ const sourceDirectories = '{contract,server,dev}';
 const globalSetup = 'server/test/globalSetup.ts';
 
 /** Suites named `<file>.<suite>.test.ts` need more than Node and PostgreSQL, or run for minutes. */
-const optionalSuites = ['meshcentral', 'powershell', 'mailbox', 'faults'];
+const optionalSuites = ['meshcentral', 'powershell', 'mailbox', 'ntfy', 'faults'];
 
 function defineOptionalSuite(name: string): TestProjectInlineConfiguration {
   return {
@@ -14,7 +14,7 @@ function defineOptionalSuite(name: string): TestProjectInlineConfiguration {
       globalSetup,
       include: [`${sourceDirectories}/**/*.${name}.test.ts`],
       fileParallelism: false,
-      testTimeout: 180_000,
+      testTimeout: name === 'faults' ? 600_000 : 180_000,
       hookTimeout: 600_000,
     },
   };

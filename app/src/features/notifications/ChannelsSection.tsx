@@ -13,7 +13,7 @@ const icons = { email: Mail, ntfy: BellRing };
 export function ChannelsSection({ settings, isDisabled, saveChanges }: SettingsEditor): ReactElement {
   const descriptions = {
     email: useProfile().user.email,
-    ntfy: 'Push notifications through the free ntfy app',
+    ntfy: 'Push, through the free ntfy app',
   };
   return (
     <Section

@@ -7,6 +7,7 @@ import { NotificationRow } from '../../records/NotificationRow';
 import { RecordList } from '../../records/RecordList';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { Stack } from '../../ui/Stack';
 import { useRecords } from '../../workspace/queries/useRecords';
 import { PermissionNotice } from './PermissionNotice';
 import { UnreadBar } from './UnreadBar';
@@ -24,11 +25,13 @@ export function NotificationsScreen(): ReactElement {
   return (
     <Screen scroll={false}>
       <HeaderActions>
-        <IconButton
-          icon={Settings}
-          label="Settings"
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
+        <Stack paddingHorizontal="xs">
+          <IconButton
+            icon={Settings}
+            label="Settings"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+        </Stack>
       </HeaderActions>
       <RecordList
         query={query}

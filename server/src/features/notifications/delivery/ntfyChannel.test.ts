@@ -32,7 +32,7 @@ test('a topic depends on the secret key, the account and the revision', () => {
   ];
 
   expect(new Set(topics).size).toBe(4);
-  for (const topic of topics) expect(topic).toMatch(/^handrail-[\w-]{32}$/);
+  for (const topic of topics) expect(topic).toMatch(/^handrail-[0-9a-f]{32}$/);
 });
 
 test('a queued notification goes to the topic that replaced the old one', async ({ workspace, ntfySink }) => {

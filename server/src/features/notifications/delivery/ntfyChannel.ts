@@ -12,12 +12,14 @@ const prioritiesBySeverity: Record<Severity, number> = { info: 3, warning: 4, cr
 const maxTitleLength = 200;
 const maxBodyLength = 1000;
 
-/** Has 192 bits that depend on `secretKey`, so neither guessing nor a database dump reveals it. */
+/** Has 128 bits that depend on `secretKey`, so neither guessing nor a database dump reveals it. */
 export function deriveTopic(
   secretKey: string,
   { accountId, topicRevision }: Omit<Recipient, 'email'>,
 ): string {
-  return `handrail-${computeKeyedHash(secretKey, 'ntfyTopic', `${accountId}:${topicRevision}`).slice(0, 32)}`;
+  const hash = computeKeyedHash(secretKey, 'ntfyTopic', `${accountId}:${topicRevision}`);
+  // Hexadecimal has no look-alike characters, for a person who types the topic on another device.
+  return `handrail-${Buffer.from(hash, 'base64url').toString('hex', 0, 16)}`;
 }
 
 function truncateText(text: string, maxLength: number): string {
