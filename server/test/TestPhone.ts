@@ -4,6 +4,7 @@ import type { CallEndpoint } from '../../app/src/session/ActiveSession';
 import { createStoringCaller } from '../../app/src/workspace/createStoringCaller';
 import { openStore } from '../../app/src/workspace/openStore';
 import type { RecordStore } from '../../app/src/workspace/store/RecordStore';
+import { cleanStore } from '../../app/src/workspace/sync/cleanStore';
 import { syncNextPage } from '../../app/src/workspace/sync/syncNextPage';
 import { createSimulatedPhone } from '../../dev/phone/simulatedPhone';
 import type { TestAccount } from './testAccount';
@@ -49,8 +50,12 @@ export class TestPhone {
     }, this.store);
   }
 
-  syncNextPage(callEndpoint = this.createCaller()) {
-    return syncNextPage({ store: this.store, callEndpoint, clock, onReset: () => undefined });
+  syncNextPage() {
+    return syncNextPage(this.getDependencies());
+  }
+
+  cleanStore() {
+    return cleanStore(this.getDependencies());
   }
 
   async synchronize() {
@@ -67,5 +72,9 @@ export class TestPhone {
       kind,
       rows.map(({ id }) => id),
     );
+  }
+
+  private getDependencies() {
+    return { store: this.store, callEndpoint: this.createCaller(), clock, onReset: () => undefined };
   }
 }

@@ -4,6 +4,7 @@ import type { Actor } from '../../core/access/Actor';
 import type { Database, Tables } from '../../core/database/database';
 import { selectRecordsOfKind } from '../sync/selectRecordsOfKind';
 import { buildIndexCondition, computeRank, containsWords, usesPrefixLookup } from './conditions';
+import { listCommonRanks } from './listCommonRanks';
 
 export interface Match {
   rank: number;
@@ -12,6 +13,13 @@ export interface Match {
 }
 
 type MatchQuery = SelectQueryBuilder<Tables, never, Match>;
+
+interface RankSearch {
+  rule: RankRule;
+  matches: MatchQuery;
+  isAfterCursor: RawBuilder<boolean>;
+  limit: number;
+}
 
 const sortColumnsByKind: Record<RecordKind, string> = {
   device: 'sortName',
@@ -58,10 +66,15 @@ export class MatchFinder {
 
   /** The best matches that follow `after`, in order. */
   async findMatches(after: Match | undefined, limit: number): Promise<Match[]> {
+    const commonRanks = await listCommonRanks(this.database, this.kind, this.query);
+    if (commonRanks.length === 0) return this.sortAllMatches(after, limit);
+
     const found: Match[] = [];
     for (const [rank, { rule }] of [...this.query.ranks.entries()].slice(after?.rank)) {
       const isAfterCursor = after?.rank === rank ? this.isAfter(after) : sql<boolean>`true`;
-      found.push(...(await this.findInRank(rank, rule, isAfterCursor, limit - found.length)));
+      const matches = this.matches.where(computeRank(this.query), '=', rank).where(isAfterCursor);
+      const search = { rule, matches, isAfterCursor, limit: limit - found.length };
+      found.push(...(await this.findInRank(search, commonRanks.includes(rank))));
       if (found.length === limit) break;
     }
     return found;
@@ -71,37 +84,43 @@ export class MatchFinder {
     return sql`(${this.sortKey}, id) ${isSortedByName(this.kind) ? sql`>` : sql`<`} (${sortKey}, ${id})`;
   }
 
-  private async findInRank(
-    rank: number,
-    rule: RankRule,
-    isAfterCursor: RawBuilder<boolean>,
-    limit: number,
-  ): Promise<Match[]> {
-    const matches = this.matches.where(computeRank(this.query), '=', rank).where(isAfterCursor);
-    const indexCondition = buildIndexCondition(rule, this.query);
+  private isCandidate(rule: RankRule): RawBuilder<boolean> {
+    const condition = buildIndexCondition(rule, this.query);
     // Customers are few enough to need no search index.
-    if (this.kind === 'customer') return this.execute(this.sortMatches(matches, limit));
-    if (rule === 'startsName')
-      return matches.where(indexCondition).orderBy(this.listOrder).limit(limit).execute();
-
-    const firstMatches = await this.scanFirstRows(matches, isAfterCursor, limit);
-    if (firstMatches.length === limit) return firstMatches;
-    if (this.kind === 'device') {
-      const isCandidate = sql<boolean>`id = any(array(select id from device_search_texts where ${indexCondition}))`;
-      return this.execute(this.sortMatches(matches.where(isCandidate), limit));
-    }
-    return this.execute(
-      usesPrefixLookup(rule, this.query)
-        ? this.sortMatches(matches.where(indexCondition), limit)
-        : this.readByWeek(matches.where(indexCondition), isAfterCursor, limit),
-    );
+    if (this.kind === 'customer') return sql`true`;
+    if (this.kind !== 'device' || rule === 'startsName') return condition;
+    return sql`id = any(array(select id from device_search_texts where ${condition}))`;
   }
 
-  private scanFirstRows(
-    matches: MatchQuery,
-    isAfterCursor: RawBuilder<boolean>,
-    limit: number,
-  ): Promise<Match[]> {
+  private sortAllMatches(after: Match | undefined, limit: number): Promise<Match[]> {
+    const rank = computeRank(this.query);
+    const isAfterCursor = after
+      ? sql<boolean>`(${rank} > ${after.rank} or ${rank} = ${after.rank} and ${this.isAfter(after)})`
+      : sql<boolean>`true`;
+    return this.matches
+      .where(this.isCandidate('isAnywhere'))
+      .where(isAfterCursor)
+      .orderBy(sql`rank, ${this.listOrder}`)
+      .limit(limit)
+      .execute();
+  }
+
+  private async findInRank(search: RankSearch, isCommon: boolean): Promise<Match[]> {
+    const { rule, matches, limit } = search;
+    const indexedMatches = matches.where(this.isCandidate(rule));
+    // The index of this rule is already in list order.
+    if (rule === 'startsName') return indexedMatches.orderBy(this.listOrder).limit(limit).execute();
+    if (isCommon) {
+      const firstMatches = await this.scanFirstRows(search);
+      if (firstMatches.length === limit) return firstMatches;
+      if (!isSortedByName(this.kind) && !usesPrefixLookup(rule, this.query)) {
+        return this.execute(this.readByWeek({ ...search, matches: indexedMatches }));
+      }
+    }
+    return this.execute(this.sortMatches(indexedMatches, limit));
+  }
+
+  private scanFirstRows({ matches, isAfterCursor, limit }: RankSearch): Promise<Match[]> {
     const firstRows = sql`select ${this.sortKey} as sort_key from ${this.table} as source
       where ${isAfterCursor} order by ${this.listOrder} limit ${limit * scannedRowsPerMatch}`;
     const boundedMatches = matches.where(
@@ -113,11 +132,7 @@ export class MatchFinder {
   }
 
   /** Stops at the newest week that fills the page. A lateral join keeps the order of its weeks. */
-  private readByWeek(
-    matches: MatchQuery,
-    isAfterCursor: RawBuilder<boolean>,
-    limit: number,
-  ): RawBuilder<Match> {
+  private readByWeek({ matches, isAfterCursor, limit }: RankSearch): RawBuilder<Match> {
     const weekMatches = matches.where(sql<boolean>`array[get_week_number(${this.sortKey})] @> array[week]`);
     return sql`select matches.* from (
         select generate_series(get_week_number(max(${this.sortKey})), get_week_number(min(${this.sortKey})), -1) as week

@@ -102,6 +102,8 @@ beforeAll(async () => {
       severity: 'info',
       targetType: 'device',
       targetId: kiosk.id,
+      deviceId: kiosk.id,
+      groupId: kiosk.groupId,
       createdAt: now,
       searchText: buildSearchText('notification', text),
     })

@@ -2,7 +2,6 @@ import {
   idSchema,
   isSortedByName,
   parseSearchQuery,
-  timestampSchema,
   type Page,
   type PageRequest,
   type RecordKind,
@@ -13,7 +12,7 @@ import { z } from 'zod';
 import type { Actor } from '../../core/access/Actor';
 import type { Database } from '../../core/database/database';
 import { matchesFilter } from '../../core/database/matchesFilter';
-import { decodeCursor, encodeCursor } from '../../core/http/cursor';
+import { cursorTimeSchema, decodeCursor, encodeCursor } from '../../core/http/cursor';
 import { selectRecordsOfKind } from '../sync/selectRecordsOfKind';
 import { MatchFinder } from './MatchFinder';
 import { mayHaveMatches } from './mayHaveMatches';
@@ -23,8 +22,8 @@ interface SearchRequest extends PageRequest {
   filter?: Parameters<typeof matchesFilter>[0];
 }
 
-const nameCursorSchema = z.object({ rank: z.int().min(0), sortKey: z.string(), id: idSchema });
-const timeCursorSchema = nameCursorSchema.extend({ sortKey: timestampSchema.regex(/^[12].*Z$/) });
+const nameCursorSchema = z.object({ rank: z.int32().min(0), sortKey: z.string(), id: idSchema });
+const timeCursorSchema = nameCursorSchema.extend({ sortKey: cursorTimeSchema });
 
 export async function searchRecords<Kind extends RecordKind>(
   database: Database,

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { once } from 'es-toolkit';
 import { expect } from 'vitest';
 import { createApiClient } from '../../../../dev/workspace/apiClient';
 import {
@@ -80,6 +81,41 @@ test('what was read with a right that came and went between two syncs leaves the
   await phone.synchronize();
 
   expect(await phone.store.getRecords('device', [id])).toEqual([]);
+});
+
+test('a late answer does not bring a removed record back', async ({ workspace }) => {
+  const phone = await TestPhone.start(workspace.helpdesk);
+  await phone.synchronize();
+  const removeBeforeDelivery = once(async () => {
+    await moveDevice(workspace, 'SRV-DC-01', 'Contoso Legal');
+    await phone.synchronize();
+  });
+
+  const { items } = await phone.createCaller(removeBeforeDelivery)('listDevices', { query: 'srv-dc' });
+
+  expect(items).toEqual([]);
+  expect(await phone.store.searchRecords('device', 'srv-dc', 5)).toEqual([]);
+});
+
+test("after a change of access, a hidden record's draft goes and an old record's stays", async ({
+  workspace,
+}) => {
+  const { controls } = workspace.fleet;
+  const hiddenDevice = await workspace.findDevice('RECEPTION-01');
+  const oldAlert = await insertAlert(workspace, await workspace.findDevice('SRV-DC-01'), {
+    state: 'resolved',
+  });
+  const phone = await TestPhone.start(workspace.technician);
+  await phone.synchronize();
+  await phone.store.saveLocalValue(`draft:device:${hiddenDevice.id}:note`, 'Fan is loud');
+  await phone.store.saveLocalValue(`draft:alert:${oldAlert.id}:comment`, 'Fixed');
+  controls.setGroupRights('technician', hiddenDevice.groupFleetId, null);
+  await workspace.reconcile();
+
+  await phone.synchronize();
+  await phone.cleanStore();
+
+  expect(await phone.store.listDraftOwners()).toEqual([{ kind: 'alert', id: oldAlert.id }]);
 });
 
 test('an interrupted first sync resumes, and counts its progress', async ({ workspace }) => {
