@@ -41,7 +41,7 @@ export const jobDetailSchema = jobSchema.extend({
   hasMoreOutput: z.boolean(),
   /** The unfinished last line of a running job, such as a progress counter. It may still be overwritten. */
   currentLine: z.string(),
-  /** `restricted`: a script or command of someone else, on a device where the caller may not run commands. */
+  /** `restricted`: someone else's script, command or diagnostic, which the caller has no right to run there. */
   outputState: defineOpenEnum(['available', 'restricted', 'expired']),
   /** Empty when restricted. */
   parameters: z.record(z.string(), z.unknown()),

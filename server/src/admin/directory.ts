@@ -1,11 +1,11 @@
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Database, Tables } from '../core/database/database';
 import { reconcileFleet } from '../features/mirror/reconcileFleet';
 import { refreshFleetUsers } from '../features/mirror/refreshFleetUsers';
 import type { AdminContext } from './context';
 import { findByName } from './findByName';
 
-export type FleetUserRow = Selectable<Tables['fleetUsers']>;
+export type FleetUserRow = Selectable<Tables['fleetUsers']> & { hasDeviceGroup: boolean };
 
 async function isFleetMirrored(database: Database): Promise<boolean> {
   return Boolean(await database.selectFrom('deviceGroups').select('id').limit(1).executeTakeFirst());
@@ -25,7 +25,13 @@ async function refreshMirror(context: AdminContext): Promise<void> {
 export async function loadFleetUsers(context: AdminContext): Promise<FleetUserRow[]> {
   await refreshMirror(context);
   const database = await context.getDatabase();
-  return database.selectFrom('fleetUsers').selectAll().orderBy('name').execute();
+  const hasDeviceGroup = sql<boolean>`id in (select fleet_user_id from group_grants)`;
+  return database
+    .selectFrom('fleetUsers')
+    .selectAll()
+    .select(hasDeviceGroup.as('hasDeviceGroup'))
+    .orderBy('name')
+    .execute();
 }
 
 export function findFleetUser(users: FleetUserRow[], query: string): FleetUserRow {

@@ -121,7 +121,7 @@ function useJobButtons(job: JobDetail | undefined, onCancel: () => void): Button
 
 function explainEmptyOutput(job: JobDetail): string {
   if (job.outputState === 'restricted')
-    return 'Only people who may run commands on this device can read this output.';
+    return 'Only people who may run this on the device can read its output.';
   if (job.outputState === 'expired') return `Output is kept for ${outputRetentionDays} days.`;
   return isJobActive(job) ? 'No output yet' : 'No output';
 }

@@ -81,6 +81,14 @@ test('--all invites those who can be, and says why it skips the others', async (
   );
 });
 
+test('--all skips someone who has access only to single devices', async ({ workspace }) => {
+  const { fleetId } = await workspace.findDevice('ACCOUNTS-01');
+  workspace.fleet.controls.addUser('sam', { groupRights: {}, deviceRights: { [fleetId]: ['viewDesktop'] } });
+
+  expect((await inviteAll(workspace)).lines).toContain('Skipped sam, who is in no device group.');
+  expect(workspace.mailSink.messages).toEqual([]);
+});
+
 test('--all mails a person again only after their code has expired', async ({ workspace }) => {
   workspace.fleet.controls.addUser('sam');
   await inviteAll(workspace);

@@ -38,6 +38,8 @@ function selectOneInvitee(users: FleetUserRow[], person: string, link: string | 
 function getSkipReason(user: FleetUserRow, users: FleetUserRow[], accounts: AccountSummary[]): string | null {
   const email = parseAddress(user.email);
   if (user.locked) return 'is locked in MeshCentral';
+  // Often a customer's employee with access to their own computer, who would see all of that customer's tickets.
+  if (!user.hasDeviceGroup) return 'is in no device group';
   if (users.some((other) => other !== user && parseAddress(other.email) === email)) {
     return 'shares an address with another MeshCentral user';
   }

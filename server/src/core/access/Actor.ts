@@ -5,7 +5,10 @@ import { createForbiddenError } from '../errors';
 export interface Actor {
   id: string;
   role: Role;
-  hasAllCustomers: boolean;
+  /** False when the account has no fleet user, or that user is locked. */
+  isLinked: boolean;
+  /** Every customer and every device group is visible, which a setting that affects them all requires. */
+  hasWholeWorkspace: boolean;
   permissions: ReadonlySet<PermissionKey>;
   customerIds: readonly string[];
   rightsByGroupId: ReadonlyMap<string, readonly DeviceRight[]>;

@@ -1,7 +1,7 @@
-import { permissionsByRole } from '@handrail/contract';
 import type { Database } from '../database/database';
 import { hashText } from '../hashing';
 import type { Actor } from './Actor';
+import { computePermissions } from './computePermissions';
 
 /** Uncached. A disabled account, or one whose fleet user is locked, has no permissions and sees nothing. */
 export async function loadActor(database: Database, accountId: string): Promise<Actor> {
@@ -30,15 +30,23 @@ export async function loadActor(database: Database, accountId: string): Promise<
     .where('accountId', '=', accountId)
     .orderBy('deviceId')
     .execute();
+  const allGroups = await database
+    .selectFrom('deviceGroups')
+    .select('id')
+    .where('removedAt', 'is', null)
+    .execute();
 
-  return {
+  const rightsByGroupId = new Map(groups.map(({ groupId, rights }) => [groupId, rights]));
+  const scope = {
     id: accountId,
     role,
-    hasAllCustomers,
-    permissions: new Set(disabledAt || locked ? [] : permissionsByRole[role]),
+    // `locked` is null when the account has no fleet user.
+    isLinked: locked === false,
+    hasWholeWorkspace: hasAllCustomers && allGroups.every(({ id }) => rightsByGroupId.has(id)),
     customerIds: customers.map(({ id }) => id),
-    rightsByGroupId: new Map(groups.map(({ groupId, rights }) => [groupId, rights])),
+    rightsByGroupId,
     rightsByDeviceId: new Map(devices.map(({ deviceId, rights }) => [deviceId, rights])),
     accessVersion: hashText(JSON.stringify([accountId, role, customers, groups, devices])).slice(0, 16),
   };
+  return { ...scope, permissions: new Set(disabledAt || locked ? [] : computePermissions(scope)) };
 }

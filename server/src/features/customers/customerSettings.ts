@@ -9,6 +9,7 @@ import { selectRecord } from '../../core/database/recordQuery';
 import { assertVersion, createValidationError } from '../../core/errors';
 import { writeExclusively } from '../mirror/locks';
 import { refreshDeviceSearchText } from '../mirror/searchText';
+import { assertMayRouteMail } from './assertMayRouteMail';
 
 export type CustomerRow = Selectable<Tables['customers']>;
 
@@ -98,6 +99,7 @@ export function updateCustomer(
   return writeExclusively(database, async (transaction) => {
     const customer = await loadEditableCustomer(transaction, actor, id);
     assertVersion(customer, version);
+    assertMayRouteMail(actor, await getCustomerSettings(transaction, actor, id), changes);
     const { name = customer.name, contacts = customer.contacts, mailDomains } = changes;
     await transaction
       .updateTable('customers')

@@ -1,5 +1,6 @@
+import { actionDefinitions } from '@handrail/contract';
 import type { Selectable } from 'kysely';
-import type { Actor } from '../../core/access/Actor';
+import { hasDeviceRight, type Actor } from '../../core/access/Actor';
 import type { Tables } from '../../core/database/database';
 import { isActionPermitted } from '../actions/eligibility';
 
@@ -13,8 +14,16 @@ export function canCancel(actor: Actor, job: JobScope): boolean {
   return actor.permissions.has('job.cancel') && (job.authorId === actor.id || canRunAgain(actor, job));
 }
 
-/** A script or command can print anything that the device's administrator can read. */
 export function canReadContent(actor: Actor, job: JobScope): boolean {
-  const runsCustomCode = job.actionKey === 'runScript' || job.actionKey === 'runCommand';
-  return !runsCustomCode || job.authorId === actor.id || canRunAgain(actor, job);
+  if (job.authorId === actor.id) return true;
+  switch (actionDefinitions[job.actionKey].right) {
+    // A script or command can print anything that the device's administrator can read.
+    case 'runCommands':
+      return canRunAgain(actor, job);
+    // A diagnostic prints the device's configuration.
+    case 'inspect':
+      return hasDeviceRight(actor, { id: job.deviceId, groupId: job.groupId }, 'inspect');
+    default:
+      return true;
+  }
 }

@@ -49,7 +49,7 @@ export async function updateThresholds(
 ): Promise<ThresholdSettings> {
   const customerId = scope.customerId ?? null;
   if (customerId) await authorizeWholeCustomer(database, actor, customerId);
-  else if (!actor.hasAllCustomers) throw createForbiddenError();
+  else if (!actor.hasWholeWorkspace) throw createForbiddenError();
 
   await database.transaction().execute(async (transaction) => {
     if (thresholds) {

@@ -13,10 +13,13 @@ export function selectNotifications(
   database: Database,
   actor: Actor,
 ): RecordQuery<'notifications', Notification> {
+  // A notification with neither a group nor a customer is about the workspace itself.
+  const maySeeWorkspace = actor.role === 'admin' && actor.isLinked;
   return database
     .selectFrom('notifications')
     .select(['id', 'title', 'body', 'severity', 'targetType', 'targetId', 'read', 'createdAt', 'version'])
     .where('accountId', '=', actor.id)
+    .$if(!maySeeWorkspace, (query) => query.where(sql`coalesce(group_id, customer_id)`, 'is not', null))
     .where(sql<boolean>`(group_id is null or ${isDeviceVisible(actor, 'notifications')})`)
     .where(sql<boolean>`(customer_id is null or ${isCustomerVisible(actor, 'notifications.customerId')})`);
 }

@@ -35,10 +35,10 @@ create index on device_grants (device_id);
 create view customer_scope as
   select a.id as account_id, a.role, a.fleet_user_id, c.id as customer_id
   from accounts a
-  left join fleet_users u on u.id = a.fleet_user_id
+  join fleet_users u on u.id = a.fleet_user_id
   join customers c on a.has_all_customers
     or exists (select from account_customers s where s.account_id = a.id and s.customer_id = c.id)
-  where a.disabled_at is null and u.locked is not true;
+  where a.disabled_at is null and not u.locked;
 
 create view group_access as
   select s.account_id, s.customer_id, g.group_id, g.rights

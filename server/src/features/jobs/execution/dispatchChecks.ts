@@ -7,13 +7,14 @@ import { JobInterruption } from './interruptions';
 
 /** Returns the fleet id of the job's device. Throws when its author may no longer run it there. */
 export async function reauthorizeJob(database: Database, jobId: string): Promise<string> {
-  const { authorId, actionKey, ...device } = await database
+  const { authorId, actionKey, batchId, ...device } = await database
     .selectFrom('jobs')
     .innerJoin('devices', 'devices.id', 'jobs.deviceId')
-    .select(['authorId', 'actionKey', 'devices.id', 'devices.groupId', 'fleetId'])
+    .select(['authorId', 'actionKey', 'batchId', 'devices.id', 'devices.groupId', 'fleetId'])
     .where('jobs.id', '=', jobId)
     .executeTakeFirstOrThrow();
-  if (!isActionPermitted(await loadActor(database, authorId), device, actionKey)) {
+  const author = await loadActor(database, authorId);
+  if (!isActionPermitted(author, device, actionKey) || (batchId && !author.permissions.has('batch.create'))) {
     throw new JobInterruption('The person who started it no longer has permission.');
   }
   return device.fleetId;

@@ -62,6 +62,18 @@ test('a queued job does not run once its author has lost the right', async ({ wo
   expect(controls.listOperations()).toEqual([]);
 });
 
+test('the rest of a bulk run does not run once its author may no longer start one', async ({
+  workspace,
+  addDispatcher,
+}) => {
+  const { database, technician } = workspace;
+  const { id } = await workspace.findDevice('SRV-WEB-01');
+  const { jobs } = await technician.createBatch({ actionKey: 'flushDns', deviceIds: [id] });
+  await database.updateTable('accounts').set({ role: 'helpdesk' }).where('id', '=', technician.id).execute();
+  addDispatcher();
+  expect((await waitForJob(workspace.admin, jobs[0]!)).statusDetail).toMatch(/no longer has permission/);
+});
+
 test('a queued job is cancelled at once', async ({ workspace }) => {
   const { id } = await queueJob(workspace);
   expect(await workspace.technician.cancelJob({ id })).toMatchObject({

@@ -1,6 +1,5 @@
 import { severities, type DeliveryChannel } from '@handrail/contract';
 import { difference } from 'es-toolkit';
-import { sql } from 'kysely';
 import pMap from 'p-map';
 import { loadActor } from '../../../core/access/loadActor';
 import { isAnyOf } from '../../../core/access/predicates';
@@ -29,7 +28,6 @@ async function listDeliverable(
   return selectUnreadBySeverity(database, actor)
     .where(isAnyOf('id', ids))
     .where('severity', 'in', severities.slice(severities.indexOf(minSeverity)))
-    .$if(actor.role !== 'admin', (query) => query.where(sql`coalesce(group_id, customer_id)`, 'is not', null))
     .execute();
 }
 
