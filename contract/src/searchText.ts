@@ -42,10 +42,17 @@ export function foldText(text: string): string {
     .trim();
 }
 
+/** In code points. Folding can lengthen a name 18 times, and it must fit an index entry and a cursor. */
+const maxFieldLength = 500;
+
+function truncateField(text: string): string {
+  return text.length > maxFieldLength ? [...text].slice(0, maxFieldLength).join('') : text;
+}
+
 /** One folded field a line. PostgreSQL and the phone's SQLite both search this text. */
 export function buildSearchText<Kind extends RecordKind>(kind: Kind, record: Searchable<Kind>): string {
   return searchFields[kind]
-    .map((field: SearchField<Kind>) => foldText(String(record[field] ?? '')))
+    .map((field: SearchField<Kind>) => truncateField(foldText(String(record[field] ?? ''))))
     .join('\n');
 }
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { allSectionNames, readSettings } from './settings';
 
@@ -86,4 +87,21 @@ test('case, spaces and a trailing slash do not matter', () => {
     process: { logLevel: 'warn' },
     workspace: { publicUrl: 'https://rmm.example.com:8443/Ops', trustedProxies: ['loopback', '10.0.0.0/8'] },
   });
+});
+
+test('any value of any variable is accepted, or refused without being repeated', () => {
+  const example = readFileSync(new URL('../../.env.example', import.meta.url), 'utf8');
+  const name = fc.constantFrom(...example.match(/\b[A-Z_]+(?==)/g)!);
+  const text = fc.string({
+    unit: fc.constantFrom('https://', 'smtp://', 'imaps://', 'host', ...':@/%?#[ 1\0'),
+    maxLength: 4,
+  });
+  const property = fc.property(name, text, text, (variable, prefix, suffix) => {
+    try {
+      readAllSettings({ [variable]: `${prefix}hunter2${suffix}` });
+    } catch (error) {
+      expect((error as Error).message).toMatch(/^Wrong settings:\n(?!.*hunter2)/s);
+    }
+  });
+  fc.assert(property, { seed: 1, numRuns: 1000 });
 });

@@ -33,8 +33,8 @@ export function defineEnumFilter<const Values extends EnumValues>(
       (filter: readonly Values[number][]) =>
         String(filter)
           .toLowerCase()
-          .trim()
-          .split(/\s*,\s*/),
+          .split(',')
+          .map((value) => value.trim()),
       z.array(z.enum(values)).max(20),
     )
     .optional();

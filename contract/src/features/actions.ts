@@ -5,7 +5,7 @@ import { idSchema } from '../core/fields';
 import { definePage } from '../core/paging';
 import { platforms, shells, type Platform } from '../core/platforms';
 import { jobDetailSchema } from './jobs';
-import { defineSource, variableNameSchema, variableValueSchema } from './scripts';
+import { defineSource, maxScriptParameterCount, variableNameSchema, variableValueSchema } from './scripts';
 
 /** In menu order. Each needs the permission `device.action.<key>`. */
 export const actionKeys = [
@@ -102,13 +102,29 @@ export const maxCommandLength = 8000;
 export const actionTimeoutSeconds = 600;
 
 const targetNameSchema = z.string().min(1).max(256);
-const serviceParametersSchema = z.object({ serviceName: targetNameSchema });
+
+/** `service` and `launchctl` build a file's path from the name, and `service` reads a leading "-" as an option. */
+export const serviceNameSchema = targetNameSchema.regex(/^[^/-][^/]*$/, 'Not the name of a service');
+
+const serviceParametersSchema = z.object({ serviceName: serviceNameSchema });
 const processParametersSchema = z.object({ pid: z.uint32().min(1), processName: targetNameSchema });
+
+/** Counts the keys first, because zod would otherwise report every wrong entry of a huge record. */
+const variablesSchema = z.preprocess(
+  (variables: Record<string, string>, context) => {
+    if (Object.keys(variables ?? {}).length > maxScriptParameterCount) {
+      context.addIssue(`Use at most ${maxScriptParameterCount} values`);
+    }
+    return variables;
+  },
+  z.record(variableNameSchema, variableValueSchema),
+);
+
 const scriptParametersSchema = z.object({
   scriptId: idSchema,
   /** The version that the person confirmed. Any other is refused with 409. */
   scriptVersion: z.int32(),
-  variables: z.record(variableNameSchema, variableValueSchema).optional(),
+  variables: variablesSchema.optional(),
 });
 export const commandParametersSchema = z.object({
   shell: z.enum(shells),

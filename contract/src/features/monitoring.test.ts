@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { classifyReading, defaultThresholds, thresholdsInputSchema } from './monitoring';
 
@@ -31,4 +32,13 @@ test.each([
 ])('%j is refused at %s', (patch, field, message) => {
   const { error } = thresholdsInputSchema.safeParse({ ...defaultThresholds, ...patch });
   expect(error?.issues).toMatchObject([{ path: field.split('.'), message }]);
+});
+
+test('typed minutes are refused, or read as the number that their digits spell', () => {
+  const text = fc.string({ unit: fc.constantFrom(...'0129 %.,-ex'), maxLength: 4 });
+  const property = fc.property(text, (typed) => {
+    const { data } = thresholdsInputSchema.safeParse({ ...defaultThresholds, sustainedMinutes: typed });
+    expect(data?.sustainedMinutes).toBeOneOf([undefined, Number(typed.replace(/\D/g, '') || NaN)]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });

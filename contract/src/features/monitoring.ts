@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { EndpointTable } from '../core/endpoint';
 import { idSchema, timestampSchema } from '../core/fields';
+import { serviceNameSchema } from './actions';
 import { quietMinutesSchema } from './alerts';
 
 export const metrics = ['cpu', 'ram', 'disk'] as const;
@@ -145,7 +146,7 @@ export const monitoringEndpoints = {
     permission: 'device.watch',
     input: z.object({
       id: idSchema,
-      serviceName: z.string().min(1).max(256),
+      serviceName: serviceNameSchema,
       displayName: z.string().trim().max(256).nullish(),
       isWatched: z.boolean(),
     }),

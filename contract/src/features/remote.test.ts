@@ -63,3 +63,24 @@ test.for([
 ])('the typed id %j is stored as %j', ([typed, expected]) => {
   expect(remoteIdSchema.parse(typed)).toBe(expected);
 });
+
+const linkText = fc.string({
+  unit: fc.constantFrom('482', 'desk', ' ', '-', '.', '/', '@', '?', '%', '%2F', '%E0', '\n'),
+});
+
+test('any accepted id gives a connect link with nothing but that id', () => {
+  const property = fc.property(linkText, (typed) => {
+    const { data: remoteId } = remoteIdSchema.safeParse(typed);
+    fc.pre(remoteId !== undefined);
+    expect(buildRustDeskLink(remoteId, null)).toMatch(/^rustdesk:\/\/connect\/[\w-]+$/);
+  });
+  fc.assert(property, { seed: 1, maxSkipsPerRun: 1000 });
+});
+
+test("no text after a companion link's address changes its host or makes the check throw", () => {
+  const property = fc.property(linkText, (rest) => {
+    const guestUrl = extractGuestUrl(buildCompanionLink('https://mesh.example.com/') + rest);
+    expect(guestUrl && new URL(guestUrl).origin).toBeOneOf([undefined, 'https://mesh.example.com']);
+  });
+  fc.assert(property, { seed: 1, numRuns: 500 });
+});

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { runQuery } from '../../../dev/workspace/databases';
 import { createLogger } from './createLogger';
@@ -38,4 +39,17 @@ test('properties that a library attached to an error are dropped', () => {
 
 test('the stack is kept', () => {
   expect(JSON.parse(logError(new Error('Refused'))).err.stack[0]).toContain('createLogger.test.ts');
+});
+
+test("a URL's password, path and query are dropped whatever characters surround them", () => {
+  const text = fc.stringMatching(/^[!-~]*$/).map((characters) => `${characters}hunter2${characters}`);
+  const url = fc.oneof(
+    text.map((password) => `smtps://user:${password}@mail.example`),
+    text.map((path) => `https://ntfy.example/${path}`),
+    text.map((cookie) => `https://mesh.example/sharing?c=${cookie}`),
+  );
+  const property = fc.property(url, (secretUrl) => {
+    expect(logError(new Error(`Cannot reach ${secretUrl}`))).not.toContain('hunter2');
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
 });

@@ -1,4 +1,5 @@
 import { execaSync } from 'execa';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildProbe, evaluateProbe } from './deviceProbe';
 
@@ -27,4 +28,11 @@ test('a wrong exit code fails', () => {
 
 test('a replaced character fails', () => {
   expect(listFailedChecks(stdout.replace('微', '?'))).toEqual(['Non-ASCII text in a script']);
+});
+
+test('output that is cut off anywhere fails', () => {
+  const property = fc.property(fc.nat(stdout.length - 1), (length) => {
+    expect(listFailedChecks(stdout.slice(0, length))).not.toEqual([]);
+  });
+  fc.assert(property, { seed: 1 });
 });

@@ -1,13 +1,13 @@
-import { idSchema, timestampSchema, type Page, type PageRequest } from '@handrail/contract';
+import { idSchema, type Page, type PageRequest } from '@handrail/contract';
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
-import { decodeCursor, encodeCursor } from '../http/cursor';
+import { cursorTimeSchema, decodeCursor, encodeCursor } from '../http/cursor';
 
 /** Names sort ascending and times descending; `id` breaks ties. */
 type PageOrder<Reference> = { id: Reference } & ({ name: Reference } | { time: Reference });
 
 const nameCursorSchema = z.tuple([z.string(), idSchema]);
-const timeCursorSchema = z.tuple([timestampSchema.regex(/^[12].*Z$/), idSchema]);
+const timeCursorSchema = z.tuple([cursorTimeSchema, idSchema]);
 
 /** Keyset pagination, whose cost does not depend on the page's position. */
 export async function selectPage<Schema, Table extends keyof Schema, Row extends { id: string }>(

@@ -24,6 +24,7 @@ export async function createHttpServer(
     return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => sendProblem(reply, error),
   });
+  http.removeContentTypeParser('text/plain');
   await http.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
 
   http.addHook('onRequest', async (_request, reply) => {

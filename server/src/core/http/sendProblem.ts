@@ -15,12 +15,22 @@ const fleetProblems: Record<FleetErrorCode, [status: number, code: string, detai
   timeout: [504, 'deviceTimeout', "The device didn't answer in time"],
 };
 
-function convertToApiError(error: Error & { statusCode?: number }): ApiError {
+/** The part of a request that Fastify's own refusal concerns, where that is not the body. */
+const fieldsByFastifyCode: Record<string, string> = {
+  FST_ERR_BAD_URL: 'url',
+  FST_ERR_MAX_PARAM_LENGTH: 'url',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'content-type',
+};
+
+function convertToApiError(error: Error & { statusCode?: number; code?: string }): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof FleetError) return new ApiError(...fleetProblems[error.code]);
-  // Fastify's own refusals: malformed JSON, an oversized body, an unsupported content type.
-  if (error.statusCode && error.statusCode < 500)
-    return new ApiError(error.statusCode, 'invalidRequest', error.message);
+  if (error.statusCode && error.statusCode < 500) {
+    const { statusCode, code = '', message } = error;
+    return new ApiError(statusCode, 'invalidRequest', message, [
+      { field: fieldsByFastifyCode[code] ?? 'body', message },
+    ]);
+  }
   if (isConnectionFailure(error)) {
     return new ApiError(
       503,

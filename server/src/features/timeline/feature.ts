@@ -1,7 +1,6 @@
 import {
   idSchema,
   timelineKinds,
-  timestampSchema,
   type timelineEndpoints,
   type TimelineEntry,
   type TimelineKind,
@@ -13,10 +12,10 @@ import { authorizeDevice } from '../../core/access/authorize';
 import { isCustomerVisible } from '../../core/access/predicates';
 import { lookUpName } from '../../core/database/lookups';
 import type { Feature } from '../../core/feature';
-import { decodeCursor, encodeCursor } from '../../core/http/cursor';
+import { cursorTimeSchema, decodeCursor, encodeCursor } from '../../core/http/cursor';
 import type { Services } from '../../core/services';
 
-const cursorSchema = z.tuple([timestampSchema.regex(/^[12].*Z$/), z.enum(timelineKinds), idSchema]);
+const cursorSchema = z.tuple([cursorTimeSchema, z.enum(timelineKinds), idSchema]);
 
 const sourceColumns = sql`(record_id, device_id, created_at, title, status, severity, account_id)`;
 

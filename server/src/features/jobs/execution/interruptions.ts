@@ -1,5 +1,6 @@
 import { FleetError, type FleetErrorCode } from '../../../fleet/FleetError';
 import type { JobOutcome } from '../finishJobs';
+import { splitText } from '../output/splitText';
 
 /** Nothing has reached the device while `connecting`. The operation has ended by `confirming`. */
 export type JobPhase = 'connecting' | 'executing' | 'confirming';
@@ -36,7 +37,8 @@ const cancellationEffects: Record<JobPhase, string> = {
 
 function describeCause(error: unknown): string {
   if (error instanceof JobInterruption) return error.message;
-  if (error instanceof FleetError) return causesByFleetError[error.code] ?? `${error.message.slice(0, 300)}.`;
+  if (error instanceof FleetError)
+    return causesByFleetError[error.code] ?? `${splitText(error.message, 300)[0]}.`;
   return 'The workspace server had an error.';
 }
 

@@ -7,6 +7,7 @@ import { parseAgentProcesses, parseScriptProcesses } from './processes';
 import { parseAgentServices, parseScriptServices } from './services';
 import { parseSoftware } from './software';
 import { utilizationSchema } from './utilization';
+import { linuxVolumesSchema, windowsVolumesSchema } from './volumes';
 
 const text = fc.string({ unit: fc.constantFrom('\0', '\ud83d', '\t', '\n', '1', '.', '/', 'G', 'é', ' ') });
 const value = fc.oneof(text, fc.jsonValue());
@@ -32,6 +33,10 @@ const parsers: Record<string, (first: unknown, second: unknown) => unknown> = {
       darwin: { memory: size, volumes: [{ mount_point: name, size, available: size }] },
       network: size,
     }),
+  volumes: (name, size) => [
+    linuxVolumesSchema.parse([name, { mount_point: name, type: size, used: 1, available: 1 }]),
+    windowsVolumesSchema.parse({ C: name, D: { size, sizeremaining: size, dType: 3 } }),
+  ],
   'script output': (...cells) => {
     const output = ['1', '1', '1', ...cells.filter((cell) => typeof cell === 'string')].join('\t');
     return [parseScriptProcesses(output), parseScriptServices(output)];

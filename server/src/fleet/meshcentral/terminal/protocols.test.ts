@@ -83,3 +83,30 @@ test('a Windows message with a missing frame is not acknowledged', () => {
     { type: 'output', bytes: Buffer.from('one') },
   ]);
 });
+
+test.each([
+  ['POSIX', createPosix],
+  ['Windows', createWindows],
+])('%s terminal noise is taken for neither output nor an exit code', (_name, createProtocol) => {
+  const noise = fc.string({
+    unit: fc.constantFrom(
+      '\x1e',
+      '\x1b[',
+      '\xff',
+      '\r\n',
+      'rdy',
+      '000',
+      '<0:',
+      'exit:',
+      'output:',
+      ':1>',
+      '>',
+    ),
+    minLength: 1,
+    size: 'medium',
+  });
+  const property = fc.property(noise, chunkSize, (stream, size) => {
+    expect(decodeInChunks(createProtocol(), stream, size)).toEqual({ output: '', exitCodes: [] });
+  });
+  fc.assert(property, { seed: 1 });
+});
