@@ -46,7 +46,10 @@ export async function loadActor(database: Database, accountId: string): Promise<
     customerIds: customers.map(({ id }) => id),
     rightsByGroupId,
     rightsByDeviceId: new Map(devices.map(({ deviceId, rights }) => [deviceId, rights])),
-    accessVersion: hashText(JSON.stringify([accountId, role, customers, groups, devices])).slice(0, 16),
+    accessVersion: hashText(JSON.stringify([accountId, role, locked, customers, groups, devices])).slice(
+      0,
+      16,
+    ),
   };
   return { ...scope, permissions: new Set(disabledAt || locked ? [] : computePermissions(scope)) };
 }
