@@ -14,16 +14,25 @@ export async function pollNotifications(
   { database, clock }: Services,
   { actor, sessionId }: Caller,
 ): Promise<NewNotifications> {
-  const notifications = await selectUnreadBySeverity(database, actor)
+  const rows = await selectUnreadBySeverity(database, actor)
     .where('createdAt', '>', subHours(clock.getTime(), maxAnnouncedAgeHours).toISOString())
     .where(sql<boolean>`created_at >= (select created_at from sessions where id = ${sessionId})`)
     .where(
       sql<boolean>`not exists (
         select from notification_receipts where session_id = ${sessionId} and notification_id = notifications.id)`,
     )
+    .clearSelect()
+    .select('id')
     .limit(maxPolledIds)
     .execute();
-  return { ids: notifications.map(({ id }) => id), items: notifications.slice(0, maxSeparateNotifications) };
+  if (rows.length === 0) return { ids: [], items: [] };
+
+  const ids = rows.map(({ id }) => id);
+  const items = await selectUnreadBySeverity(database, actor)
+    .where(isAnyOf('id', ids.slice(0, maxSeparateNotifications)))
+    .execute();
+  // An item that was read or replaced between the two queries leaves `ids` too.
+  return { ids: [...items.map(({ id }) => id), ...ids.slice(maxSeparateNotifications)], items };
 }
 
 export async function markNotificationsAnnounced(
