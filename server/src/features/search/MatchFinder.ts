@@ -4,7 +4,7 @@ import type { Actor } from '../../core/access/Actor';
 import type { Database, Tables } from '../../core/database/database';
 import { selectRecordsOfKind } from '../sync/selectRecordsOfKind';
 import { buildIndexCondition, computeRank, containsWords, usesPrefixLookup } from './conditions';
-import { listCommonRanks } from './listCommonRanks';
+import { estimateMatches } from './estimateMatches';
 
 export interface Match {
   rank: number;
@@ -32,6 +32,8 @@ const sortColumnsByKind: Record<RecordKind, string> = {
 
 /** When at least one row in this many matches, reading in list order is cheaper than the search index. */
 const scannedRowsPerMatch = 100;
+/** Dated rows are stored almost in list order, which makes reading many of them cheap. */
+const minScannedDatedRowCount = 4000;
 
 /** The rows that an index holds in list order. Unlike those that the actor may see, their number bounds a scan. */
 function selectOrderedRows(kind: RecordKind, actor: Actor): RawBuilder<unknown> {
@@ -49,7 +51,7 @@ export class MatchFinder {
 
   constructor(
     private readonly database: Database,
-    actor: Actor,
+    private readonly actor: Actor,
     private readonly kind: RecordKind,
     private readonly query: ParsedQuery,
     filter: RawBuilder<boolean>,
@@ -66,15 +68,26 @@ export class MatchFinder {
 
   /** The best matches that follow `after`, in order. */
   async findMatches(after: Match | undefined, limit: number): Promise<Match[]> {
-    const commonRanks = await listCommonRanks(this.database, this.kind, this.query);
-    if (commonRanks.length === 0) return this.sortAllMatches(after, limit);
+    // Customers are few enough to need no search index.
+    if (this.kind === 'customer') return this.sortAcrossRanks(this.matches, after, limit);
+    const { commonRanks, isScopeSmall } = await estimateMatches(
+      this.database,
+      this.actor,
+      this.kind,
+      this.query,
+    );
+    if (isScopeSmall) return this.sortAcrossRanks(this.matches, after, limit);
+    if (commonRanks.length === 0)
+      return this.sortAcrossRanks(this.matches.where(this.isCandidate()), after, limit);
 
     const found: Match[] = [];
     for (const [rank, { rule }] of [...this.query.ranks.entries()].slice(after?.rank)) {
       const isAfterCursor = after?.rank === rank ? this.isAfter(after) : sql<boolean>`true`;
       const matches = this.matches.where(computeRank(this.query), '=', rank).where(isAfterCursor);
       const search = { rule, matches, isAfterCursor, limit: limit - found.length };
-      found.push(...(await this.findInRank(search, commonRanks.includes(rank))));
+      // The index condition of `isAnywhere` also finds the matches of every other rank.
+      const isCommon = rule === 'isAnywhere' || commonRanks.includes(rank);
+      found.push(...(await this.findInRank(search, isCommon)));
       if (found.length === limit) break;
     }
     return found;
@@ -84,21 +97,18 @@ export class MatchFinder {
     return sql`(${this.sortKey}, id) ${isSortedByName(this.kind) ? sql`>` : sql`<`} (${sortKey}, ${id})`;
   }
 
-  private isCandidate(rule: RankRule): RawBuilder<boolean> {
-    const condition = buildIndexCondition(rule, this.query);
-    // Customers are few enough to need no search index.
-    if (this.kind === 'customer') return sql`true`;
-    if (this.kind !== 'device' || rule === 'startsName') return condition;
+  private isCandidate(): RawBuilder<boolean> {
+    const condition = buildIndexCondition('isAnywhere', this.query);
+    if (this.kind !== 'device') return condition;
     return sql`id = any(array(select id from device_search_texts where ${condition}))`;
   }
 
-  private sortAllMatches(after: Match | undefined, limit: number): Promise<Match[]> {
+  private sortAcrossRanks(matches: MatchQuery, after: Match | undefined, limit: number): Promise<Match[]> {
     const rank = computeRank(this.query);
     const isAfterCursor = after
       ? sql<boolean>`(${rank} > ${after.rank} or ${rank} = ${after.rank} and ${this.isAfter(after)})`
       : sql<boolean>`true`;
-    return this.matches
-      .where(this.isCandidate('isAnywhere'))
+    return matches
       .where(isAfterCursor)
       .orderBy(sql`rank, ${this.listOrder}`)
       .limit(limit)
@@ -107,28 +117,42 @@ export class MatchFinder {
 
   private async findInRank(search: RankSearch, isCommon: boolean): Promise<Match[]> {
     const { rule, matches, limit } = search;
-    const indexedMatches = matches.where(this.isCandidate(rule));
+    const indexedMatches = matches.where(buildIndexCondition(rule, this.query));
     // The index of this rule is already in list order.
     if (rule === 'startsName') return indexedMatches.orderBy(this.listOrder).limit(limit).execute();
     if (isCommon) {
-      const firstMatches = await this.scanFirstRows(search);
+      const firstMatches = await this.execute(this.scanFirstRows(search));
       if (firstMatches.length === limit) return firstMatches;
-      if (!isSortedByName(this.kind) && !usesPrefixLookup(rule, this.query)) {
-        return this.execute(this.readByWeek({ ...search, matches: indexedMatches }));
-      }
     }
-    return this.execute(this.sortMatches(indexedMatches, limit));
+    if (this.kind === 'device') return this.execute(this.readByName(search));
+    return this.execute(
+      isCommon && !usesPrefixLookup(rule, this.query)
+        ? this.readByWeek({ ...search, matches: indexedMatches })
+        : this.sortMatches(indexedMatches, limit),
+    );
   }
 
-  private scanFirstRows({ matches, isAfterCursor, limit }: RankSearch): Promise<Match[]> {
-    const firstRows = sql`select ${this.sortKey} as sort_key from ${this.table} as source
-      where ${isAfterCursor} order by ${this.listOrder} limit ${limit * scannedRowsPerMatch}`;
-    const boundedMatches = matches.where(
-      sql<boolean>`${this.sortKey} between (select low from bounds) and (select high from bounds)`,
+  /** The first rows take the name of their table, so that `matches` reads them instead. */
+  private scanFirstRows({ matches, isAfterCursor, limit }: RankSearch): RawBuilder<Match> {
+    const rowCount = Math.max(
+      limit * scannedRowsPerMatch,
+      this.kind === 'device' ? 0 : minScannedDatedRowCount,
     );
-    return this.execute(sql`
-      with bounds as (select min(sort_key) as low, max(sort_key) as high from (${firstRows}) as first_rows)
-      ${this.sortMatches(boundedMatches, limit)}`);
+    return sql`
+      with ${sql.table(`${this.kind}s`)} as (
+        select *, ${this.sortKey} as sort_key from ${this.table} as source
+        where ${isAfterCursor} order by ${this.listOrder} limit ${rowCount}
+      )
+      ${matches.orderBy(this.listOrder).limit(limit)}`;
+  }
+
+  /** Sorts the candidates in their narrow table, and reads only as many devices as fill the page. */
+  private readByName({ rule, matches, isAfterCursor, limit }: RankSearch): RawBuilder<Match> {
+    const candidateMatch = matches.where(sql<boolean>`id = candidate_id`).offset(sql.lit(0));
+    return sql`select matches.* from (
+        select id as candidate_id from device_search_texts
+        where ${buildIndexCondition(rule, this.query)} and ${isAfterCursor} order by sort_name, id
+      ) as candidates, lateral ${candidateMatch} as matches limit ${limit}`;
   }
 
   /** Stops at the newest week that fills the page. A lateral join keeps the order of its weeks. */

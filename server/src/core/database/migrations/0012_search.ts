@@ -29,7 +29,11 @@ language sql immutable
 return floor(date_part('epoch', instant - timestamptz 'epoch') / 604800);
 
 -- A copy of devices.search_text. Indexing the column itself would index it again at every change of status.
-create table device_search_texts (id bigint primary key, search_text text collate "C" not null);
+create table device_search_texts (
+  id bigint primary key,
+  search_text text collate "C" not null,
+  sort_name text collate "C" not null
+);
 create index devices_search on device_search_texts using gin (
   extract_trigrams(search_text), extract_fields(search_text), extract_trigrams(split_part(search_text, chr(10), 1))
 ) ${storage};
@@ -37,8 +41,8 @@ create index devices_search on device_search_texts using gin (
 create function copy_device_search_text() returns trigger language plpgsql as $$
 begin
   if new.search_text is distinct from old.search_text then
-    insert into device_search_texts values (new.id, new.search_text)
-    on conflict (id) do update set search_text = excluded.search_text;
+    insert into device_search_texts values (new.id, new.search_text, new.sort_name)
+    on conflict (id) do update set search_text = excluded.search_text, sort_name = excluded.sort_name;
   end if;
   return null;
 end $$;
