@@ -60,5 +60,5 @@ export async function readSnapshot<Item>(
   const storedCopy = reachable && !device.removedAt ? undefined : await readStoredCopy();
   const snapshot =
     storedCopy ?? (await withTimeout(readFromFleet, liveReadTimeoutMs).catch(recoverFromFailure));
-  return { ...snapshot, items: snapshot.items.map((item) => ({ ...item, deviceId })), nextCursor: null };
+  return { ...snapshot, items: snapshot.items.map((item) => ({ deviceId, ...item })), nextCursor: null };
 }
