@@ -24,6 +24,8 @@ create table tickets (
 );
 create index on tickets (updated_at, id);
 create index on tickets (updated_at, id) where status in ('new', 'open', 'pending');
+create index on tickets (status, updated_at, id);
+create index on tickets (priority, updated_at, id);
 create index on tickets (customer_id, updated_at, id);
 create index on tickets (assignee_id, updated_at, id);
 create index on tickets (device_id, created_at, id);
