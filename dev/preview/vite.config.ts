@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { precompileBundle } from './precompileBundle';
 
 // React Native libraries publish their browser implementations as `.web.*` files.
 const extensions = ['.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -12,12 +13,11 @@ export default defineConfig(({ command }) => ({
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
   optimizeDeps: { exclude: ['@sqlite.org/sqlite-wasm'], rolldownOptions: { resolve: { extensions } } },
   worker: { format: 'es' },
+  plugins: [precompileBundle()],
   build: {
-    // The app is one bundle, as it is on a phone.
-    chunkSizeWarningLimit: 2500,
     rolldownOptions: {
       checks: { moduleLevelDirective: false },
-      input: ['index.html', 'phone.html'].map((page) => fileURLToPath(new URL(page, import.meta.url))),
+      input: fileURLToPath(new URL('phone.html', import.meta.url)),
     },
   },
 }));
