@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { once } from 'es-toolkit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Stop } from '../feature';
@@ -21,9 +22,9 @@ export function contendForLeadership(
 
   async function contendUntilDisconnected(): Promise<void> {
     const client = new pg.Client({ ...connection, connectionTimeoutMillis: 10_000, query_timeout: 10_000 });
-    // The next query rejects with the same failure.
-    client.on('error', () => undefined);
     let stopLeading: Stop | undefined;
+    // The lock is already free, so leading must not continue until the next query rejects with the same failure.
+    client.on('error', () => void stopLeading?.());
     try {
       await client.connect();
       // Releases the lock when this host vanishes without closing its connection.
@@ -32,7 +33,7 @@ export function contendForLeadership(
         const { rows } = await client.query<{ isLeader: boolean }>(
           `select pg_try_advisory_lock(hashtext('handrail.leader')) as "isLeader"`,
         );
-        if (rows[0]?.isLeader) stopLeading ??= startAsLeader();
+        if (rows[0]?.isLeader) stopLeading ??= once(startAsLeader());
         await waitForNextCheck();
       }
     } finally {

@@ -1,6 +1,13 @@
-import { addAbortListener } from 'node:events';
+import { addAbortListener, once } from 'node:events';
 import { mapValues } from 'es-toolkit';
-import { Logger as WorkerLogger, run, runMigrations, type Task, type TaskList } from 'graphile-worker';
+import {
+  Logger as WorkerLogger,
+  run,
+  runMigrations,
+  type Runner,
+  type Task,
+  type TaskList,
+} from 'graphile-worker';
 import { sql } from 'kysely';
 import type { PoolConfig } from 'pg';
 import type { Logger } from 'pino';
@@ -13,6 +20,8 @@ interface TaskOptions {
   maxAttempts?: number;
   /** Replaces a waiting task that has the same key. */
   key?: string;
+  /** A task with a higher value waits for those with a lower one. */
+  priority?: number;
 }
 
 /** Within a transaction, the task is queued only if that commits. `payload` holds ids, never secrets. */
@@ -20,10 +29,10 @@ export async function enqueueTask(
   database: Database,
   name: string,
   payload: object,
-  { maxAttempts = 10, key }: TaskOptions = {},
+  { maxAttempts = 10, key, priority = 0 }: TaskOptions = {},
 ): Promise<void> {
   await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
-    max_attempts => ${maxAttempts}, job_key => ${key ?? null})`.execute(database);
+    max_attempts => ${maxAttempts}, job_key => ${key ?? null}, priority => ${priority})`.execute(database);
 }
 
 /** Omits graphile-worker's messages, which quote errors and so would bypass the logger's serializer. */
@@ -57,6 +66,15 @@ function wrapTaskErrors(task: Task): Task {
   };
 }
 
+/** `runner.promise` alone can stay pending forever after a failure to save a task's result. */
+function waitForStop({ promise, events }: Runner): Promise<unknown> {
+  const workersStopped = Promise.race([
+    once(events, 'pool:gracefulShutdown:complete'),
+    once(events, 'pool:gracefulShutdown:error'),
+  ]);
+  return Promise.race([promise, Promise.all([once(events, 'pool:fatalError'), workersStopped])]);
+}
+
 /**
  * Runs queued tasks until `signal` aborts or one of the queue's own queries fails, and is then called again.
  * Only the leader calls it, so a task that is locked at the start was abandoned by an earlier call.
@@ -88,7 +106,7 @@ export async function runQueue(
     // A fetch whose response was lost has locked a task that no worker received.
     runner.events.on('worker:getJob:error', stopRunner);
     addAbortListener(signal, stopRunner);
-    await runner.promise;
+    await waitForStop(runner);
     signal.removeEventListener('abort', stopRunner);
   } finally {
     await pgPool.end();

@@ -3,6 +3,7 @@ import { addSeconds } from 'date-fns/addSeconds';
 import { sql } from 'kysely';
 import { recordAudit } from '../../core/audit';
 import type { DatabaseTransaction } from '../../core/database/database';
+import { databaseIdentity } from '../../core/database/databaseIdentity';
 import type { ActionPlan } from '../actions/planAction';
 
 const queueTimeoutSeconds = 15 * 60;
@@ -34,8 +35,8 @@ export async function enqueueJobs(
     addSeconds(now, queueTimeoutSeconds + Math.floor(index / batchConcurrency) * plan.timeoutSeconds),
   );
   await sql`
-    insert into job_runs (job_id, start_deadline, batch_id, operation, timeout_seconds)
-    select *, ${batchId}, ${JSON.stringify(plan.operation)}, ${plan.timeoutSeconds}
+    insert into job_runs (job_id, start_deadline, batch_id, operation, timeout_seconds, database_identity)
+    select *, ${batchId}, ${JSON.stringify(plan.operation)}, ${plan.timeoutSeconds}, ${databaseIdentity}
     from unnest(${jobs.map(({ id }) => id)}::bigint[], ${startDeadlines}::timestamptz[])`.execute(
     transaction,
   );

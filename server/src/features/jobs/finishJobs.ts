@@ -63,7 +63,8 @@ export async function finishJobs(
   );
   for (const { deviceId, actionKey, startedAt } of jobs) {
     if (!startedAt || readOnlyActionKeys.includes(actionKey)) continue;
-    await enqueueTask(transaction, 'checkDevice', { deviceId });
+    // The checks of a bulk run must not delay mail.
+    await enqueueTask(transaction, 'checkDevice', { deviceId }, { priority: 1 });
   }
 
   await createNotifications(

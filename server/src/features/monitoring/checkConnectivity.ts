@@ -1,11 +1,16 @@
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql } from 'kysely';
+import pMap from 'p-map';
+import { isAnyOf } from '../../core/access/predicates';
 import type { Database } from '../../core/database/database';
 import type { Services } from '../../core/services';
 import { evaluateDevices } from '../alerts/evaluateDevices';
 import { minSiteOutageSize, offlineGraceMs, siteOutageGraceMs } from '../alerts/rules/offlineRule';
 import { getFleetStatus } from '../mirror/fleetStatus';
+import { ignoreFleetError } from './ignoreFleetError';
 import { isInMaintenance, isOutageExpected, isWatched } from './predicates';
+
+const concurrency = 8;
 
 /** For each customer with a device past the grace period, its watched offline devices that have no alert yet. */
 async function listUnreportedOutages(
@@ -44,6 +49,21 @@ async function listDevicesWithEndingConditions(database: Database): Promise<stri
   return conditions.map(({ deviceId }) => deviceId);
 }
 
+/** When the event of a device's return is lost, it is stored as offline until the next reconcile. */
+async function confirmOffline({ database, fleet }: Services, deviceIds: string[]): Promise<string[]> {
+  const devices = await database
+    .selectFrom('devices')
+    .select(['id', 'fleetId'])
+    .where(isAnyOf('id', deviceIds))
+    .execute();
+  const fleetDevices = await pMap(
+    devices,
+    ({ fleetId }) => fleet.readDevice(fleetId).catch(ignoreFleetError),
+    { concurrency },
+  );
+  return devices.filter((_device, index) => fleetDevices[index]?.online === false).map(({ id }) => id);
+}
+
 /** Applies the alert rules to the devices that went offline or came back. */
 export async function checkConnectivity(services: Services): Promise<void> {
   const { database, clock } = services;
@@ -54,7 +74,8 @@ export async function checkConnectivity(services: Services): Promise<void> {
   const endingIds = await listDevicesWithEndingConditions(database);
   await database.transaction().execute((transaction) => evaluateDevices(transaction, endingIds, now));
 
-  for (const deviceIds of await listUnreportedOutages(database, now, since)) {
+  for (const storedIds of await listUnreportedOutages(database, now, since)) {
+    const deviceIds = await confirmOffline(services, storedIds);
     const graceMs = deviceIds.length >= minSiteOutageSize ? siteOutageGraceMs : offlineGraceMs;
     await database
       .transaction()

@@ -77,6 +77,7 @@ create table job_runs (
   operation jsonb not null,
   timeout_seconds integer not null,
   start_deadline timestamptz(3) not null,
+  database_identity text not null,
   lease_expires_at timestamptz(3),
   is_confirming boolean not null default false,
   cancelled_by_id bigint references accounts,

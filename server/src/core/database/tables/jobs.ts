@@ -28,6 +28,8 @@ export interface JobTables {
     timeoutSeconds: number;
     /** A job that is still queued at this time fails, so that nothing runs long after it was confirmed. */
     startDeadline: Timestamp;
+    /** A job is not started in a restored database, because it may have run after the backup. */
+    databaseIdentity: string;
     /** Null until a process claims the job, and never null again. In PostgreSQL's time. */
     leaseExpiresAt: Timestamp | null;
     /** The operation has ended, and the job is waiting to observe its effect. */

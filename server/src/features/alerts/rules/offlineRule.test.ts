@@ -36,6 +36,13 @@ test('a slow clock on the fleet server does not shorten the grace period', async
   expect(await monitor.listAlerts()).toEqual([]);
 });
 
+test('a device whose return was missed raises nothing', async ({ workspace, device, monitor }) => {
+  await monitor.setOnline(false);
+  workspace.fleet.controls.updateDevice(device.fleetId, { online: true });
+  await monitor.runChecks(6);
+  expect(await monitor.listAlerts()).toEqual([]);
+});
+
 test('a sleeping laptop raises nothing', async ({ workspace, monitor }) => {
   await monitor.runChecks(60);
   expect((await workspace.findDevice('LT-SALES-01')).online).toBe(false);

@@ -93,3 +93,23 @@ test('a service whose state cannot be read is reported as unconfirmed', async ({
     statusDetail: expect.stringMatching(/^Unconfirmed/),
   });
 });
+
+test('a device that is offline after an outage of the fleet server does not confirm a shutdown', async ({
+  workspace,
+}) => {
+  const { fleet, technician } = workspace;
+  fleet.controls.overrideOperations({ hasEffect: false });
+  const job = await startJob(workspace, { deviceName: 'ACCOUNTS-01', actionKey: 'shutdown' });
+  await waitForJob(technician, job, ({ statusDetail }) => statusDetail);
+
+  fleet.controls.setReachable(false);
+  const readDevice = vi.spyOn(fleet, 'readDevice');
+  await expect.poll(() => readDevice.mock.settledResults.map(({ type }) => type)).toContain('rejected');
+  fleet.controls.updateDevice((await workspace.findDevice('ACCOUNTS-01')).fleetId, { online: false });
+  fleet.controls.setReachable(true);
+
+  expect(await expireConfirmation(workspace, job)).toMatchObject({
+    status: 'failed',
+    statusDetail: "Unconfirmed. The device wasn't seen going offline.",
+  });
+});

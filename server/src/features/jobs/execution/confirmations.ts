@@ -34,31 +34,18 @@ export async function prepareConfirmation(
   fleetId: string,
   operation: FleetOperation,
 ): Promise<Confirmation | null> {
-  const hasOnlineState = async (online: boolean): Promise<boolean> =>
-    (await fleet.readDevice(fleetId))?.online === online;
-
   switch (operation.type) {
     case 'reboot':
       return prepareRebootConfirmation(fleet, fleetId);
     case 'shutdown':
-      return {
-        waitingDetail: 'Waiting for the device to go offline',
-        timeoutMs: 15 * minuteMs,
-        expectsDisconnect: true,
-        observeEffect: async () =>
-          createObservation(
-            await hasOnlineState(false),
-            'The device has gone offline.',
-            'The device is still online.',
-          ),
-      };
+      return createShutdownConfirmation(fleet, fleetId);
     case 'wake':
       return {
         waitingDetail: 'Waiting for the device to come online',
         timeoutMs: 5 * minuteMs,
         observeEffect: async () =>
           createObservation(
-            await hasOnlineState(true),
+            (await fleet.readDevice(fleetId))?.online === true,
             'The device is online.',
             "The device didn't come online.",
           ),
@@ -92,6 +79,29 @@ export async function prepareConfirmation(
     default:
       return null;
   }
+}
+
+/** Every device is offline just after the fleet server restarts, so only a change between two reads counts. */
+function createShutdownConfirmation(fleet: Fleet, fleetId: string): Confirmation {
+  let isKnownOnline = true;
+  return {
+    waitingDetail: 'Waiting for the device to go offline',
+    timeoutMs: 15 * minuteMs,
+    expectsDisconnect: true,
+    async observeEffect() {
+      const wasKnownOnline = isKnownOnline;
+      // Stays false when the read rejects.
+      isKnownOnline = false;
+      const device = await fleet.readDevice(fleetId);
+      isKnownOnline = device?.online === true;
+      if (isKnownOnline) return { isConfirmed: false, description: 'The device is still online.' };
+      return createObservation(
+        wasKnownOnline && device !== null,
+        'The device has gone offline.',
+        "Unconfirmed. The device wasn't seen going offline.",
+      );
+    },
+  };
 }
 
 async function prepareRebootConfirmation(fleet: Fleet, fleetId: string): Promise<Confirmation> {

@@ -2,6 +2,7 @@ import { batchConcurrency } from '@handrail/contract';
 import { partition } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../../../core/database/database';
+import { databaseIdentity } from '../../../core/database/databaseIdentity';
 import { lookUpName } from '../../../core/database/lookups';
 import type { Services } from '../../../core/services';
 import type { FleetOperation } from '../../../fleet/operations';
@@ -12,6 +13,7 @@ import { describeInterruption, JobInterruption, type JobPhase } from './interrup
 const newLeaseExpiry = sql<string>`now() + interval '20 seconds'`;
 /** After PostgreSQL restarts, the processes that are still running jobs get time to renew first. */
 const isLeaseExpired = sql<boolean>`lease_expires_at < now() and pg_postmaster_start_time() < now() - interval '5 seconds'`;
+const isRestored = sql<boolean>`database_identity <> ${databaseIdentity}`;
 const maxExpiriesPerRun = 500;
 
 export interface ClaimedJob {
@@ -28,7 +30,7 @@ export async function claimJobs({ database, clock }: Services, limit: number): P
       from job_runs where not is_confirming
     ), claimable as materialized (
       select job_id from job_runs
-      where lease_expires_at is null and start_deadline > ${clock.getTime()}
+      where lease_expires_at is null and start_deadline > ${clock.getTime()} and not ${isRestored}
         and job_id in (select job_id from ranked where batch_id is null or rank <= ${batchConcurrency})
       order by batch_id nulls first, job_id
       limit ${limit}
@@ -55,14 +57,16 @@ export async function renewLeases(database: Database, jobIds: string[]): Promise
   return new Map(rows.map(({ jobId, name }) => [jobId, name]));
 }
 
-/** Fails the jobs whose process stopped renewing their lease, and those that were queued for too long. */
+/** Fails the jobs whose lease is no longer renewed, that were queued for too long, or that came from a backup. */
 export async function failExpiredJobs({ database, clock }: Services): Promise<void> {
   const now = clock.getTime();
   await database.transaction().execute(async (transaction) => {
     const expired = await transaction
       .selectFrom('jobRuns')
-      .select(['jobId', 'leaseExpiresAt'])
-      .where(sql<boolean>`${isLeaseExpired} or (lease_expires_at is null and start_deadline <= ${now})`)
+      .select(['jobId', 'leaseExpiresAt', isRestored.as('isRestored')])
+      .where(
+        sql<boolean>`${isLeaseExpired} or ${isRestored} or (lease_expires_at is null and start_deadline <= ${now})`,
+      )
       .limit(maxExpiriesPerRun)
       .forUpdate()
       .skipLocked()
@@ -73,7 +77,9 @@ export async function failExpiredJobs({ database, clock }: Services): Promise<vo
       return finishJobs(transaction, jobIds, describeInterruption(new JobInterruption(cause), phase), now);
     }
 
-    const [claimed, unclaimed] = partition(expired, ({ leaseExpiresAt }) => leaseExpiresAt !== null);
+    const [restored, others] = partition(expired, (run) => run.isRestored);
+    const [claimed, unclaimed] = partition(others, ({ leaseExpiresAt }) => leaseExpiresAt !== null);
+    await failJobs(restored, 'The workspace was restored from a backup.', 'executing');
     await failJobs(claimed, 'The workspace server lost track of this job.', 'executing');
     await failJobs(unclaimed, 'It waited too long to start.', 'connecting');
   });
