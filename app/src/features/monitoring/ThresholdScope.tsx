@@ -21,7 +21,7 @@ const workspaceTexts = {
 interface ThresholdScopeProps {
   customerId: string | undefined;
   isCustom: boolean;
-  onReset: (settings: ThresholdSettings) => void;
+  onReset?: (settings: ThresholdSettings) => void;
 }
 
 /** Says whose thresholds these are, and offers to restore the inherited ones. */
@@ -35,7 +35,7 @@ export function ThresholdScope({ customerId, isCustom, onReset }: ThresholdScope
     showsErrorInline: true,
     onSuccess(settings) {
       setIsConfirming(false);
-      onReset(settings);
+      onReset?.(settings);
     },
   });
   const texts = customerId ? customerTexts : workspaceTexts;

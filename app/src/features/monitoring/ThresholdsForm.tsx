@@ -17,16 +17,10 @@ import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { useWrite } from '../../workspace/queries/useWrite';
-import { useHasPermission } from '../../workspace/useProfile';
 import { ThresholdScope } from './ThresholdScope';
+import { thresholdTitles } from './thresholdTitles';
 
 type FormValues = z.input<typeof thresholdsInputSchema>;
-
-const sectionTitles: Record<Metric, string> = {
-  cpu: 'CPU usage at or above',
-  ram: 'RAM usage at or above',
-  disk: 'Free disk space at or below',
-};
 
 function convertToFormValues({ cpu, ram, disk, sustainedMinutes }: Thresholds): FormValues {
   const formatLevels = ({ warning, critical }: Thresholds[Metric]): FormValues[Metric] => ({
@@ -46,7 +40,6 @@ interface ThresholdsFormProps extends ThresholdSettings {
 }
 
 export function ThresholdsForm({ customerId, thresholds, isCustom }: ThresholdsFormProps): ReactElement {
-  const canUpdate = useHasPermission('threshold.update');
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(thresholdsInputSchema),
     values: convertToFormValues(thresholds),
@@ -57,12 +50,7 @@ export function ThresholdsForm({ customerId, thresholds, isCustom }: ThresholdsF
   const update = useWrite('updateThresholds', { successMessage: 'Thresholds saved', onSuccess: showSaved });
   const submitForm = handleSubmit((values) => update.submit({ customerId, thresholds: values }));
   const isDirty = Object.keys(formState.dirtyFields).length > 0;
-  const fieldProps = {
-    control,
-    editable: canUpdate,
-    keyboardType: 'number-pad',
-    selectTextOnFocus: true,
-  } as const;
+  const fieldProps = { control, keyboardType: 'number-pad', selectTextOnFocus: true } as const;
 
   const saveButton = (
     <Button
@@ -74,10 +62,10 @@ export function ThresholdsForm({ customerId, thresholds, isCustom }: ThresholdsF
   );
 
   return (
-    <Screen footer={canUpdate && saveButton}>
+    <Screen footer={saveButton}>
       <ThresholdScope customerId={customerId} isCustom={isCustom} onReset={showSaved} />
       {metrics.map((metric) => (
-        <Section key={metric} title={sectionTitles[metric]}>
+        <Section key={metric} title={thresholdTitles[metric]}>
           <Stack direction="row" align="flex-start" gap="md" padding="lg">
             {(['warning', 'critical'] as const).map((level) => (
               <Stack key={level} flex>
@@ -85,14 +73,14 @@ export function ThresholdsForm({ customerId, thresholds, isCustom }: ThresholdsF
                   {...fieldProps}
                   name={`${metric}.${level}`}
                   label={`${severityLabels[level].label} (%)`}
-                  aria-label={`${severityLabels[level].label} (%), ${sectionTitles[metric]}`}
+                  aria-label={`${severityLabels[level].label} (%), ${thresholdTitles[metric]}`}
                 />
               </Stack>
             ))}
           </Stack>
         </Section>
       ))}
-      <Section title="Ignore short peaks">
+      <Section title={thresholdTitles.sustainedMinutes}>
         <Stack padding="lg">
           <FormField {...fieldProps} name="sustainedMinutes" label="Minutes that CPU or RAM must stay high" />
         </Stack>
