@@ -32,7 +32,6 @@ export function QueryStatus({ query, compact }: QueryStatusProps<unknown>): Reac
     );
   }
   if (hasData) return null;
-  if (connection === 'demo') return <EmptyState title="Not part of the demo" compact={compact} />;
   return (
     <EmptyState
       icon={CloudOff}

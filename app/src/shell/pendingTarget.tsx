@@ -5,6 +5,7 @@ import { createOpenAction } from '../navigation/targets';
 import { usePorts } from '../ports/PortsContext';
 import { useMarkRead } from '../records/useMarkRead';
 import { useMayLockOnResume } from '../session/SessionContext';
+import { useConnection } from '../workspace/useWorkspaceStatus';
 
 interface PendingTarget {
   target: Target;
@@ -40,13 +41,15 @@ export function PendingTargetOpener(): null {
   const [pending, setPending] = use(PendingTargetContext) ?? [];
   // iOS delivers a tap before the app becomes active, and so before the app decides whether to lock.
   const mayLock = useMayLockOnResume();
+  // A target is a record of a real workspace, so in the demo it keeps waiting for Sign-in.
+  const isDemo = useConnection() === 'demo';
   useEffect(() => {
-    if (!pending || mayLock) return;
+    if (!pending || mayLock || isDemo) return;
     const { target, origin } = pending;
     setPending?.(null);
     navigation.dispatch(createOpenAction(target));
     // Any app or web page can send a link, so a link changes nothing.
     if (origin === 'notification') markRead({ target });
-  }, [navigation, markRead, pending, setPending, mayLock]);
+  }, [navigation, markRead, pending, setPending, mayLock, isDemo]);
   return null;
 }
