@@ -49,16 +49,16 @@ test('at most four taps lead from a notification to a running fix, and the alert
   await expect(app.getText('Resolved automatically. The service is running again.').first()).toBeVisible();
 });
 
-test('the list is filtered by severity and by state', async ({ app, workspace, page }) => {
+test('the list is filtered by severity and by state', async ({ app, workspace }) => {
   await raiseAlert(workspace);
   await raiseAlert(workspace, { deviceName: 'ACCOUNTS-01', severity: 'warning' });
   await app.signIn(workspace.technician);
   await app.openMoreItem('Alerts');
   await expect(app.getButton(/Low disk space/)).toHaveCount(2);
 
-  await page.getByRole('radio', { name: 'Warning' }).click();
+  await app.selectFilter('Severity', 'Warning');
   await expect(app.getButton(/Low disk space/)).toHaveText([/ACCOUNTS-01/]);
-  await page.getByRole('radio', { name: 'Resolved' }).click();
+  await app.selectFilter('State', 'Resolved');
   await expect(app.getText('No alerts match')).toBeVisible();
 });
 

@@ -48,3 +48,14 @@ test('the rest of a bulk run is cancelled', async ({ app, workspace }) => {
   await expect(app.getButton(/^RECEPTION-01.*Nothing ran.*Cancelled/)).toBeVisible();
   await expect(app.getButton('Cancel the rest')).toHaveCount(0);
 });
+
+test('the header button selects every listed device, then none', async ({ app, workspace }) => {
+  await app.signIn(workspace.technician);
+  await app.openMoreItem('Devices');
+  await app.pressButton('Select');
+
+  await app.pressButton('Select 11');
+  await expect(app.getText('11 selected')).toBeVisible();
+  await app.pressButton('Deselect all');
+  await expect(app.getText('0 selected')).toBeVisible();
+});

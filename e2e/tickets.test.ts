@@ -64,13 +64,13 @@ test('the list narrows to mine, unassigned, a priority and a status', async ({ a
   await expect(rows).toHaveCount(2);
   await app.expectAccessible();
 
-  await getOption(app, 'Mine').click();
+  await app.selectFilter('Assignee', 'Mine');
   await expect(rows).toHaveText([/VPN drops/]);
-  await getOption(app, 'Urgent').click();
+  await app.selectFilter('Priority', 'Urgent');
   await expect(app.getText('No tickets match')).toBeVisible();
-  await getOption(app, 'Unassigned').click();
+  await app.selectFilter('Assignee', 'Unassigned');
   await expect(rows).toHaveText([/Phones are down/]);
-  await getOption(app, 'Pending').click();
+  await app.selectFilter('Status', 'Pending');
   await expect(app.getText('No tickets match')).toBeVisible();
 });
 

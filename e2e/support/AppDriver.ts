@@ -35,6 +35,12 @@ export class AppDriver {
     await this.getTab(name).click();
   }
 
+  async selectFilter(label: string, option: string) {
+    await this.pressButton(new RegExp(`^${label}: `));
+    await this.page.getByRole('radio', { name: option, exact: true }).click();
+    await expect(this.getButton(`${label}: ${option}`)).toBeVisible();
+  }
+
   async goBack() {
     await this.page.getByLabel(/back$/i).filter({ visible: true }).click();
   }

@@ -4,9 +4,7 @@ import { useAppNavigation } from '../navigation/routes';
 import { CountTile } from '../ui/CountTile';
 import { Stack } from '../ui/Stack';
 import { StackedBar } from '../ui/StackedBar';
-import { deviceStatusLabels } from './labels';
-
-const statusesWorstFirst = ['critical', 'warning', 'offline', 'online'] as const;
+import { deviceStatusesWorstFirst, deviceStatusLabels } from './labels';
 
 /** A health bar above one count for each status, which opens the list of those devices. */
 export function DeviceCountsBar({
@@ -17,7 +15,7 @@ export function DeviceCountsBar({
   customerId?: string;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const segments = statusesWorstFirst.map((status) => ({
+  const segments = deviceStatusesWorstFirst.map((status) => ({
     status,
     count: counts[status],
     ...deviceStatusLabels[status],

@@ -1,8 +1,6 @@
 import type { Device } from '@handrail/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useActionLauncher } from '../navigation/actionLauncher';
-import { HeaderActions } from '../navigation/HeaderActions';
-import { Button } from '../ui/Button';
 import type { RowProps } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { SelectionBar } from '../ui/SelectionBar';
@@ -10,6 +8,7 @@ import { useHasPermission } from '../workspace/useProfile';
 import { useIsOnline } from '../workspace/useWorkspaceStatus';
 import { DeviceRow } from './DeviceRow';
 import { RecordList, type QueryListProps } from './RecordList';
+import { SelectButton } from './SelectButton';
 import { useSelection } from './useSelection';
 
 interface DeviceListProps extends Pick<QueryListProps<Device>, 'query' | 'empty' | 'header'> {
@@ -27,7 +26,8 @@ export function DeviceList({ renderRow = renderPlainRow, ...listProps }: DeviceL
   const isOnline = useIsOnline();
   const devices = listProps.query.data ?? [];
   const canSelect = useHasPermission('batch.create') && devices.length > 0;
-  const { selectedIds, setSelectedIds, getRowProps } = useSelection(canSelect);
+  const selection = useSelection(canSelect);
+  const { selectedIds, setSelectedIds, getRowProps } = selection;
   const endSelection = (): void => setSelectedIds(null);
 
   const selectionBar = selectedIds && (
@@ -46,16 +46,7 @@ export function DeviceList({ renderRow = renderPlainRow, ...listProps }: DeviceL
 
   return (
     <Screen scroll={false} footer={selectionBar}>
-      {canSelect && (
-        <HeaderActions>
-          <Button
-            variant="plain"
-            compact
-            label={selectedIds ? `Select ${devices.length}` : 'Select'}
-            onPress={() => setSelectedIds(selectedIds ? devices.map(({ id }) => id) : [])}
-          />
-        </HeaderActions>
-      )}
+      {canSelect && <SelectButton selection={selection} selectableIds={devices.map(({ id }) => id)} />}
       <RecordList {...listProps} renderRow={(device) => renderRow(device, getRowProps(device.id))} />
     </Screen>
   );

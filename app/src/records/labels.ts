@@ -13,6 +13,8 @@ export const deviceStatusLabels: Labels<Device['status']> = {
   unknown,
 };
 
+export const deviceStatusesWorstFirst = ['critical', 'warning', 'offline', 'online'] as const;
+
 export const severityLabels: Labels<Alert['severity']> = {
   info: { label: 'Info', tone: 'neutral' },
   warning: { label: 'Warning', tone: 'warning' },

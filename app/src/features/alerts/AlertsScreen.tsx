@@ -7,14 +7,14 @@ import {
 } from '@handrail/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
-import { HeaderActions } from '../../navigation/HeaderActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { AlertRow } from '../../records/AlertRow';
 import { alertStateLabels, listOptions, severityLabels } from '../../records/labels';
 import { RecordList } from '../../records/RecordList';
+import { SelectButton } from '../../records/SelectButton';
 import { useSelection } from '../../records/useSelection';
-import { Button } from '../../ui/Button';
-import { FilterChips } from '../../ui/FilterChips';
+import { ChipRow } from '../../ui/ChipRow';
+import { FilterMenu } from '../../ui/FilterMenu';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { useRecords } from '../../workspace/queries/useRecords';
@@ -44,7 +44,8 @@ export function AlertsScreen({ route }: ScreenProps<'Alerts'>): ReactElement {
   });
   const alerts = query.data ?? [];
   const canSelect = useHasPermission('alert.update') && state !== 'resolved' && alerts.length > 0;
-  const { selectedIds, setSelectedIds, getRowProps } = useSelection(canSelect);
+  const selection = useSelection(canSelect);
+  const { selectedIds, setSelectedIds, getRowProps } = selection;
   const selectableIds = alerts.slice(0, maxAlertsPerUpdate).map(({ id }) => id);
 
   const selectionBar = selectedIds && (
@@ -56,22 +57,22 @@ export function AlertsScreen({ route }: ScreenProps<'Alerts'>): ReactElement {
 
   return (
     <Screen scroll={false} footer={selectionBar}>
-      {canSelect && (
-        <HeaderActions>
-          <Button
-            variant="plain"
-            compact
-            label={selectedIds ? `Select ${selectableIds.length}` : 'Select'}
-            onPress={() => setSelectedIds(selectedIds ? selectableIds : [])}
-          />
-        </HeaderActions>
-      )}
-      <Stack paddingVertical="xs">
-        <FilterChips label="State" options={stateOptions} value={state} onChange={setState} />
-        <FilterChips label="Severity" options={severityOptions} value={severity} onChange={setSeverity} />
-      </Stack>
+      {canSelect && <SelectButton selection={selection} selectableIds={selectableIds} />}
       <RecordList
         query={query}
+        header={
+          <Stack surface paddingVertical="xs">
+            <ChipRow>
+              <FilterMenu label="State" options={stateOptions} value={state} onChange={setState} />
+              <FilterMenu
+                label="Severity"
+                options={severityOptions}
+                value={severity}
+                onChange={setSeverity}
+              />
+            </ChipRow>
+          </Stack>
+        }
         empty={state || severity ? noMatches : allClear}
         renderRow={(alert) => <AlertRow alert={alert} {...getRowProps(alert.id)} />}
       />

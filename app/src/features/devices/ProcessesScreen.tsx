@@ -1,6 +1,7 @@
 import type { ProcessItem } from '@handrail/contract';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
+import { OwnerCaption } from '../../records/OwnerCaption';
 import { QueryList } from '../../records/RecordList';
 import { formatBytes, formatPercent } from '../../ui/format';
 import { Row } from '../../ui/Row';
@@ -8,7 +9,6 @@ import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { mapQuery } from '../../workspace/queries/Query';
-import { useRecord } from '../../workspace/queries/useRecord';
 import { useResponse } from '../../workspace/queries/useResponse';
 import { useActionOptions } from './useActionOptions';
 import { useRowMenu } from './useRowMenu';
@@ -30,7 +30,6 @@ function ProcessUsage({ cpuPct, memoryBytes }: ProcessItem): ReactElement {
 
 export function ProcessesScreen({ route }: ScreenProps<'Processes'>): ReactElement {
   const { deviceId } = route.params;
-  const device = useRecord('device', deviceId).data;
   const query = useResponse('listProcesses', { id: deviceId }, { getPollIntervalMs: () => pollIntervalMs });
   const listActionOptions = useActionOptions(deviceId);
   const menu = useRowMenu();
@@ -54,13 +53,7 @@ export function ProcessesScreen({ route }: ScreenProps<'Processes'>): ReactEleme
         getKey={({ pid }) => String(pid)}
         renderRow={renderRow}
         empty={{ title: 'The device reported no processes' }}
-        header={
-          device && (
-            <Stack paddingHorizontal="lg" paddingVertical="md">
-              <Text variant="label">{`${device.name} · ${device.customerName} · heaviest first`}</Text>
-            </Stack>
-          )
-        }
+        header={<OwnerCaption kind="device" id={deviceId} />}
       />
       {menu.sheet}
     </Screen>

@@ -1,6 +1,7 @@
 import { maxNoteLength, noteFormSchema } from '@handrail/contract';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
+import { OwnerCaption } from '../../records/OwnerCaption';
 import { Button } from '../../ui/Button';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
@@ -37,7 +38,8 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
         />
       }
     >
-      <Stack padding="lg">
+      <OwnerCaption kind="device" id={deviceId} />
+      <Stack surface padding="lg">
         <TextField
           label="Note"
           hint="Everyone who can see this device can read it."

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ticketPriorityLabels, ticketStatusLabels } from '../../records/labels';
 import { Notice } from '../../ui/Notice';
 import { OptionSheet } from '../../ui/OptionSheet';
+import { PickerChip } from '../../ui/PickerChip';
 import { Stack } from '../../ui/Stack';
 import { AssigneeSheet } from './AssigneeSheet';
-import { PickerChip } from './PickerChip';
 import { priorityOptions } from './priorityOptions';
 import { useTicketEditor } from './useTicketEditor';
 

@@ -10,9 +10,11 @@ import { useState, type ReactElement } from 'react';
 import { HeaderActions } from '../../navigation/HeaderActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { listOptions, ticketStatusLabels } from '../../records/labels';
+import { OwnerCaption } from '../../records/OwnerCaption';
 import { RecordList } from '../../records/RecordList';
 import { TicketRow } from '../../records/TicketRow';
-import { FilterChips } from '../../ui/FilterChips';
+import { ChipRow } from '../../ui/ChipRow';
+import { FilterMenu } from '../../ui/FilterMenu';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
@@ -69,16 +71,26 @@ export function TicketsScreen({ route, navigation }: ScreenProps<'Tickets'>): Re
       <RecordList
         query={query}
         header={
-          <Stack paddingVertical="xs">
-            <FilterChips
-              label="Assignee"
-              options={assigneeFilters}
-              value={assigneeId}
-              onChange={setAssigneeId}
-            />
-            <FilterChips label="Status" options={statusFilters} value={status} onChange={setStatus} />
-            <FilterChips label="Priority" options={priorityFilters} value={priority} onChange={setPriority} />
-          </Stack>
+          <>
+            {customerId && <OwnerCaption kind="customer" id={customerId} />}
+            <Stack surface paddingVertical="xs">
+              <ChipRow>
+                <FilterMenu label="Status" options={statusFilters} value={status} onChange={setStatus} />
+                <FilterMenu
+                  label="Assignee"
+                  options={assigneeFilters}
+                  value={assigneeId}
+                  onChange={setAssigneeId}
+                />
+                <FilterMenu
+                  label="Priority"
+                  options={priorityFilters}
+                  value={priority}
+                  onChange={setPriority}
+                />
+              </ChipRow>
+            </Stack>
+          </>
         }
         empty={assigneeId || status || priority ? noMatches : noTickets}
         renderRow={(ticket) => <TicketRow ticket={ticket} />}

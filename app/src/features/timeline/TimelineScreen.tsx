@@ -6,7 +6,8 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
-import { alertStateLabels, jobStatusLabels, ticketStatusLabels } from '../../records/labels';
+import { alertStateLabels, jobStatusLabels, severityLabels, ticketStatusLabels } from '../../records/labels';
+import { OwnerCaption } from '../../records/OwnerCaption';
 import { RecordList } from '../../records/RecordList';
 import { formatDateTime } from '../../ui/format';
 import type { IconComponent } from '../../ui/Icon';
@@ -37,8 +38,11 @@ function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
   return (
     <Row
       icon={icon}
+      iconTone={
+        entry.severity && entry.status !== 'resolved' ? severityLabels[entry.severity].tone : undefined
+      }
       title={entry.title}
-      subtitle={[formatDateTime(entry.createdAt), entry.accountName].filter(Boolean).join(' · ')}
+      subtitle={[formatDateTime(entry.createdAt), entry.accountName].filter(Boolean).join('\n')}
       trailing={status && <StatusLabel {...status} />}
       onPress={route && (() => navigation.push(route, { id: entry.recordId }))}
     />
@@ -50,6 +54,7 @@ export function TimelineScreen({ route }: ScreenProps<'Timeline'>): ReactElement
     <Screen scroll={false}>
       <RecordList
         query={usePagedResponse('listTimeline', route.params)}
+        header={<OwnerCaption kind="device" id={route.params.deviceId} />}
         empty={{
           icon: Clock,
           title: 'Nothing has happened yet',

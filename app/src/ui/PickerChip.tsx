@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { opacities, radii, sizes, spacing, useTheme, type Tone } from '../../ui/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { opacities, radii, sizes, spacing, useTheme, type Tone } from './theme';
 
 interface PickerChipProps {
   /** For screen readers. */
@@ -11,7 +11,7 @@ interface PickerChipProps {
   label: string;
   tone?: Tone;
   /** Removes the chevron, and keeps the value readable. */
-  disabled: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
