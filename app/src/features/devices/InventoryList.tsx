@@ -1,7 +1,6 @@
-import type { InventoryItem } from '@handrail/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactElement } from 'react';
-import { usePorts } from '../../ports/PortsContext';
+import { useCopyText } from '../../ports/useCopyText';
 import { QueryStatus } from '../../records/QueryView';
 import type { SegmentProps } from '../../records/SegmentProps';
 import { EmptyState } from '../../ui/EmptyState';
@@ -14,15 +13,10 @@ import { SnapshotNotice } from './SnapshotNotice';
 
 export function InventoryList({ device, header }: SegmentProps): ReactElement {
   const { refresh } = useWorkspace();
-  const { clipboard, toasts } = usePorts();
+  const copyText = useCopyText();
   const query = useResponse('listInventory', { id: device.id });
   const items = query.data?.items ?? [];
   const categories = [...new Set(items.map(({ category }) => category))];
-
-  async function copyValue({ label, value }: InventoryItem): Promise<void> {
-    await clipboard.copyText(value);
-    toasts.showSuccess(`${label} copied`);
-  }
 
   return (
     <Screen onRefresh={refresh}>
@@ -40,7 +34,7 @@ export function InventoryList({ device, header }: SegmentProps): ReactElement {
                 label={item.label}
                 value={item.value}
                 icon={Copy}
-                onPress={() => void copyValue(item)}
+                onPress={() => copyText(item.value, `${item.label} copied`)}
               />
             ))}
         </Section>

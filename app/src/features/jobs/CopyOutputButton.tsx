@@ -1,6 +1,6 @@
 import type { JobDetail } from '@handrail/contract';
 import type { ReactElement } from 'react';
-import { usePorts } from '../../ports/PortsContext';
+import { useCopyText } from '../../ports/useCopyText';
 import { Button } from '../../ui/Button';
 import { formatNumber } from '../../ui/format';
 
@@ -8,17 +8,14 @@ import { formatNumber } from '../../ui/format';
 const maxCopyLength = 200_000;
 
 export function CopyOutputButton({ output }: Pick<JobDetail, 'output'>): ReactElement {
-  const { clipboard, toasts } = usePorts();
+  const copyText = useCopyText();
 
   function copyOutput(): void {
     const message =
       output.length > maxCopyLength
         ? `Copied the last ${formatNumber(maxCopyLength)} characters`
         : 'Output copied';
-    clipboard.copyText(output.slice(-maxCopyLength)).then(
-      () => toasts.showSuccess(message),
-      () => toasts.showError("Couldn't copy the output"),
-    );
+    copyText(output.slice(-maxCopyLength), message);
   }
 
   return (

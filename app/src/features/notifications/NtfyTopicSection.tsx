@@ -3,6 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { usePorts } from '../../ports/PortsContext';
+import { useCopyText } from '../../ports/useCopyText';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
@@ -22,20 +23,14 @@ function buildSubscribeLink(serverUrl: string, topic: string): string {
 }
 
 export function NtfyTopicSection({ serverUrl, topic, isDisabled }: NtfyTopicSectionProps): ReactElement {
-  const { clipboard, links, toasts } = usePorts();
+  const { links, toasts } = usePorts();
+  const copyText = useCopyText();
   const [isConfirming, setIsConfirming] = useState(false);
   const replaceTopic = useWrite('replaceNtfyTopic', {
     successMessage: 'Topic replaced',
     showsErrorInline: true,
     onSuccess: () => setIsConfirming(false),
   });
-
-  function copyValue(label: string, value: string): void {
-    clipboard.copyText(value).then(
-      () => toasts.showSuccess(`${label} copied`),
-      () => toasts.showError("Can't copy"),
-    );
-  }
 
   async function openNtfy(): Promise<void> {
     const isOpened = await links.openUrl(buildSubscribeLink(serverUrl, topic));
@@ -54,13 +49,19 @@ export function NtfyTopicSection({ serverUrl, topic, isDisabled }: NtfyTopicSect
         action={{ label: 'Replace', disabled: isDisabled, onPress: openConfirmation }}
         footer="In the ntfy app, subscribe to this topic on this server. Keep the topic secret, like a password."
       >
-        <ValueRow label="Topic" value={topic} mono icon={Copy} onPress={() => copyValue('Topic', topic)} />
+        <ValueRow
+          label="Topic"
+          value={topic}
+          mono
+          icon={Copy}
+          onPress={() => copyText(topic, 'Topic copied')}
+        />
         <ValueRow
           label="Server"
           value={serverUrl}
           mono
           icon={Copy}
-          onPress={() => copyValue('Server', serverUrl)}
+          onPress={() => copyText(serverUrl, 'Server copied')}
         />
         {Platform.OS === 'android' && (
           <Row
