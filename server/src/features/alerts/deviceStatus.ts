@@ -3,13 +3,6 @@ import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../core/database/database';
 
-/** Every writer of a device's alerts takes this lock first. The id order prevents deadlocks. */
-export async function lockDevicesById(transaction: DatabaseTransaction, deviceIds: string[]): Promise<void> {
-  await sql`select from devices where id = any(${deviceIds}) order by id for no key update`.execute(
-    transaction,
-  );
-}
-
 /** Copies the severity and title of each device's most severe live alert to the device. */
 export async function refreshDeviceStatus(
   transaction: DatabaseTransaction,

@@ -1,9 +1,10 @@
 import { isEqual, uniq, xorWith } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../core/database/database';
+import { lockDevicesById } from '../../core/database/lockDevices';
 import { getFleetStatus } from '../mirror/fleetStatus';
 import { loadThresholdTable, resolveThresholds } from '../monitoring/thresholds';
-import { lockDevicesById, refreshDeviceStatus } from './deviceStatus';
+import { refreshDeviceStatus } from './deviceStatus';
 import { loadMonitoredDevices } from './loadMonitoredDevices';
 import { raiseAlerts } from './raiseAlerts';
 import { resolveEndedAlerts } from './resolveEndedAlerts';

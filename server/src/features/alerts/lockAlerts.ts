@@ -3,8 +3,8 @@ import type { Selectable } from 'kysely';
 import type { Actor } from '../../core/access/Actor';
 import { isDeviceVisible } from '../../core/access/predicates';
 import type { DatabaseTransaction, Tables } from '../../core/database/database';
+import { lockDevicesById } from '../../core/database/lockDevices';
 import { createNotFoundError } from '../../core/errors';
-import { lockDevicesById } from './deviceStatus';
 
 export type AlertRow = Selectable<Tables['alerts']>;
 

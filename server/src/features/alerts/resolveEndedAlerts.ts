@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../core/database/database';
+import { lockDevicesById } from '../../core/database/lockDevices';
 import type { Services } from '../../core/services';
 import { insertServerComments } from './comments';
-import { lockDevicesById, refreshDeviceStatus } from './deviceStatus';
+import { refreshDeviceStatus } from './deviceStatus';
 import type { EndedCause } from './rules/evaluateDevice';
 import { cancelNotifications } from './schedule';
 

@@ -1,12 +1,12 @@
 import { partition } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../../core/database/database';
+import { lockDevicesById } from '../../core/database/lockDevices';
 import { lookUpName } from '../../core/database/lookups';
 import type { Services } from '../../core/services';
 import { isInMaintenance } from '../monitoring/predicates';
 import { createNotifications, type NotificationEvent } from '../notifications/createNotifications';
 import { buildAlertNotifications, buildOfflineNotifications, type OpenAlert } from './buildNotifications';
-import { lockDevicesById } from './deviceStatus';
 import { scheduleReminders } from './schedule';
 
 function mayNotify(now: Date): RawBuilder<boolean> {

@@ -5,6 +5,7 @@ import type { Actor } from '../../core/access/Actor';
 import { listViewerIds } from '../../core/access/listViewerIds';
 import { recordAudit } from '../../core/audit';
 import type { Database, DatabaseTransaction } from '../../core/database/database';
+import { lockMatchingDevices } from '../../core/database/lockDevices';
 import { matchesFilter } from '../../core/database/matchesFilter';
 import { selectRecord } from '../../core/database/recordQuery';
 import { createNotFoundError } from '../../core/errors';
@@ -54,8 +55,7 @@ async function moveRecords(transaction: DatabaseTransaction, move: Move): Promis
   const { group, source, target } = move;
   const isLastGroup = (await listDeviceGroups(transaction, source.id)).every(({ id }) => id === group.id);
   // The cascade would lock the devices in no particular order, and could deadlock with their other writers.
-  await sql`select from devices where group_id = ${group.id} or customer_id = ${target.id}
-    order by id for no key update`.execute(transaction);
+  await lockMatchingDevices(transaction, sql`group_id = ${group.id} or customer_id = ${target.id}`);
   await transaction
     .updateTable('deviceGroups')
     .set({ customerId: target.id })

@@ -22,7 +22,7 @@ export function createDetailHandlers(services: Services): DetailHandlers {
       return readSnapshot(services, device, 'inventory', async () => {
         const { serialNumber, items } = await fleet.readInventory(device.fleetId);
         if (serialNumber && serialNumber !== device.serialNumber) {
-          await saveSerialNumbers(database, [{ fleetId: device.fleetId, serialNumber }]);
+          await saveSerialNumbers(database, [{ deviceId: id, serialNumber }]);
         }
         return items;
       });

@@ -1,29 +1,27 @@
 import { sql } from 'kysely';
 import pMap from 'p-map';
 import type { Database } from '../../core/database/database';
+import { lockDevicesById } from '../../core/database/lockDevices';
 import { FleetError } from '../../fleet/FleetError';
 import { scanDevices } from './scanDevices';
 import { refreshDeviceSearchText } from './searchText';
-import { lockDevices } from './writeDevices';
 import type { MirrorServices } from './MirrorServices';
 
 const concurrency = 4;
 
 interface SerialNumber {
-  fleetId: string;
+  deviceId: string;
   serialNumber: string;
 }
 
 export async function saveSerialNumbers(database: Database, serialNumbers: SerialNumber[]): Promise<void> {
   if (serialNumbers.length === 0) return;
   await database.transaction().execute(async (transaction) => {
-    const deviceIds = await lockDevices(
-      transaction,
-      serialNumbers.map(({ fleetId }) => fleetId),
-    );
+    const deviceIds = serialNumbers.map(({ deviceId }) => deviceId);
+    await lockDevicesById(transaction, deviceIds);
     await sql`update devices set serial_number = source."serialNumber"
-      from json_to_recordset(${JSON.stringify(serialNumbers)}) as source ("fleetId" text, "serialNumber" text)
-      where devices.fleet_id = source."fleetId"`.execute(transaction);
+      from json_to_recordset(${JSON.stringify(serialNumbers)}) as source ("deviceId" bigint, "serialNumber" text)
+      where devices.id = source."deviceId"`.execute(transaction);
     await refreshDeviceSearchText(transaction, { deviceIds });
   });
 }
@@ -33,10 +31,10 @@ export async function collectSerialNumbers(
   { database, fleet }: MirrorServices,
   signal?: AbortSignal,
 ): Promise<void> {
-  async function readSerialNumber({ fleetId }: { fleetId: string }): Promise<SerialNumber[]> {
+  async function readSerialNumber({ id, fleetId }: { id: string; fleetId: string }): Promise<SerialNumber[]> {
     try {
       const { serialNumber } = await fleet.readInventory(fleetId);
-      return serialNumber ? [{ fleetId, serialNumber }] : [];
+      return serialNumber ? [{ deviceId: id, serialNumber }] : [];
     } catch (error) {
       // A failure of one device is retried by the next run.
       if (error instanceof FleetError && error.code !== 'unreachable') return [];

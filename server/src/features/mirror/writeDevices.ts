@@ -4,6 +4,7 @@ import { mapKeys, snakeCase, uniq } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { DeviceRow } from '../../core/access/authorize';
 import type { DatabaseTransaction } from '../../core/database/database';
+import { lockDevicesById, lockMatchingDevices } from '../../core/database/lockDevices';
 import { lookUpName } from '../../core/database/lookups';
 import type { FleetDevice } from '../../fleet/records';
 import { propagateDeviceName, refreshDeviceSearchText } from './searchText';
@@ -97,10 +98,8 @@ export async function writeDevices(
       select ${sourceColumnList}, source.search_text from ${buildSourceTable(newRows)}`.execute(transaction);
   }
   if (changedRows.length > 0) {
-    const deviceIds = await lockDevices(
-      transaction,
-      changedRows.map(({ fleetId }) => fleetId),
-    );
+    const deviceIds = changedRows.map(({ id }) => id);
+    await lockDevicesById(transaction, deviceIds);
     await sql`update devices set (${columnList}) = (${sourceColumnList})
       from ${buildSourceTable(changedRows)} where devices.id = source.id`.execute(transaction);
     await refreshDeviceSearchText(transaction, { deviceIds });
@@ -118,7 +117,8 @@ export async function markDevicesRemoved(
   now: Date,
 ): Promise<void> {
   if (fleetIds.length === 0) return;
-  const deviceIds = await lockDevices(transaction, fleetIds);
+  const isSelected = sql<boolean>`fleet_id = any(${fleetIds})`;
+  await lockMatchingDevices(transaction, isSelected);
   await transaction
     .updateTable('devices')
     .set({
@@ -126,19 +126,7 @@ export async function markDevicesRemoved(
       online: false,
       onlineChangedAt: sql`case when online then ${now} else online_changed_at end`,
     })
-    .where(sql<boolean>`id = any(${deviceIds})`)
+    .where(isSelected)
     .where('removedAt', 'is', null)
     .execute();
-}
-
-/** Locks in id order, as every writer of several devices must, so that two writers cannot deadlock. */
-export async function lockDevices(transaction: DatabaseTransaction, fleetIds: string[]): Promise<string[]> {
-  const rows = await transaction
-    .selectFrom('devices')
-    .select('id')
-    .where(sql<boolean>`fleet_id = any(${fleetIds})`)
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
-  return rows.map(({ id }) => id);
 }

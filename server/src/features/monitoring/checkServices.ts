@@ -1,9 +1,9 @@
 import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import pMap from 'p-map';
+import { lockDevicesById } from '../../core/database/lockDevices';
 import { matchesFilter } from '../../core/database/matchesFilter';
 import type { Services } from '../../core/services';
-import { lockDevicesById } from '../alerts/deviceStatus';
 import { evaluateDevices } from '../alerts/evaluateDevices';
 import { ignoreFleetError } from './ignoreFleetError';
 

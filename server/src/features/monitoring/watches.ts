@@ -4,9 +4,9 @@ import { authorizeDevice } from '../../core/access/authorize';
 import { recordAudit } from '../../core/audit';
 import { enqueueTask } from '../../core/background/queue';
 import type { DatabaseTransaction } from '../../core/database/database';
+import { lockDevicesById } from '../../core/database/lockDevices';
 import { matchesFilter } from '../../core/database/matchesFilter';
 import type { Services } from '../../core/services';
-import { lockDevicesById } from '../alerts/deviceStatus';
 import { evaluateDevices } from '../alerts/evaluateDevices';
 import { loadDeviceMonitoring } from './loadMonitoring';
 
