@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import pMap from 'p-map';
 import type { Database } from '../../core/database/database';
 import { lockDevicesById } from '../../core/database/lockDevices';
-import { FleetError } from '../../fleet/FleetError';
+import { ignoreDeviceError } from '../../fleet/recoverFrom';
 import { scanDevices } from './scanDevices';
 import { refreshDeviceSearchText } from './searchText';
 import type { MirrorServices } from './MirrorServices';
@@ -32,14 +32,8 @@ export async function collectSerialNumbers(
   signal?: AbortSignal,
 ): Promise<void> {
   async function readSerialNumber({ id, fleetId }: { id: string; fleetId: string }): Promise<SerialNumber[]> {
-    try {
-      const { serialNumber } = await fleet.readInventory(fleetId);
-      return serialNumber ? [{ deviceId: id, serialNumber }] : [];
-    } catch (error) {
-      // A failure of one device is retried by the next run.
-      if (error instanceof FleetError && error.code !== 'unreachable') return [];
-      throw error;
-    }
+    const inventory = await fleet.readInventory(fleetId).catch(ignoreDeviceError);
+    return inventory?.serialNumber ? [{ deviceId: id, serialNumber: inventory.serialNumber }] : [];
   }
 
   for await (const batch of scanDevices(database, { serialNumber: null })) {

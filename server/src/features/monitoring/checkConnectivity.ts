@@ -4,10 +4,10 @@ import pMap from 'p-map';
 import { isAnyOf } from '../../core/access/predicates';
 import type { Database } from '../../core/database/database';
 import type { Services } from '../../core/services';
+import { ignoreFleetError } from '../../fleet/recoverFrom';
 import { evaluateDevices } from '../alerts/evaluateDevices';
 import { minSiteOutageSize, offlineGraceMs, siteOutageGraceMs } from '../alerts/rules/offlineRule';
 import { getFleetStatus } from '../mirror/fleetStatus';
-import { ignoreFleetError } from './ignoreFleetError';
 import { isInMaintenance, isOutageExpected, isWatched } from './predicates';
 
 const concurrency = 8;

@@ -4,8 +4,8 @@ import pMap from 'p-map';
 import { lockDevicesById } from '../../core/database/lockDevices';
 import { matchesFilter } from '../../core/database/matchesFilter';
 import type { Services } from '../../core/services';
+import { ignoreFleetError } from '../../fleet/recoverFrom';
 import { evaluateDevices } from '../alerts/evaluateDevices';
-import { ignoreFleetError } from './ignoreFleetError';
 
 const batchSize = 100;
 const concurrency = 8;

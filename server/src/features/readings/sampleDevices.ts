@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import pMap from 'p-map';
 import type { Database } from '../../core/database/database';
 import type { Services } from '../../core/services';
+import { ignoreFleetError } from '../../fleet/recoverFrom';
 import { getFleetStatus } from '../mirror/fleetStatus';
-import { ignoreFleetError } from '../monitoring/ignoreFleetError';
 import { recordReadings, type DeviceSample } from './recordReadings';
 
 const batchSize = 1000;

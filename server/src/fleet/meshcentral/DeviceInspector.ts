@@ -1,5 +1,6 @@
 import { shellsByPlatform, type ProcessItem, type ServiceState } from '@handrail/contract';
 import { FleetError } from '../FleetError';
+import { recoverFrom } from '../recoverFrom';
 import { readAgentProcesses, readAgentServices } from './agentReports';
 import { consentFlags, readConsentFlags } from './consent';
 import type { ControlClient } from './control/ControlClient';
@@ -7,7 +8,6 @@ import { readOnlineNode } from './readNode';
 import { getPlatform, type MeshNode } from './records/nodes';
 import { parseScriptProcesses } from './records/processes';
 import { parseScriptServices, serviceStateSchema, type Service } from './records/services';
-import { recoverFrom } from './recoverFrom';
 import type { PlatformScripts } from './scripts/PlatformScripts';
 import { listProcessesScripts } from './scripts/processes';
 import { readRustDeskIdScripts } from './scripts/rustDesk';

@@ -3,6 +3,7 @@ import type { ProcessItem, SoftwareItem, Volume } from '@handrail/contract';
 import { z } from 'zod';
 import { FleetError } from '../FleetError';
 import type { FleetInventory, HealthSample } from '../records';
+import { recoverFrom } from '../recoverFrom';
 import type { ControlClient } from './control/ControlClient';
 import { parseEvent, parseJson, parseReply, type ControlMessage } from './control/messages';
 import { readNode, readOnlineNode } from './readNode';
@@ -13,7 +14,6 @@ import { parseAgentProcesses } from './records/processes';
 import { parseAgentServices, type Service } from './records/services';
 import { parseSoftware } from './records/software';
 import { computeMacosRamPct, utilizationSchema } from './records/utilization';
-import { recoverFrom } from './recoverFrom';
 
 // What the agent reports over the control channel. None of it prompts or notifies the device's user.
 

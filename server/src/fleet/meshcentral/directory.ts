@@ -3,12 +3,12 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { FleetError } from '../FleetError';
 import type { FleetUser } from '../records';
+import { recoverFrom } from '../recoverFrom';
 import type { ControlClient } from './control/ControlClient';
 import { parseReply } from './control/messages';
 import { readNode } from './readNode';
 import { defineRows, requiredText } from './records/fields';
 import { listLinkedIds, toFleetUser, userGroupSchema, userSchema, type MeshUser } from './records/users';
-import { recoverFrom } from './recoverFrom';
 
 const nodeReadConcurrency = 8;
 
