@@ -80,3 +80,9 @@ test('a server error offers a retry', async ({ app, gateway, workspace }) => {
   await app.pressButton('Retry');
   await expect(app.getText('Running').first()).toBeVisible();
 });
+
+test('Processes is disabled for an offline device, with the reason', async ({ app, workspace }) => {
+  await app.openRecord('device', (await workspace.findDevice('LT-SALES-01')).id);
+
+  await expect(app.getButton(/^Processes.*The device is offline/)).toBeDisabled();
+});

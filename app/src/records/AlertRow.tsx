@@ -20,6 +20,7 @@ export function AlertRow({ alert, ...rowProps }: { alert: Alert } & Partial<RowP
       title={alert.title}
       subtitle={`${severity.label} · ${alert.deviceName} · ${alert.customerName}`}
       trailing={<StatusAndTime status={status} timestamp={alert.createdAt} />}
+      maxLines={3}
       onPress={() => navigation.navigate('Alert', { id: alert.id })}
       {...rowProps}
     />

@@ -7,13 +7,18 @@ import { Row, type RowProps } from '../ui/Row';
 import { StatusLabel } from '../ui/StatusLabel';
 import { deviceStatusLabels } from './labels';
 
+/** Drops the vendor, edition and build of Windows, which would make most rows wrap. */
+function shortenOsName(os: string): string {
+  return /Windows (Server )?[\d.]+( R2)?/.exec(os)?.[0] ?? os;
+}
+
 export function DeviceRow({ device, ...rowProps }: { device: Device } & Partial<RowProps>): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Row
       icon={device.platform === 'linux' || /server/i.test(device.os) ? Server : Monitor}
       title={device.name}
-      subtitle={`${device.customerName} · ${device.statusReason ?? device.os}`}
+      subtitle={`${device.customerName} · ${device.statusReason ?? shortenOsName(device.os)}`}
       trailing={<StatusLabel {...deviceStatusLabels[device.status]} />}
       onPress={() => navigation.navigate('Device', { id: device.id })}
       {...rowProps}

@@ -22,6 +22,7 @@ export function TicketRow({ ticket, ...rowProps }: { ticket: Ticket } & Partial<
       title={ticket.subject}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={<StatusAndTime status={ticketStatusLabels[ticket.status]} timestamp={ticket.updatedAt} />}
+      maxLines={3}
       onPress={() => navigation.navigate('Ticket', { id: ticket.id })}
       {...rowProps}
     />

@@ -41,6 +41,8 @@ export function TabNavigator(): ReactElement {
         headerTitleAllowFontScaling: false,
         tabBarAccessibilityLabel: route.name,
         tabBarInactiveTintColor: colors.muted,
+        // With equal widths, "Notifications" is truncated at 320 points.
+        tabBarItemStyle: route.name === 'Notifications' && { minWidth: 76 },
         tabBarBadgeStyle: { color: colors.onTone },
         tabBarIcon: ({ color }) => <Icon icon={tabIcons[route.name]} color={color} size={24} />,
       })}

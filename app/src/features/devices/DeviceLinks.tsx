@@ -15,9 +15,17 @@ export function DeviceLinks({ device }: { device: Device }): ReactElement {
   const canCreateTicket = useHasPermission('ticket.create');
   const isOnline = useIsOnline();
   const { id: deviceId, customerId } = device;
+  const isDeviceOffline = device.status === 'offline';
   return (
     <Section>
-      <Row chevron icon={Activity} title="Processes" onPress={() => push('Processes', { deviceId })} />
+      <Row
+        chevron
+        icon={Activity}
+        title="Processes"
+        subtitle={isDeviceOffline && 'The device is offline'}
+        disabled={isDeviceOffline}
+        onPress={() => push('Processes', { deviceId })}
+      />
       <Row chevron icon={Clock} title="Timeline" onPress={() => push('Timeline', { deviceId })} />
       <Row
         chevron

@@ -39,11 +39,9 @@ export function ServiceList({ device, header, watches }: ServiceListProps): Reac
   function renderRow(service: ServiceItem): ReactElement {
     const { actionKeys, ...status } = states[service.state];
     const title = service.displayName ?? service.name;
-    const details = [
-      title !== service.name && service.name,
-      service.startType,
-      watches.isWatched(service) && 'Watched',
-    ];
+    const isWatched = watches.isWatched(service);
+    const tone = isWatched && service.state === 'stopped' ? 'critical' : status.tone;
+    const details = [title !== service.name && service.name, service.startType, isWatched && 'Watched'];
     const options = [
       ...listActionOptions(actionKeys, { serviceName: service.name }),
       ...watches.listOptions(service),
@@ -52,7 +50,7 @@ export function ServiceList({ device, header, watches }: ServiceListProps): Reac
       <Row
         title={title}
         subtitle={details.filter(Boolean).join(' · ') || undefined}
-        trailing={<StatusLabel {...status} />}
+        trailing={<StatusLabel label={status.label} tone={tone} />}
         onPress={menu.getPressHandler(title, options)}
       />
     );

@@ -5,28 +5,19 @@ import { HeaderActions } from '../../navigation/HeaderActions';
 import { useAppNavigation } from '../../navigation/routes';
 import { RecordList } from '../../records/RecordList';
 import { ScriptRow } from '../../records/ScriptRow';
-import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { mapQuery } from '../../workspace/queries/Query';
 import { useResponse } from '../../workspace/queries/useResponse';
 import { useHasPermission } from '../../workspace/useProfile';
-import { useConnection } from '../../workspace/useWorkspaceStatus';
+import { useIsOnline } from '../../workspace/useWorkspaceStatus';
 
 export function ScriptsScreen(): ReactElement {
   const { navigate } = useAppNavigation();
-  const connection = useConnection();
-  const canRun = useHasPermission('device.action.runScript');
+  const isOnline = useIsOnline();
   const canEdit = useHasPermission('script.update');
-  const scripts = useResponse('listScripts', {}, { enabled: canRun });
+  const scripts = useResponse('listScripts', {});
 
-  if (!canRun && connection !== 'demo') {
-    return (
-      <Screen>
-        <EmptyState icon={FileCode} title="Your role can't run scripts" text="Ask an admin if you need to." />
-      </Screen>
-    );
-  }
   return (
     <Screen scroll={false}>
       {canEdit && (
@@ -34,7 +25,7 @@ export function ScriptsScreen(): ReactElement {
           <IconButton
             icon={Plus}
             label="New script"
-            disabled={connection !== 'online'}
+            disabled={!isOnline}
             onPress={() => navigate('ScriptEditor', {})}
           />
         </HeaderActions>

@@ -17,10 +17,13 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Section } from '../../ui/Section';
 import { useHasPermission } from '../../workspace/useProfile';
+import { useConnection } from '../../workspace/useWorkspaceStatus';
 
 export function MoreScreen(): ReactElement {
   const { navigate } = useAppNavigation();
   const { appVersion } = usePorts().settings;
+  const isDemo = useConnection() === 'demo';
+  const canRunScripts = useHasPermission('device.action.runScript');
   const canUpdateWorkspace = useHasPermission('workspace.update');
   return (
     <Screen>
@@ -32,7 +35,9 @@ export function MoreScreen(): ReactElement {
       <Section title="Fleet">
         <Row chevron icon={Monitor} title="Devices" onPress={() => navigate('Devices', {})} />
         <Row chevron icon={Building} title="Customers" onPress={() => navigate('Customers')} />
-        <Row chevron icon={FileCode} title="Scripts" onPress={() => navigate('Scripts')} />
+        {(canRunScripts || isDemo) && (
+          <Row chevron icon={FileCode} title="Scripts" onPress={() => navigate('Scripts')} />
+        )}
         <Row
           chevron
           icon={SlidersHorizontal}
