@@ -36,3 +36,14 @@ test('the Print Spooler alert resolves when the service runs', async ({ workspac
   const { items } = await workspace.admin.listAlerts({ deviceId: id });
   expect(items[0]).toMatchObject({ title: 'Print Spooler stopped', state: 'resolved' });
 });
+
+test('a device whose seeded alerts are all resolved does not need attention', async ({ workspace }) => {
+  await seedMonitoring(workspace);
+  const { items } = await workspace.admin.listAttentionDevices({});
+  expect(items.map(({ name }) => name).sort()).toEqual([
+    'FRONTDESK-02',
+    'SRV-FILES-01',
+    'SRV-PRINT-01',
+    'SRV-SQL-01',
+  ]);
+});

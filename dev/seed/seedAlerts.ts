@@ -86,9 +86,10 @@ function resolveIncident(
 ): Promise<void> {
   const endedCause = { deviceId, cause, subject: '', detail: recoveriesByCause[cause] };
   const endedAt = subMinutes(services.clock.getTime(), endMinutesAgo);
-  return services.database
-    .transaction()
-    .execute((transaction) => resolveEndedAlerts(transaction, [endedCause], endedAt));
+  return services.database.transaction().execute(async (transaction) => {
+    await resolveEndedAlerts(transaction, [endedCause], endedAt);
+    await refreshDeviceStatus(transaction, [{ deviceId }]);
+  });
 }
 
 /** Stores what the alert rules need to resolve the alert once its fault is fixed. */
