@@ -9,3 +9,35 @@ export function requireMailer({ mailer }: Pick<Services, 'mailer'>): Mailer {
   if (mailer) return mailer;
   throw createMailNotConfiguredError();
 }
+
+export type MailServices = Pick<Services, 'mailer' | 'logger'>;
+
+function reportMailFailure({ logger }: MailServices, cause: unknown): never {
+  logger.error({ err: cause }, 'The SMTP server is unreachable or refused the message');
+  const error = new ApiError(502, 'mailFailed', "The workspace can't send e-mail right now");
+  throw Object.assign(error, { cause });
+}
+
+/** Mails a code or a notification to an account. It bypasses the queue, so that no code is stored. */
+export async function sendAutomaticMail(
+  services: MailServices,
+  message: { to: string; subject: string; text: string; priority?: 'high' | 'normal' },
+): Promise<void> {
+  const { transporter, fromAddress } = requireMailer(services);
+  await transporter
+    .sendMail({
+      ...message,
+      from: { name: 'Handrail', address: fromAddress },
+      // A reply to the support mailbox would quote the message into a ticket.
+      replyTo: message.to,
+      headers: { 'Auto-Submitted': 'auto-generated', 'X-Auto-Response-Suppress': 'All' },
+    })
+    .catch((error: unknown) => reportMailFailure(services, error));
+}
+
+/** A sign-in code that cannot be delivered would lock people out. */
+export async function assertCanSendMail(services: MailServices): Promise<void> {
+  await requireMailer(services)
+    .transporter.verify()
+    .catch((error: unknown) => reportMailFailure(services, error));
+}

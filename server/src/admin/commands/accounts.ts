@@ -1,7 +1,7 @@
 import type { Role } from '@handrail/contract';
 import { violatesConstraint } from '../../core/database/database';
+import { assertCanSendMail } from '../../core/mail';
 import { createAccount, updateAccount, type AccountFields } from '../../features/accounts/saveAccount';
-import { assertCanSendMail } from '../../features/auth/mail';
 import { hashPassword } from '../../features/auth/passwords';
 import type { AdminContext } from '../context';
 import { findCustomerIds, findFleetUser, loadFleetUsers, suggestName, type FleetUserRow } from '../directory';

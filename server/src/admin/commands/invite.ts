@@ -1,8 +1,8 @@
 import { emailSchema } from '@handrail/contract';
 import { recordAudit } from '../../core/audit';
+import { assertCanSendMail } from '../../core/mail';
 import { createAccount, type CustomerScope } from '../../features/accounts/saveAccount';
 import { saveCode, sendCode, type CodeServices } from '../../features/auth/codes';
-import { assertCanSendMail } from '../../features/auth/mail';
 import { readSettings } from '../../settings';
 import { describeError } from '../../startup/errors';
 import { getCodeServices, type AdminContext } from '../context';

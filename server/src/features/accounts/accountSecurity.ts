@@ -1,7 +1,7 @@
 import type { AccountSecurity, ParsedInput } from '@handrail/contract';
 import type { AuthenticatedRequest } from '../../core/feature';
+import { assertCanSendMail } from '../../core/mail';
 import type { Services } from '../../core/services';
-import { assertCanSendMail } from '../auth/mail';
 import { loadCodeRequirements } from '../auth/policy';
 import { assertCurrentPassword } from './passwordChanges';
 import { updateAccount } from './saveAccount';

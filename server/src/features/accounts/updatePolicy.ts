@@ -1,8 +1,8 @@
 import { daysBySignInDuration, type ParsedInput, type WorkspacePolicy } from '@handrail/contract';
 import { sql } from 'kysely';
 import { recordAudit } from '../../core/audit';
+import { assertCanSendMail, type MailServices } from '../../core/mail';
 import type { Services } from '../../core/services';
-import { assertCanSendMail, type MailServices } from '../auth/mail';
 import { selectPolicy } from '../auth/policy';
 
 export async function updatePolicy(

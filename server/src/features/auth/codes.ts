@@ -6,9 +6,9 @@ import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database, Tables } from '../../core/database/database';
 import type { CodePurpose } from '../../core/database/tables/auth';
 import { computeKeyedHash } from '../../core/hashing';
+import { sendAutomaticMail, type MailServices } from '../../core/mail';
 import type { Services, WorkspaceSettings } from '../../core/services';
 import { codeMessages } from './codeMessages';
-import { sendAccountMail, type MailServices } from './mail';
 
 /** Omits 0, 1, I, L and O, which look alike. */
 const alphabet = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -63,7 +63,7 @@ export async function sendCode(
     details.filter(Boolean).join('\n'),
     `The code works once, within ${formatDuration(lifetime)}. ${closing}`,
   ];
-  await sendAccountMail(services, { to: email, subject, text: paragraphs.join('\n\n') });
+  await sendAutomaticMail(services, { to: email, subject, text: paragraphs.join('\n\n') });
   return {
     accountId: id,
     purpose,

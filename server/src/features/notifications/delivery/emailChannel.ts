@@ -1,8 +1,7 @@
 import { ApiError, buildRequest, formatTargetLink, type Target } from '@handrail/contract';
 import { z } from 'zod';
-import { createMailNotConfiguredError } from '../../../core/mail';
+import { createMailNotConfiguredError, sendAutomaticMail } from '../../../core/mail';
 import type { Services } from '../../../core/services';
-import { sendAccountMail } from '../../auth/mail';
 import type { Channel } from './Channel';
 
 const footer = 'To change what is sent to you, open More > Notification settings in Handrail.';
@@ -27,7 +26,7 @@ export function createEmailChannel(services: Services): Channel {
     unavailableError: services.mailer ? null : createMailNotConfiguredError(),
     async sendMessage({ email }, message) {
       const link = buildLink(services.settings.publicUrl, message);
-      await sendAccountMail(services, {
+      await sendAutomaticMail(services, {
         to: email,
         subject: message.title,
         text: `${message.body}\n\nOpen in Handrail on your phone:\n${link}\n\n${footer}\n`,
