@@ -1,34 +1,36 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Ports } from '../ports/Ports';
 import { PortsContext } from '../ports/PortsContext';
 import { SessionContext } from '../session/SessionContext';
 import { SessionManager } from '../session/SessionManager';
-import { useTheme } from '../ui/theme';
+import { darkTheme, lightTheme, ThemeContext } from '../ui/theme';
 import { ErrorBoundary } from './ErrorBoundary';
 import { PendingTargetProvider } from './pendingTarget';
 import { SessionGate } from './SessionGate';
 
 export function App({ ports }: { ports: Ports }): ReactElement {
-  const { colors, isDark } = useTheme();
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const [sessionManager] = useState(() => new SessionManager(ports));
   useEffect(() => sessionManager.start(), [sessionManager]);
 
   return (
     <PortsContext value={ports}>
       <SessionContext value={sessionManager}>
-        <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.background }}>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-            <ErrorBoundary crashReporter={ports.crashReporter}>
-              <PendingTargetProvider>
-                <SessionGate />
-              </PendingTargetProvider>
-            </ErrorBoundary>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
+        <ThemeContext value={theme}>
+          <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+              <ErrorBoundary crashReporter={ports.crashReporter}>
+                <PendingTargetProvider>
+                  <SessionGate />
+                </PendingTargetProvider>
+              </ErrorBoundary>
+            </SafeAreaProvider>
+          </GestureHandlerRootView>
+        </ThemeContext>
       </SessionContext>
     </PortsContext>
   );

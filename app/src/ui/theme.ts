@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 export type Tone = 'neutral' | 'accent' | 'positive' | 'warning' | 'critical';
 
@@ -73,6 +73,9 @@ export const sizes = { touchTarget: 44, row: 48, contentWidth: 720 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 
+/** Provided once, by App, so that all components change theme in the same render. */
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
