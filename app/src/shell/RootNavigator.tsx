@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { AccountScreen } from '../features/accounts/AccountScreen';
 import { ChangePasswordScreen } from '../features/accounts/ChangePasswordScreen';
 import { WorkspacePolicyScreen } from '../features/accounts/WorkspacePolicyScreen';
@@ -35,7 +35,7 @@ import { TabNavigator } from './TabNavigator';
 const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
 /** With Metro's inline requires, `getComponent` keeps a screen's modules unloaded until it opens. */
-export function RootNavigator(): ReactElement {
+export const RootNavigator = memo(function RootNavigator(): ReactElement {
   return (
     <Navigator screenOptions={{ headerBackButtonDisplayMode: 'minimal' }}>
       <Screen name="Tabs" component={TabNavigator} options={{ headerShown: false, title: 'Home' }} />
@@ -102,4 +102,4 @@ export function RootNavigator(): ReactElement {
       />
     </Navigator>
   );
-}
+});

@@ -3,11 +3,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { ActionLauncherProvider } from '../features/actions/ActionLauncherProvider';
 import { NotificationListener } from '../features/notifications/NotificationListener';
+import { Cover } from '../features/security/Cover';
 import { CurrentTimeProvider } from '../records/currentTime';
 import { useTheme, type Theme } from '../ui/theme';
 import { WorkspaceContext, type Workspace } from '../workspace/Workspace';
 import { Banners } from './Banners';
 import { PendingTargetOpener } from './pendingTarget';
+import { preloadOverview } from './preloadOverview';
 import { RootNavigator } from './RootNavigator';
 
 interface WorkspaceRootProps {
@@ -34,9 +36,11 @@ function createNavigationTheme(theme: Theme): NavigationTheme {
 export function WorkspaceRoot({ workspace, onExitDemo }: WorkspaceRootProps): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const [isPreloaded, setIsPreloaded] = useState(false);
   const [isNavigationReady, setIsNavigationReady] = useState(false);
 
   useEffect(() => {
+    void preloadOverview(workspace).then(() => setIsPreloaded(true));
     const stopWorkspace = workspace.start();
     return () => {
       stopWorkspace();
@@ -44,6 +48,7 @@ export function WorkspaceRoot({ workspace, onExitDemo }: WorkspaceRootProps): Re
     };
   }, [workspace]);
 
+  if (!isPreloaded) return <Cover />;
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={workspace.queryClient}>

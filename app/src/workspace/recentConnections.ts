@@ -1,5 +1,6 @@
 import { timestampSchema } from '@handrail/contract';
 import { z } from 'zod';
+import type { StoreQuery } from './queries/storeQueries';
 import type { RecordStore } from './store/RecordStore';
 
 const storeKey = 'recentConnections';
@@ -26,3 +27,8 @@ export async function saveRecentConnection(store: RecordStore, connection: Recen
   );
   await store.saveLocalValue(storeKey, [connection, ...others].slice(0, maxRecentConnections));
 }
+
+export const recentConnectionsQuery: StoreQuery<RecentConnection[]> = [
+  ['local', 'recentConnections'],
+  listRecentConnections,
+];

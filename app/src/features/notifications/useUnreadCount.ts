@@ -1,11 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { StoreQuery } from '../../workspace/queries/storeQueries';
 import { useStoreQuery } from '../../workspace/queries/useStoreQuery';
+
+export const unreadCountQuery: StoreQuery<number> = [
+  ['notification', 'unread'],
+  (store) => store.countRecords('notification', { read: false }),
+];
 
 /** Runs again whenever a notification is saved to the store or removed from it. */
 export function useUnreadCountQuery(): UseQueryResult<number> {
-  return useStoreQuery(['notification', 'unread'], (store) =>
-    store.countRecords('notification', { read: false }),
-  );
+  return useStoreQuery(...unreadCountQuery);
 }
 
 export function useUnreadCount(): number {

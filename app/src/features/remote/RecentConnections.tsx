@@ -9,8 +9,9 @@ import { formatRelativeTime } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
+import { buildDevicesQuery } from '../../workspace/queries/storeQueries';
 import { useStoreQuery } from '../../workspace/queries/useStoreQuery';
-import { listRecentConnections, type RecentConnection } from '../../workspace/recentConnections';
+import { recentConnectionsQuery, type RecentConnection } from '../../workspace/recentConnections';
 import { useConnection } from '../../workspace/useWorkspaceStatus';
 import { getDisabledReason } from './getDisabledReason';
 import { GuidanceCard } from './GuidanceCard';
@@ -21,9 +22,9 @@ export function RecentConnections(): ReactElement {
   const connection = useConnection();
   const nowMs = useCurrentTime();
   const flow = useConnectFlow();
-  const recents = useStoreQuery(['local', 'recentConnections'], listRecentConnections).data;
+  const recents = useStoreQuery(...recentConnectionsQuery).data;
   const ids = recents?.map(({ deviceId }) => deviceId) ?? [];
-  const devices = useStoreQuery(['device', ids], (store) => store.getRecords('device', ids)).data;
+  const devices = useStoreQuery(...buildDevicesQuery(ids)).data;
 
   function renderRow({ deviceId, connectedAt }: RecentConnection): ReactElement | undefined {
     const device = devices?.find(({ id }) => id === deviceId);

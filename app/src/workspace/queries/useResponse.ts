@@ -2,14 +2,12 @@ import type { EndpointInput, EndpointName, EndpointResponse } from '@handrail/co
 import { getRequestPath, isAccessLost } from '../requests';
 import type { Query } from './Query';
 import { useServerQuery, type ServerQueryOptions } from './serverQuery';
+import { buildResponseQuery } from './storeQueries';
 import { useStoreQuery } from './useStoreQuery';
 
 /** Uses the stored response for `path` until the server has answered. */
 export function useStoredFallback<Data>(path: string, server: Query<Data>): Query<Data> {
-  const stored = useStoreQuery(
-    ['response', path],
-    (store) => store.getResponse(path) as Promise<Data | null>,
-  );
+  const stored = useStoreQuery(...buildResponseQuery<Data>(path));
   const data = isAccessLost(server.error) ? undefined : (server.data ?? stored.data ?? undefined);
   return {
     data,

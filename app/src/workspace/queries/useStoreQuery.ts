@@ -1,13 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { RecordStore, StoreTopic } from '../store/RecordStore';
 import { useWorkspace } from '../Workspace';
+import type { StoreQuery } from './storeQueries';
 import { useIsScreenFocused } from './useIsScreenFocused';
 
 /** Reads the store, and again after each write to the topic that `key` starts with. */
-export function useStoreQuery<Data>(
-  key: readonly [StoreTopic | 'response', ...unknown[]],
-  readStore: (store: RecordStore) => Promise<Data>,
-): UseQueryResult<Data> {
+export function useStoreQuery<Data>(...[key, readStore]: StoreQuery<Data>): UseQueryResult<Data> {
   const { store } = useWorkspace();
   return useQuery({
     queryKey: ['store', ...key],
