@@ -1,7 +1,7 @@
 import { deviceSchema, type Device } from '@handrail/contract';
 import { createSimulatedPhone } from '../../../../dev/phone/simulatedPhone';
 import { openStore } from '../openStore';
-import { buildListQuery, buildSearchQuery } from './recordStatements';
+import { buildListQuery, buildNamePrefixQuery, buildSearchQuery } from './recordStatements';
 import type { KindedRecord } from './RecordStore';
 
 function buildDevice(id: string, fields: Partial<Device> = {}): KindedRecord {
@@ -125,6 +125,11 @@ test('records are counted by a boolean field', async () => {
 
 test.each([
   ['search', buildSearchQuery('device', 'zq', 5), 'USING COVERING INDEX records_in_order'],
+  [
+    'search by the start of a name',
+    buildNamePrefixQuery('device', 'srv', 5),
+    'records_in_order (kind=? AND sort_key>? AND sort_key<?)',
+  ],
   [
     'a list by status',
     buildListQuery('device', { status: ['critical'] }, 50),

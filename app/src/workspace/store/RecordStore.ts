@@ -1,4 +1,4 @@
-import { recordKinds, type RecordKind, type RecordsByKind } from '@handrail/contract';
+import { isSortedByName, recordKinds, type RecordKind, type RecordsByKind } from '@handrail/contract';
 import type { Database, SqlStatement } from '../../ports/database';
 import {
   buildPruneStatements,
@@ -9,6 +9,7 @@ import {
 import {
   buildCountQuery,
   buildListQuery,
+  buildNamePrefixQuery,
   buildSearchQuery,
   buildUpsert,
   type KindedRecord,
@@ -59,11 +60,17 @@ export class RecordStore {
   }
 
   /** In the order of the search endpoint. */
-  searchRecords<Kind extends RecordKind>(
+  async searchRecords<Kind extends RecordKind>(
     kind: Kind,
     query: string,
     limit: number,
   ): Promise<RecordsByKind[Kind][]> {
+    if (isSortedByName(kind)) {
+      const bestMatches = await this.selectJson<RecordsByKind[Kind]>(
+        buildNamePrefixQuery(kind, query, limit),
+      );
+      if (bestMatches.length === limit) return bestMatches;
+    }
     return this.selectJson(buildSearchQuery(kind, query, limit));
   }
 

@@ -81,6 +81,16 @@ export function buildCountQuery(kind: RecordKind, filter: RecordFilter): SqlStat
   return { sql: `select count(*) as count from ${sql}`, parameters };
 }
 
+/** The records whose name starts with the query. They rank first, and are adjacent in the index. */
+export function buildNamePrefixQuery(kind: RecordKind, query: string, limit: number): SqlStatement {
+  const { phrase } = parseSearchQuery(kind, query);
+  return {
+    sql: `select json from records indexed by records_in_order
+      where kind = ? and sort_key between nullif(?, '') and ? || char(0x10ffff) order by sort_key limit ?`,
+    parameters: [kind, phrase, phrase, limit],
+  };
+}
+
 /** Scans an index that holds the search text, and reads only the best matches from the table. */
 export function buildSearchQuery(kind: RecordKind, query: string, limit: number): SqlStatement {
   const { words, ranks } = parseSearchQuery(kind, query);

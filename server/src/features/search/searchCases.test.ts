@@ -139,3 +139,8 @@ describe.each(Object.entries(searchers))('search in %s', (_databaseName, search)
     expect((await search(kind, query)).map(getName)).toEqual(expected);
   });
 });
+
+// With so low a limit, a name that starts with the query ends the search early.
+test.each(cases)('the best match alone in SQLite: %s', async (_behavior, kind, query, expected) => {
+  expect((await phone.store.searchRecords(kind, query, 1)).map(getName)).toEqual(expected.slice(0, 1));
+});
