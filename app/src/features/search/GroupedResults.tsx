@@ -39,10 +39,22 @@ const MergedResults = memo(function MergedResults({ query, storedGroups }: Merge
   );
 });
 
+interface GroupedResultsProps {
+  query: string;
+  isVisible: boolean;
+}
+
 /** While hidden, it searches the phone and renders the rows, but sends no request. */
-export function GroupedResults({ query, isVisible }: { query: string; isVisible: boolean }): ReactElement {
+export const GroupedResults = memo(function GroupedResults({
+  query,
+  isVisible,
+}: GroupedResultsProps): ReactElement {
   const storedGroups = useStoredGroups(query);
-  const results = storedGroups ? <MergedResults query={query} storedGroups={storedGroups} /> : <Skeleton />;
+  const results = storedGroups ? (
+    <MergedResults query={query} storedGroups={storedGroups} />
+  ) : (
+    isVisible && <Skeleton />
+  );
   const prompt = (
     <EmptyState
       icon={Search}
@@ -55,4 +67,4 @@ export function GroupedResults({ query, isVisible }: { query: string; isVisible:
       {query.length >= minQueryLength ? results : prompt}
     </Activity>
   );
-}
+});

@@ -1,11 +1,16 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { Section } from '../../ui/Section';
 import { useStoreQuery } from '../../workspace/queries/useStoreQuery';
 import type { ResultGroup } from './resultGroups';
 import { ResultRow } from './ResultRow';
 
-export function ResultSection({ group, query }: { group: ResultGroup; query: string }): ReactElement {
+interface ResultSectionProps {
+  group: ResultGroup;
+  query: string;
+}
+
+export const ResultSection = memo(function ResultSection({ group, query }: ResultSectionProps): ReactElement {
   const { title, kind, records } = group;
   const navigation = useAppNavigation();
   // The rows are fixed, but what they show follows the store.
@@ -30,4 +35,4 @@ export function ResultSection({ group, query }: { group: ResultGroup; query: str
       ))}
     </Section>
   );
-}
+});
