@@ -79,3 +79,15 @@ test('a technician who may run commands nowhere cannot read the script library',
 
   await expect(technician.listScripts({})).rejects.toMatchObject(forbidden);
 });
+
+test('missing rights in a group that has left the fleet take no permission from an admin', async () => {
+  const group = controls.addGroup('Closed office');
+  await workspace.reconcile();
+  controls.removeGroup(group.id);
+  controls.setGroupRights('admin', group.id, []);
+  await workspace.reconcile();
+
+  const { permissions } = await workspace.admin.getProfile({});
+
+  expect(permissions.filter(({ allowed }) => !allowed)).toEqual([]);
+});

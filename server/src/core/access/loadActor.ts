@@ -1,7 +1,14 @@
+import type { DeviceRight } from '@handrail/contract';
+import { memoize } from 'es-toolkit';
 import type { Database } from '../database/database';
 import { hashText } from '../hashing';
 import type { Actor } from './Actor';
 import { computePermissions } from './computePermissions';
+
+/** Cached actors hold many thousands of grants, but there are only a few distinct sets of rights. */
+const shareRights = memoize((rights: readonly DeviceRight[]) => rights, {
+  getCacheKey: (rights) => rights.join(),
+});
 
 /** Uncached. A disabled account, or one whose fleet user is locked, has no permissions and sees nothing. */
 export async function loadActor(database: Database, accountId: string): Promise<Actor> {
@@ -30,26 +37,30 @@ export async function loadActor(database: Database, accountId: string): Promise<
     .where('accountId', '=', accountId)
     .orderBy('deviceId')
     .execute();
-  const allGroups = await database
+  const liveGroups = await database
     .selectFrom('deviceGroups')
     .select('id')
     .where('removedAt', 'is', null)
     .execute();
 
-  const rightsByGroupId = new Map(groups.map(({ groupId, rights }) => [groupId, rights]));
+  const liveGroupIds = liveGroups.map(({ id }) => id);
+  const rightsByGroupId = new Map(groups.map(({ groupId, rights }) => [groupId, shareRights(rights)]));
   const scope = {
     id: accountId,
     role,
     // `locked` is null when the account has no fleet user.
     isLinked: locked === false,
-    hasWholeWorkspace: hasAllCustomers && allGroups.every(({ id }) => rightsByGroupId.has(id)),
+    hasWholeWorkspace: hasAllCustomers && liveGroupIds.every((id) => rightsByGroupId.has(id)),
     customerIds: customers.map(({ id }) => id),
     rightsByGroupId,
-    rightsByDeviceId: new Map(devices.map(({ deviceId, rights }) => [deviceId, rights])),
+    rightsByDeviceId: new Map(devices.map(({ deviceId, rights }) => [deviceId, shareRights(rights)])),
     accessVersion: hashText(JSON.stringify([accountId, role, locked, customers, groups, devices])).slice(
       0,
       16,
     ),
   };
-  return { ...scope, permissions: new Set(disabledAt || locked ? [] : computePermissions(scope)) };
+  return {
+    ...scope,
+    permissions: new Set(disabledAt || locked ? [] : computePermissions(scope, liveGroupIds)),
+  };
 }
