@@ -2,11 +2,11 @@ import { execFile, spawn, type ChildProcessWithoutNullStreams } from 'node:child
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import type { MeshCentralSettings } from '../../server/src/fleet/meshcentral/MeshCentralSettings';
+import { findFreePort } from '../workspace/ports';
 import { resolvePackageFile } from './packages';
 import { stopProcess } from './stopProcess';
 
@@ -120,12 +120,4 @@ function waitUntilListening(child: ChildProcessWithoutNullStreams): Promise<void
     child.stderr.on('data', collectOutput);
     child.once('close', (code) => reject(new Error(`MeshCentral exited with code ${code}:\n${output}`)));
   });
-}
-
-async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }

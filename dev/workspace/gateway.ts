@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
 import { createProxyServer } from 'httpxy';
 import sirv from 'sirv';
+import { listenOnLoopback } from './ports';
 
 export interface Fault {
   /** Matched against the method and path, such as `GET /devices/7?limit=5`. */
@@ -69,9 +69,8 @@ export async function startGateway(target: string, staticDirectory?: string): Pr
     const answered = fault ? answerWithFault(fault, target, request, response) : proxy.web(request, response);
     answered.catch(() => response.destroy());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const url = `http://127.0.0.1:${await listenOnLoopback(server)}`;
   return {
     url,
     apiUrl: `${url}/api`,

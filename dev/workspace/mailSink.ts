@@ -1,10 +1,9 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
 import type { Mailer } from '../../server/src/core/services';
 import { createMailer } from '../../server/src/startup/createMailer';
+import { listenOnLoopback } from './ports';
 
 export interface ReceivedMail {
   id: string;
@@ -59,9 +58,7 @@ export async function startMailSink(): Promise<MailSink> {
   });
   // A sender that is killed mid-message resets its connection.
   server.on('error', () => undefined);
-  const listener = server.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const url = `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  const url = `smtp://127.0.0.1:${await listenOnLoopback(server.server)}`;
 
   return {
     url,

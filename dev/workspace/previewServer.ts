@@ -1,10 +1,8 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
 import { createServer as createViteServer } from 'vite';
-import { listenOnPreferredPort } from './listenOnPreferredPort';
+import { listenOnLoopback, listenOnPreferredPort } from './ports';
 
 const preferredPort = 5173;
 
@@ -38,10 +36,10 @@ export async function startPreviewServer(
     ],
   });
   server.on('request', vite.middlewares);
-  await listenOnPreferredPort(preferredPort, (port) => once(server.listen(port, '127.0.0.1'), 'listening'));
+  const appPort = await listenOnPreferredPort(preferredPort, (port) => listenOnLoopback(server, port));
 
   return {
-    appUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    appUrl: `http://127.0.0.1:${appPort}`,
     async stop() {
       server.close();
       server.closeAllConnections();

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { buildServer, type Server, type ServerOptions } from '../../server/src/app';
 import type { WorkspaceSettings } from '../../server/src/core/services';
-import { listenOnPreferredPort } from './listenOnPreferredPort';
+import { listenOnPreferredPort } from './ports';
 
 interface StartOptions extends Omit<ServerOptions, 'settings'> {
   settings?: Partial<WorkspaceSettings>;

@@ -1,7 +1,7 @@
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { onTestFinished, vi } from 'vitest';
 import { createDatabase, dropDatabase, generateDatabaseName } from '../../dev/workspace/databases';
+import { listenOnLoopback } from '../../dev/workspace/ports';
 import { spawnEntry, type Environment } from '../../dev/workspace/spawnEntry';
 import type { AdminContext } from '../src/admin/context';
 import type { Workspace } from './workspace';
@@ -32,11 +32,10 @@ export function createEmptyDatabase() {
 }
 
 /** Returns a loopback port that drops every connection, until the test ends. */
-export async function openResettingPort() {
-  const server = createServer((socket) => socket.resetAndDestroy()).listen(0, '127.0.0.1');
+export function openResettingPort() {
+  const server = createServer((socket) => socket.resetAndDestroy());
   onTestFinished(() => void server.close());
-  await once(server, 'listening');
-  return (server.address() as AddressInfo).port;
+  return listenOnLoopback(server);
 }
 
 /** Well-formed MeshCentral settings for a server that is down. */

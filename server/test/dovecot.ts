@@ -1,31 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { chmod, chown, mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { connect, createServer, type AddressInfo, type Server } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { execa } from 'execa';
 import { ImapFlow } from 'imapflow';
 import { vi } from 'vitest';
+import { findFreePort, listenOnLoopback } from '../../dev/workspace/ports';
 import { getUnprivilegedUser } from './unprivilegedUser';
 
 const host = '127.0.0.1';
 const mailboxPath = 'Support';
 
 export type Dovecot = Awaited<ReturnType<typeof startDovecot>>;
-
-async function listenOnFreePort(server: Server) {
-  await once(server.listen(0, host), 'listening');
-  return (server.address() as AddressInfo).port;
-}
-
-async function findFreePort() {
-  const server = createServer();
-  const port = await listenOnFreePort(server);
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Writes a configuration in the syntax of Dovecot 2.3, and returns its path. */
 async function writeConfiguration(directory: string, port: number, password: string) {
@@ -117,7 +105,7 @@ export async function startDovecot() {
   let dropMarker: string | null = null;
   const proxy = createProxy(port, () => dropMarker);
   return {
-    url: `imap://${auth.user}:${auth.pass}@${host}:${await listenOnFreePort(proxy)}/${mailboxPath}`,
+    url: `imap://${auth.user}:${auth.pass}@${host}:${await listenOnLoopback(proxy)}/${mailboxPath}`,
     appendMessage: (rawMessage: Buffer, receivedAt?: Date) =>
       client.append(mailboxPath, rawMessage, [], receivedAt),
     readStatus: () => client.status(mailboxPath, { messages: true, unseen: true }),

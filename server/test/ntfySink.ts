@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
+import { listenOnLoopback } from '../../dev/workspace/ports';
 
 interface PublishedMessage {
   topic: string;
@@ -22,9 +21,8 @@ export async function startNtfySink(token: string) {
       response.writeHead(status, { Connection: 'close', Location: '/' }).end('{}');
     });
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${await listenOnLoopback(server)}`,
     messages,
     setResponseStatus: (status: number) => void (responseStatus = status),
     stop: () => new Promise((resolve) => server.close(resolve)),

@@ -2,11 +2,11 @@ import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { findFreePort } from '../../../../../dev/workspace/ports';
 import { runDelivery } from '../../../../test/deliveryTest';
 import { notifyAccounts, type EventFields } from '../../../../test/notifications';
 import { startWorkspace, type Workspace } from '../../../../test/workspace';
@@ -15,14 +15,6 @@ import { startWorkspace, type Workspace } from '../../../../test/workspace';
 
 const cleanups: (() => Promise<unknown>)[] = [];
 let workspace: Workspace;
-
-async function findFreePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
 
 /** Starts ntfy on loopback, with the access rules that docs/notifications.md gives. */
 async function startNtfy() {
