@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { withMailbox } from '../../core/imap';
+import { publishToNtfy } from '../../core/ntfy';
 import type { WorkspaceSettings } from '../../core/services';
 import { isCodeRequired } from '../../features/auth/policy';
 import { generateToken } from '../../features/auth/tokens';
@@ -65,14 +66,8 @@ async function inspectImap({ imapUrl }: WorkspaceSettings): Promise<string> {
 
 async function inspectNtfy({ ntfy }: WorkspaceSettings): Promise<string> {
   if (!ntfy) return 'Not set up. Notifications that reach a closed app need NTFY_URL, or e-mail.';
-  const response = await fetch(ntfy.url, {
-    method: 'POST',
-    headers: ntfy.token ? { Authorization: `Bearer ${ntfy.token}` } : {},
-    body: JSON.stringify({ topic: `handrail-${generateToken()}`, message: 'Connection test' }),
-    redirect: 'error',
-    signal: AbortSignal.timeout(10_000),
-  });
-  await response.body?.cancel();
+  const topic = `handrail-${generateToken()}`;
+  const response = await publishToNtfy(ntfy, { topic, message: 'Connection test' });
   if (!response.ok) throw new Error(`The server answered with status ${response.status}.`);
   return 'The server accepts a message on a new topic.';
 }

@@ -1,9 +1,8 @@
 import { ApiError, formatTargetLink, type Severity } from '@handrail/contract';
 import { computeKeyedHash } from '../../../core/hashing';
+import { publishToNtfy, type NtfyMessage } from '../../../core/ntfy';
 import type { Services } from '../../../core/services';
 import type { Channel, Message, Recipient } from './Channel';
-
-const requestTimeoutMs = 10_000;
 
 /** ntfy's default, high and urgent priorities. */
 const prioritiesBySeverity: Record<Severity, number> = { info: 3, warning: 4, critical: 5 };
@@ -27,16 +26,15 @@ function truncateText(text: string, maxLength: number): string {
   return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength - 1).join('')}…` : text;
 }
 
-/** Publishing as JSON keeps user text out of headers, and the topic out of the URL. */
-function buildBody(topic: string, message: Message): string {
-  return JSON.stringify({
+function buildNtfyMessage(topic: string, message: Message): NtfyMessage {
+  return {
     topic,
     title: truncateText(message.title, maxTitleLength),
     // ntfy replaces an empty message with "triggered".
     message: truncateText(message.body || message.title, maxBodyLength),
     priority: prioritiesBySeverity[message.severity],
     click: formatTargetLink(message),
-  });
+  };
 }
 
 function createNotConfiguredError(): ApiError {
@@ -48,21 +46,11 @@ export function createNtfyChannel({ settings: { ntfy, secretKey }, logger }: Ser
     unavailableError: ntfy ? null : createNotConfiguredError(),
     async sendMessage(recipient, message) {
       if (!ntfy) throw createNotConfiguredError();
-      const response = await fetch(`${ntfy.url}/`, {
-        method: 'POST',
-        headers: {
-          'Content-Type': 'application/json',
-          ...(ntfy.token && { Authorization: `Bearer ${ntfy.token}` }),
-        },
-        body: buildBody(deriveTopic(secretKey, recipient), message),
-        // A followed redirect becomes a GET, whose 200 would pass for a delivery.
-        redirect: 'manual',
-        signal: AbortSignal.timeout(requestTimeoutMs),
-      }).catch((err: unknown) => {
+      const ntfyMessage = buildNtfyMessage(deriveTopic(secretKey, recipient), message);
+      const response = await publishToNtfy(ntfy, ntfyMessage).catch((err: unknown) => {
         logger.error({ err }, 'The ntfy server is unreachable');
         throw new ApiError(502, 'ntfyFailed', "The workspace can't reach its ntfy server");
       });
-      await response.body?.cancel();
       if (response.ok) return;
       throw new ApiError(502, 'ntfyFailed', `The ntfy server refused it (code ${response.status})`);
     },
