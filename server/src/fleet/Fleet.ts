@@ -36,7 +36,11 @@ export interface Fleet {
   /** The last inventory that the device reported. Works while the device is offline. */
   readInventory(deviceId: string): Promise<FleetInventory>;
   readSoftware(deviceId: string): Promise<Omit<SoftwareItem, 'deviceId'>[]>;
-  readServices(deviceId: string): Promise<Omit<ServiceItem, 'deviceId'>[]>;
+  /** `skipsTerminal` leaves out what only a script can read: start types, and some systems' states. */
+  readServices(
+    deviceId: string,
+    options?: { skipsTerminal: boolean },
+  ): Promise<Omit<ServiceItem, 'deviceId'>[]>;
   readServiceState(deviceId: string, serviceName: string): Promise<ServiceState>;
   readProcesses(deviceId: string): Promise<ProcessItem[]>;
   /** The RustDesk id, or null when RustDesk is not running. `unsupported` when reading it would prompt. */

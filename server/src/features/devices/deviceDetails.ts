@@ -29,15 +29,17 @@ export function createDetailHandlers(services: Services): DetailHandlers {
     },
     async listSoftware({ id }, { actor }) {
       const device = await authorizeDevice(database, actor, id, 'readSoftware');
-      return readSnapshot(services, device, 'software', () =>
-        fleet.readSoftware(device.fleetId).then(sortByName),
+      const snapshot = await readSnapshot(services, device, 'software', () =>
+        fleet.readSoftware(device.fleetId),
       );
+      return { ...snapshot, items: sortByName(snapshot.items) };
     },
     async listServices({ id }, { actor }) {
       const device = await authorizeDevice(database, actor, id, 'inspect');
-      return readSnapshot(services, device, 'services', () =>
-        fleet.readServices(device.fleetId).then(sortByName),
+      const snapshot = await readSnapshot(services, device, 'services', () =>
+        fleet.readServices(device.fleetId),
       );
+      return { ...snapshot, items: sortByName(snapshot.items) };
     },
     async listProcesses({ id }, { actor }) {
       const device = await authorizeDevice(database, actor, id, 'inspect');

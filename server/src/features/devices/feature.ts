@@ -1,10 +1,12 @@
 import type { deviceEndpoints } from '@handrail/contract';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { matchesFilter } from '../../core/database/matchesFilter';
 import { selectRecord } from '../../core/database/recordQuery';
 import { selectPage } from '../../core/database/selectPage';
 import type { Feature } from '../../core/feature';
 import type { Services } from '../../core/services';
 import { searchRecords } from '../search/searchRecords';
+import { collectSnapshots } from './collectSnapshots';
 import { createDetailHandlers } from './deviceDetails';
 import { selectDevices } from './selectDevices';
 
@@ -23,5 +25,12 @@ export function createDevicesFeature(services: Services): Feature<typeof deviceE
             ),
       getDevice: ({ id }, { actor }) => selectRecord(selectDevices(database, actor), id),
     },
+    periodicTasks: [
+      {
+        name: 'collectSnapshots',
+        intervalMs: 15 * millisecondsInMinute,
+        run: (signal) => collectSnapshots(services, signal),
+      },
+    ],
   };
 }

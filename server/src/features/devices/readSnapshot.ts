@@ -4,6 +4,7 @@ import type { Tables } from '../../core/database/database';
 import type { Services } from '../../core/services';
 import { FleetError } from '../../fleet/FleetError';
 import { getFleetStatus } from '../mirror/fleetStatus';
+import { saveSnapshot } from './saveSnapshot';
 
 /** Shorter than the app's 15-second request timeout, so that the stored copy still arrives. */
 const liveReadTimeoutMs = 12_000;
@@ -27,12 +28,7 @@ export async function readSnapshot<Item>(
     const items = await readItems();
     // For an offline device, the fleet answers with what the device last reported.
     const collectedAt = device.online ? clock.getTime().toISOString() : device.onlineChangedAt;
-    const copy = { items: JSON.stringify(items), collectedAt };
-    await database
-      .insertInto('deviceSnapshots')
-      .values({ deviceId, kind, ...copy })
-      .onConflict((conflict) => conflict.columns(['deviceId', 'kind']).doUpdateSet(copy))
-      .execute();
+    await saveSnapshot(database, { deviceId, kind, items, collectedAt });
     return { items, collectedAt, isLive: device.online };
   }
 

@@ -36,7 +36,7 @@ export async function collectSerialNumbers(
     return inventory?.serialNumber ? [{ deviceId: id, serialNumber: inventory.serialNumber }] : [];
   }
 
-  for await (const batch of scanDevices(database, { serialNumber: null })) {
+  for await (const batch of scanDevices(database, sql`serial_number is null`)) {
     const serialNumbers = await pMap(batch, readSerialNumber, { concurrency, signal });
     await saveSerialNumbers(database, serialNumbers.flat());
   }

@@ -92,6 +92,15 @@ test.each([
   expect(services.map(({ name, state }) => [name, state])).toEqual(Object.entries(expectedStates));
 });
 
+test('lists services without a terminal on request', async () => {
+  const { peer, fleet } = await startPeer();
+  peer.agentAnswers.services = { value: JSON.stringify([cron]) };
+  expect(await fleet.readServices(deviceIds.linux, { skipsTerminal: true })).toMatchObject([
+    { name: 'cron' },
+  ]);
+  expect(countTerminals(peer)).toBe(0);
+});
+
 test('reads the state of a running service without a terminal', async () => {
   const { peer, fleet } = await startPeer();
   peer.agentAnswers.services = { value: JSON.stringify([cron]) };

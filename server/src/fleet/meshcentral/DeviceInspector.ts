@@ -29,9 +29,9 @@ export class DeviceInspector {
 
   constructor(private readonly client: ControlClient) {}
 
-  async readServices(deviceId: string): Promise<Service[]> {
+  async readServices(deviceId: string, options?: { skipsTerminal: boolean }): Promise<Service[]> {
     const node = await readOnlineNode(this.client, deviceId);
-    const output = await this.runQuery(node, listServicesScripts);
+    const output = options?.skipsTerminal ? null : await this.runQuery(node, listServicesScripts);
     return output ? parseScriptServices(output) : readAgentServices(this.client, node);
   }
 

@@ -23,7 +23,7 @@ export function createMeshCentralFleet(settings: MeshCentralSettings, logger: Lo
     readHealth: (deviceId, options) => readHealth(client, deviceId, options),
     readInventory: (deviceId) => readInventory(client, deviceId),
     readSoftware: (deviceId) => readSoftware(client, deviceId),
-    readServices: (deviceId) => inspector.readServices(deviceId),
+    readServices: (deviceId, options) => inspector.readServices(deviceId, options),
     readServiceState: (deviceId, serviceName) => inspector.readServiceState(deviceId, serviceName),
     readProcesses: (deviceId) => inspector.readProcesses(deviceId),
     readRemoteId: (deviceId) => inspector.readRemoteId(deviceId),
