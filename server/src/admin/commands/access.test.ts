@@ -58,6 +58,18 @@ test("sign-out ends all of a person's sessions", async ({ workspace }) => {
   await expect(technician.getProfile({})).rejects.toMatchObject(unauthenticated);
 });
 
+test("disable revokes the person's guest link", async ({ workspace }) => {
+  const { technician, fleet } = workspace;
+  const { id } = await workspace.findDevice('ACCOUNTS-01');
+  await technician.createRemoteSession({ id, viewer: 'companion' });
+  expect(fleet.controls.listGuestLinks()).toHaveLength(1);
+
+  await runAdmin(getDatabaseEnvironment(workspace), ['disable', technician.email]);
+  await workspace.runPeriodicTask('reviewGuestLinks');
+
+  expect(fleet.controls.listGuestLinks()).toEqual([]);
+});
+
 test("disable unassigns only the person's tickets", async ({ workspace }) => {
   const { technician, admin, database } = workspace;
   const { customerId } = await workspace.findDevice('SRV-DC-01');
