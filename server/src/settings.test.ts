@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import fc from 'fast-check';
+import pg from 'pg';
 import { expect, test } from 'vitest';
 import { allSectionNames, readSettings } from './settings';
 
@@ -74,6 +75,24 @@ test.for([
 
 test('the PG* variables can replace DATABASE_URL', () => {
   expect(readSettings(['connection'], { PGDATABASE: 'handrail' })).toEqual({ connection: {} });
+});
+
+test.for([
+  [{ DATABASE_URL: 'postgres://db.example.com/handrail' }, true],
+  [{ DATABASE_URL: 'postgres:///handrail?host=db.example.com' }, true],
+  [{ DATABASE_URL: 'postgres://db.example.com/handrail?sslmode=disable' }, false],
+  [{ DATABASE_URL: 'postgres://db.example.com/handrail', PGSSLMODE: 'disable' }, false],
+  [{ DATABASE_URL: 'postgres://localhost/handrail' }, false],
+  [{ DATABASE_URL: 'postgres://[::1]/handrail' }, false],
+  [{ DATABASE_URL: 'postgres:///handrail?host=/var/run/postgresql' }, false],
+] as const)('with %j, TLS to PostgreSQL is %s', ([variables, expected]) => {
+  const { connection } = readSettings(['connection'], variables);
+  expect(new pg.Client(connection).ssl).toBe(expected);
+});
+
+test('a DATABASE_URL with an unencoded password is refused by name', () => {
+  const variables = { DATABASE_URL: 'postgres://handrail:pass#word@localhost/handrail' };
+  expect(() => readSettings(['connection'], variables)).toThrow(/DATABASE_URL.*percent-encoded/);
 });
 
 test('case, spaces and a trailing slash do not matter', () => {

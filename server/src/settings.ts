@@ -1,6 +1,7 @@
 import { X509Certificate } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { z } from 'zod';
+import { isRemoteDatabase } from './core/database/isRemoteDatabase';
 import { getCredentials, isLoopback } from './core/serverUrls';
 import type { WorkspaceSettings } from './core/services';
 
@@ -84,13 +85,24 @@ const sections = {
         .regex(/^postgres(ql)?:\/\//, 'must be postgres://user:password@host/database.')
         .optional(),
       PGDATABASE: z.string().optional(),
+      PGSSLMODE: z.string().optional(),
     })
     .refine(({ DATABASE_URL, PGDATABASE }) => DATABASE_URL ?? PGDATABASE, {
       path: ['DATABASE_URL'],
       message: 'is not set. Set it, or PGDATABASE and the other PG* variables.',
     })
-    // pg reads the PG* variables itself.
-    .transform(({ DATABASE_URL }) => ({ connectionString: DATABASE_URL })),
+    .transform(({ DATABASE_URL, PGSSLMODE }, context) => {
+      try {
+        // pg reads the PG* variables itself and defaults to no TLS. An `sslmode` in the URL overrides `ssl`.
+        const requiresTls = isRemoteDatabase(DATABASE_URL) && !PGSSLMODE;
+        return { connectionString: DATABASE_URL, ...(requiresTls && { ssl: true }) };
+      } catch {
+        const message =
+          'must be a valid URL, with special characters percent-encoded and readable SSL files.';
+        context.addIssue({ code: 'custom', path: ['DATABASE_URL'], message });
+        return z.NEVER;
+      }
+    }),
 
   process: z
     .object({

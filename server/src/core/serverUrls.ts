@@ -1,6 +1,6 @@
 /** Traffic to a loopback address never crosses a network, so it needs no TLS. */
-export function isLoopback({ hostname }: URL): boolean {
-  return /^(localhost|127(\.\d+){3}|\[::1\])$/i.test(hostname);
+export function isLoopback({ hostname }: Pick<URL, 'hostname'>): boolean {
+  return /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(hostname);
 }
 
 /** Throws URIError when the user or the password is not percent-encoded. */
