@@ -34,6 +34,13 @@ test('a server that does not answer is reported with the command that starts it'
   await expect(claimDevDatabase()).rejects.toThrow(/does not answer.*Start it with:\n.*postgresql/);
 });
 
+test('a refused login is reported with the user and a command that corrects it', async () => {
+  const url = new URL(getDatabaseUrl(databaseName));
+  url.searchParams.set('user', 'handrail_missing_role');
+  vi.stubEnv('DATABASE_URL', url.href);
+  await expect(claimDevDatabase()).rejects.toThrow(/handrail_missing_role.*export DATABASE_URL=/s);
+});
+
 test('a malformed DATABASE_URL is named', async () => {
   vi.stubEnv('DATABASE_URL', 'handrail_dev');
   await expect(claimDevDatabase()).rejects.toThrow('DATABASE_URL must');

@@ -1,4 +1,5 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import type { Role } from '@handrail/contract';
 import type { Stop } from '../../server/src/core/feature';
 import type { Services } from '../../server/src/core/services';
@@ -12,7 +13,7 @@ import { startPreviewServer } from './previewServer';
 import { startServer } from './startServer';
 
 const preferredApiPort = 4680;
-const summaryFile = new URL('../../.dev/workspace.json', import.meta.url);
+const summaryFile = '.dev/workspace.json';
 
 interface DevWorkspaceOptions extends Pick<PanelOptions, 'setFleetReachable'> {
   /** Needs a user named after each role. The caller closes it. */
@@ -27,7 +28,7 @@ async function publishSummary(summary: {
   apiUrl: string;
   accounts: Credentials[];
 }): Promise<void> {
-  await mkdir(new URL('.', summaryFile), { recursive: true });
+  await mkdir(dirname(summaryFile), { recursive: true });
   await writeFile(summaryFile, `${JSON.stringify(summary, null, 2)}\n`, { mode: 0o600 });
   console.log(
     `\nHandrail is running. Ctrl-C stops it.\n\n  App  ${summary.appUrl}\n  API  ${summary.apiUrl}\n`,
