@@ -110,7 +110,7 @@ function convertMail(rawMessage: Buffer, mail: ParsedMail): IncomingMail {
 export async function parseMail(wholeMessage: Buffer): Promise<IncomingMail> {
   const rawMessage = wholeMessage.subarray(0, maxMailBytes);
   try {
-    const options = { skipHtmlToText: true, skipImageLinks: true, skipTextLinks: true, keepCidLinks: true };
+    const options = { skipHtmlToText: true, skipImageLinks: true, skipTextToHtml: true, keepCidLinks: true };
     return convertMail(rawMessage, await simpleParser(rawMessage, options));
   } catch (error) {
     const description = `${String(error)}\n\nIt begins:\n${rawMessage.toString('utf8', 0, 2000)}`;
