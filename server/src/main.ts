@@ -4,6 +4,7 @@ import { allSectionNames, loadEnvironmentFile, readSettings } from './settings';
 import { createLogger } from './startup/createLogger';
 import { createMailer } from './startup/createMailer';
 import { createDatabaseSetupError, describeError } from './startup/errors';
+import { limitHeapGrowth } from './startup/limitHeapGrowth';
 
 const shutdownTimeoutMs = 25_000;
 const fleetShutdownGraceMs = 10_000;
@@ -14,6 +15,7 @@ function waitForStopSignal(): Promise<NodeJS.Signals> {
 }
 
 async function runServer(): Promise<void> {
+  limitHeapGrowth();
   loadEnvironmentFile();
   const settings = readSettings(allSectionNames);
   const { host, port, logLevel } = settings.process;

@@ -1,14 +1,14 @@
 import type { DeviceRight } from '@handrail/contract';
 import { memoize } from 'es-toolkit';
+import { sql } from 'kysely';
 import type { Database } from '../database/database';
 import { hashText } from '../hashing';
 import type { Actor } from './Actor';
 import { computePermissions } from './computePermissions';
 
 /** Cached actors hold many thousands of grants, but there are only a few distinct sets of rights. */
-const shareRights = memoize((rights: readonly DeviceRight[]) => rights, {
-  getCacheKey: (rights) => rights.join(),
-});
+const parseRights = memoize((text: string) => text.split(',').filter(Boolean) as readonly DeviceRight[]);
+const rightsAsText = sql<string>`array_to_string(rights, ',')`.as('rights');
 
 /** Uncached. A disabled account, or one whose fleet user is locked, has no permissions and sees nothing. */
 export async function loadActor(database: Database, accountId: string): Promise<Actor> {
@@ -27,13 +27,13 @@ export async function loadActor(database: Database, accountId: string): Promise<
     .execute();
   const groups = await database
     .selectFrom('groupAccess')
-    .select(['groupId', 'customerId', 'rights'])
+    .select(['groupId', 'customerId', rightsAsText])
     .where('accountId', '=', accountId)
     .orderBy('groupId')
     .execute();
   const devices = await database
     .selectFrom('deviceAccess')
-    .select(['deviceId', 'customerId', 'rights'])
+    .select(['deviceId', 'customerId', rightsAsText])
     .where('accountId', '=', accountId)
     .orderBy('deviceId')
     .execute();
@@ -44,7 +44,7 @@ export async function loadActor(database: Database, accountId: string): Promise<
     .execute();
 
   const liveGroupIds = liveGroups.map(({ id }) => id);
-  const rightsByGroupId = new Map(groups.map(({ groupId, rights }) => [groupId, shareRights(rights)]));
+  const rightsByGroupId = new Map(groups.map(({ groupId, rights }) => [groupId, parseRights(rights)]));
   const scope = {
     id: accountId,
     role,
@@ -53,7 +53,7 @@ export async function loadActor(database: Database, accountId: string): Promise<
     hasWholeWorkspace: hasAllCustomers && liveGroupIds.every((id) => rightsByGroupId.has(id)),
     customerIds: customers.map(({ id }) => id),
     rightsByGroupId,
-    rightsByDeviceId: new Map(devices.map(({ deviceId, rights }) => [deviceId, shareRights(rights)])),
+    rightsByDeviceId: new Map(devices.map(({ deviceId, rights }) => [deviceId, parseRights(rights)])),
     accessVersion: hashText(JSON.stringify([accountId, role, locked, customers, groups, devices])).slice(
       0,
       16,

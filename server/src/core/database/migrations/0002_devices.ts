@@ -62,6 +62,7 @@ create index on devices (sort_name, id) where removed_at is null;
 create index on devices (status, sort_name, id) where removed_at is null;
 create index on devices (customer_id, sort_name, id);
 create index on devices (attention_key, id) where attention_key is not null;
+create index on devices (id) where removed_at is not null;
 create index on devices (txid);
 create trigger track_change before update on devices for each row execute function track_change();
 create trigger tombstone_moved after update of group_id on devices

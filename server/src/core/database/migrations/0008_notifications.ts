@@ -22,6 +22,7 @@ create table notifications (
   foreign key (customer_id, ticket_id) references tickets (customer_id, id) on update cascade on delete cascade
 );
 create index on notifications (account_id, created_at, id);
+create index on notifications (target_id) where not read;
 create index on notifications (device_id) where device_id is not null;
 create index on notifications (ticket_id) where ticket_id is not null;
 create index on notifications (replaces_key, account_id) where replaces_key is not null;
