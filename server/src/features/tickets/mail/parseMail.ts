@@ -7,6 +7,7 @@ import { classifyMail, type MailOrigin } from './classifyMail';
 import { extractText } from './extractText';
 import { maxAttachmentCount, maxMailBytes, maxReferenceCount } from './limits';
 import { splitQuotedText } from './splitQuotedText';
+import { truncateParts } from './truncateParts';
 
 export interface IncomingMail {
   /** Equal for two copies of one mail. */
@@ -79,7 +80,7 @@ export function buildUnreadableMail(fingerprint: string, description: string): I
   };
 }
 
-function convertMail(rawMessage: Buffer, mail: ParsedMail): IncomingMail {
+function convertMail(rawMessage: Buffer, mail: ParsedMail, isTextTruncated: boolean): IncomingMail {
   const sender = mail.from?.value[0];
   const { text, isTruncated } = extractText(mail);
   const { body, quotedText } = splitQuotedText(text);
@@ -99,6 +100,7 @@ function convertMail(rawMessage: Buffer, mail: ParsedMail): IncomingMail {
         .map(({ filename, contentType }) => cleanLine(filename ?? `Unnamed (${contentType})`, maxNameLength)),
       isTruncated:
         isTruncated ||
+        isTextTruncated ||
         rawMessage.length >= maxMailBytes ||
         mail.attachments.length > maxAttachmentCount ||
         Math.max(body.length, quotedText.length) > maxTicketMessageLength,
@@ -111,7 +113,8 @@ export async function parseMail(wholeMessage: Buffer): Promise<IncomingMail> {
   const rawMessage = wholeMessage.subarray(0, maxMailBytes);
   try {
     const options = { skipHtmlToText: true, skipImageLinks: true, skipTextToHtml: true, keepCidLinks: true };
-    return convertMail(rawMessage, await simpleParser(rawMessage, options));
+    const { source, isTextTruncated } = await truncateParts(rawMessage);
+    return convertMail(rawMessage, await simpleParser(source, options), isTextTruncated);
   } catch (error) {
     const description = `${String(error)}\n\nIt begins:\n${rawMessage.toString('utf8', 0, 2000)}`;
     return buildUnreadableMail(computeFingerprint(rawMessage), cleanText(description, 2500));
