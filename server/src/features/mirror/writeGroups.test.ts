@@ -1,5 +1,7 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { createWorkspaceTest } from '../../../test/fixtures';
+import { insertAlert } from '../../../test/records';
+import type { Workspace } from '../../../test/workspace';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
 
@@ -38,4 +40,38 @@ test('a group that returns belongs to the same customer', async ({ workspace }) 
   controls.addDevice({ groupId: groupFleetId });
   await workspace.reconcile();
   expect(await workspace.technician.getCustomer({ id: customerId })).toMatchObject({ deviceCount: 1 });
+});
+
+describe("a deleted group's history", () => {
+  async function deleteGroupWithAlert(workspace: Workspace) {
+    const device = await workspace.findDevice('RECEPTION-01');
+    const { id } = await insertAlert(workspace, device);
+    workspace.fleet.controls.removeGroup(device.groupFleetId);
+    await workspace.reconcile();
+    return { id, groupFleetId: device.groupFleetId };
+  }
+
+  test('can be opened by an admin of every other group', async ({ workspace }) => {
+    const { id } = await deleteGroupWithAlert(workspace);
+    expect(await workspace.admin.getAlert({ id })).toMatchObject({ deviceName: 'RECEPTION-01' });
+  });
+
+  test('is hidden from a technician', async ({ workspace }) => {
+    const { id } = await deleteGroupWithAlert(workspace);
+    await expect(workspace.technician.getAlert({ id })).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('is hidden from an admin who is not in every other group', async ({ workspace }) => {
+    const { groupFleetId } = await workspace.findDevice('SRV-DC-01');
+    workspace.fleet.controls.setGroupRights('admin', groupFleetId, null);
+    const { id } = await deleteGroupWithAlert(workspace);
+    await expect(workspace.admin.getAlert({ id })).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('is hidden from an admin while the unlisted group still has members', async ({ workspace }) => {
+    const { id, groupFleetId } = await deleteGroupWithAlert(workspace);
+    workspace.fleet.controls.setGroupRights('technician', groupFleetId, []);
+    await workspace.reconcile();
+    await expect(workspace.admin.getAlert({ id })).rejects.toMatchObject({ status: 404 });
+  });
 });

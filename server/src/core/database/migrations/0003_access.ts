@@ -44,7 +44,18 @@ create view group_access as
   select s.account_id, s.customer_id, g.group_id, g.rights
   from group_grants g
   join device_groups d on d.id = g.group_id
-  join customer_scope s on s.fleet_user_id = g.fleet_user_id and s.customer_id = d.customer_id;
+  join customer_scope s on s.fleet_user_id = g.fleet_user_id and s.customer_id = d.customer_id
+  union all
+  -- Nobody has a grant on a deleted group, so its history goes to the admins who are in every live group.
+  select s.account_id, s.customer_id, d.id, '{}'::text[]
+  from device_groups d
+  join customer_scope s on s.customer_id = d.customer_id and s.role = 'admin'
+  where d.removed_at is not null
+    and not exists (select from group_grants g where g.group_id = d.id)
+    and not exists (
+      select id from device_groups where removed_at is null
+      except select group_id from group_grants where fleet_user_id = s.fleet_user_id
+    );
 
 create view device_access as
   select s.account_id, s.customer_id, g.device_id, g.rights
