@@ -1,4 +1,4 @@
-import { createGate } from '../server/test/jobs';
+import { createLatch } from '../server/test/jobs';
 import type { Workspace } from '../server/test/workspace';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
@@ -38,7 +38,7 @@ test('acceptance 8: a reboot shows queued, then running, then succeeded, with ou
 }) => {
   const { fleet } = workspace;
   // The job is queued until the server has read the boot time, and running until the command exits.
-  const [bootTimeGate, exitGate] = [createGate(), createGate()];
+  const [bootTimeGate, exitGate] = [createLatch(), createLatch()];
   const { readDevice } = fleet;
   fleet.readDevice = (deviceId) => bootTimeGate.opened.then(() => readDevice(deviceId));
   fleet.controls.overrideOperations({ ending: exitGate.opened });

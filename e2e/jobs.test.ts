@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 import type { Gateway } from '../dev/workspace/gateway';
-import { createGate, waitForJob } from '../server/test/jobs';
+import { createLatch, waitForJob } from '../server/test/jobs';
 import type { Workspace } from '../server/test/workspace';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
@@ -64,15 +64,15 @@ test('5 MB of output sticks to its end until the reader scrolls up', async ({ ap
 });
 
 test('after 10 minutes a job is refreshed by hand', async ({ app, workspace }) => {
-  const gate = createGate();
-  workspace.fleet.controls.overrideOperations({ ending: gate.opened });
+  const latch = createLatch();
+  workspace.fleet.controls.overrideOperations({ ending: latch.opened });
   await app.page.clock.install();
   const job = await openNewJob(app, workspace);
   await expect(app.getText('root')).toBeVisible();
   await app.controlPhone('advanceClock', 10 * 60_000);
   await expect(app.getText('Live updates stopped after 10 minutes.')).toBeVisible();
 
-  gate.open();
+  latch.open();
   await waitForJob(workspace.technician, job);
   await app.page.clock.runFor(7000);
   await app.expectAccessible();

@@ -10,7 +10,7 @@ async function search(app: AppDriver, query: string) {
   await app.getField('Search the workspace').fill(query);
 }
 
-function createGate() {
+function createLatch() {
   let open = () => {};
   return { holdUntil: new Promise<void>((resolve) => (open = resolve)), open };
 }
@@ -58,7 +58,7 @@ test("the server's matches arrive without moving the phone's", async ({ app, gat
   await insertJob(workspace, device);
   await app.signIn(workspace.technician);
   await waitForSync(app, gateway);
-  const { holdUntil, open } = createGate();
+  const { holdUntil, open } = createLatch();
   gateway.addFault({ request: /^GET \/search/, holdUntil });
   await search(app, 'flush');
   await expect(app.getButton(/^Flush/)).toHaveCount(2);
@@ -71,7 +71,7 @@ test("the server's matches arrive without moving the phone's", async ({ app, gat
 });
 
 test('a slow answer to an earlier query is not shown', async ({ app, gateway, page, workspace }) => {
-  const { holdUntil, open } = createGate();
+  const { holdUntil, open } = createLatch();
   gateway.addFault({ request: /query=sr$/, holdUntil });
   await app.signIn(workspace.technician);
   await search(app, 'sr');

@@ -8,7 +8,7 @@ import type { Database } from '../../server/src/core/database/database';
 import { planAction } from '../../server/src/features/actions/planAction';
 import { enqueueJobs } from '../../server/src/features/jobs/enqueueJobs';
 import { finishJobs, type JobOutcome } from '../../server/src/features/jobs/finishJobs';
-import { describeDisks, describeLargestFolders, describeNetwork } from '../fleet/operations/diagnostics';
+import { describeDisks, describeLargestDirectories, describeNetwork } from '../fleet/operations/diagnostics';
 import type { SimulatedDevice } from '../fleet/SimulatedDevice';
 import type { SeedContext } from './SeedContext';
 
@@ -88,8 +88,8 @@ const pastRuns: PastRun[] = [
     author: 'technician',
     ageHours: 2.6,
     durationSeconds: 74,
-    action: { script: 'largestFolders', variables: { FOLDER: 'D:' } },
-    listLines: (device) => describeLargestFolders(device, 'D:'),
+    action: { script: 'largestDirectories', variables: { FOLDER: 'D:' } },
+    listLines: (device) => describeLargestDirectories(device, 'D:'),
   },
 ];
 

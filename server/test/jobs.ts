@@ -23,7 +23,7 @@ export async function waitForJob(
 }
 
 /** A promise that stays pending until `open` is called, for holding an operation at a chosen point. */
-export function createGate() {
+export function createLatch() {
   let open = () => {};
   const opened = new Promise<void>((resolve) => (open = resolve));
   return { opened, open };

@@ -2,10 +2,6 @@ import { buildRequest, type EndpointInput } from '@handrail/contract';
 import type { MailSink } from '../../dev/workspace/mailSink';
 import type { TestAccount } from './testAccount';
 
-export const minuteMs = 60_000;
-export const hourMs = 60 * minuteMs;
-export const dayMs = 24 * hourMs;
-
 export const unauthenticated = { status: 401, code: 'unauthenticated' };
 
 /** Signs in through the API, as another phone of the account's owner. */

@@ -11,7 +11,7 @@ export const maxScriptTimeoutSeconds = 4 * 60 * 60;
 export const maxVariableLength = 4000;
 
 /** The library starts with a PowerShell script and an sh script for each key. */
-export type BuiltInScriptKey = 'largestFolders' | 'clearTempFiles' | 'clearPrintQueue' | 'recentErrors';
+export type BuiltInScriptKey = 'largestDirectories' | 'clearTempFiles' | 'clearPrintQueue' | 'recentErrors';
 
 /** Environment variables that a shell, the dynamic loader or a common interpreter acts on. */
 const reservedNamePatterns = [

@@ -43,12 +43,12 @@ export function describeDisks(device: SimulatedDevice, time: Date): string[] {
   ];
 }
 
-export function describeLargestFolders(device: SimulatedDevice, parentPath = ''): string[] {
+export function describeLargestDirectories(device: SimulatedDevice, parentPath = ''): string[] {
   const [defaultPath, separator, names] =
     device.platform === 'windows'
       ? ['C:', '\\', ['Temp', 'Shares', 'Users', 'Backups', 'Logs']]
       : ['', '/', ['tmp', 'var', 'home', 'usr', 'opt']];
   const prefix = (parentPath || defaultPath).replace(/[\\/]$/, '') + separator;
-  const largestMegabytes = pickInteger(device.seed, 'largestFolder', 40_000, 90_000);
+  const largestMegabytes = pickInteger(device.seed, 'largestDirectory', 40_000, 90_000);
   return names.map((name, index) => `${String(largestMegabytes >> index).padStart(9)} MB  ${prefix}${name}`);
 }

@@ -5,7 +5,7 @@ import { buildServices } from '../catalog/services';
 import type { FleetState } from '../FleetState';
 import { pickInteger } from '../noise';
 import { endFault, type SimulatedDevice } from '../SimulatedDevice';
-import { describeLargestFolders } from './diagnostics';
+import { describeLargestDirectories } from './diagnostics';
 import type { OperationPlan } from './OperationPlan';
 
 function describeRecentErrors(device: SimulatedDevice, now: Date): string[] {
@@ -25,8 +25,8 @@ export function planBuiltInScript(
   const script = builtInScripts.find(({ sourceByShell }) => Object.values(sourceByShell).includes(source));
   if (!script) return undefined;
   switch (script.key) {
-    case 'largestFolders':
-      return { lines: describeLargestFolders(device, parameters.FOLDER), exitCode: 0 };
+    case 'largestDirectories':
+      return { lines: describeLargestDirectories(device, parameters.FOLDER), exitCode: 0 };
     case 'recentErrors':
       return { lines: describeRecentErrors(device, state.clock.getTime()), exitCode: 0 };
     case 'clearTempFiles':

@@ -1,7 +1,7 @@
 import { batchConcurrency } from '@handrail/contract';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { createGate } from '../jobs';
+import { createLatch } from '../jobs';
 import { expectRecovery } from './support/expectRecovery';
 import { test } from './support/fixtures';
 import { pollOptions, type Deployment } from './support/startDeployment';
@@ -40,7 +40,7 @@ test('a job that was queued at the backup does not run again after the restore',
   await expect.poll(() => devices.execute(), pollOptions).toHaveLength(deviceCount);
   const deviceIds = (await devices.execute()).map(({ id }) => id);
 
-  const exitGate = createGate();
+  const exitGate = createLatch();
   fleet.exitBarrier = exitGate.opened;
   await workload.client.sendRequest((api) =>
     api.createBatch({ deviceIds, actionKey: 'runCommand', parameters: { shell: 'sh', command } }),

@@ -40,7 +40,7 @@ function listFixes({ cause, subject }: Alert): Fix[] {
           title: 'Find largest folders',
           icon: FolderSearch,
           actionKey: 'runScript',
-          parameters: { builtInKey: 'largestFolders', variables: { FOLDER: subject } },
+          parameters: { builtInKey: 'largestDirectories', variables: { FOLDER: subject } },
         },
         { title: 'Disk diagnostic', icon: HardDrive, actionKey: 'diagnoseDisk' },
       ];

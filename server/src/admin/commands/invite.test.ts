@@ -1,7 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { expect } from 'vitest';
 import { runWithSimulatedFleet } from '../../../test/commandLine';
 import { test } from '../../../test/fixtures';
-import { dayMs, getLatestCode } from '../../../test/signIn';
+import { getLatestCode } from '../../../test/signIn';
 import type { Workspace } from '../../../test/workspace';
 import { runInvite } from './invite';
 
@@ -95,7 +96,7 @@ test('--all mails a person again only after their code has expired', async ({ wo
   await inviteAll(workspace);
   expect(workspace.mailSink.messages).toHaveLength(1);
 
-  workspace.clock.advance(7 * dayMs);
+  workspace.clock.advance(7 * millisecondsInDay);
   await inviteAll(workspace);
 
   expect(workspace.mailSink.messages).toHaveLength(2);

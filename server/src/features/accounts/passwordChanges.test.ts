@@ -1,7 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { test } from '../../../test/fixtures';
-import { dayMs, getLatestCode, signIn, unauthenticated } from '../../../test/signIn';
+import { getLatestCode, signIn, unauthenticated } from '../../../test/signIn';
 import type { Workspace } from '../../../test/workspace';
 import { saveCode, sendCode } from '../auth/codes';
 
@@ -92,7 +93,7 @@ test('a reset code works once', async ({ workspace }) => {
 
 test('a reset code expires after a day', async ({ workspace }) => {
   const input = await mailResetCode(workspace);
-  workspace.clock.advance(dayMs);
+  workspace.clock.advance(millisecondsInDay);
 
   await expect(workspace.technician.setPassword(input)).rejects.toMatchObject(invalidCode);
 });

@@ -1,6 +1,7 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { expect } from 'vitest';
 import { test } from '../../../test/fixtures';
-import { dayMs, minuteMs, signIn, unauthenticated } from '../../../test/signIn';
+import { signIn, unauthenticated } from '../../../test/signIn';
 
 test('a person sees their own phones, the current one first', async ({ workspace: { technician } }) => {
   const { signedInAt, expiresAt } = await signIn(technician, { phoneName: 'Pixel 9' });
@@ -12,16 +13,16 @@ test('a person sees their own phones, the current one first', async ({ workspace
 });
 
 test("a request moves the phone's last activity", async ({ workspace: { technician, clock } }) => {
-  clock.advance(5 * minuteMs);
+  clock.advance(5 * millisecondsInMinute);
 
   const { signedInAt, lastActiveAt } = (await technician.listSessions({})).items[0]!;
 
-  expect(Date.parse(lastActiveAt) - Date.parse(signedInAt)).toBeGreaterThanOrEqual(5 * minuteMs);
+  expect(Date.parse(lastActiveAt) - Date.parse(signedInAt)).toBeGreaterThanOrEqual(5 * millisecondsInMinute);
 });
 
 test('an expired session is not listed', async ({ workspace: { technician, clock } }) => {
   await signIn(technician, { phoneName: 'Loan phone', signInDuration: '1d' });
-  clock.advance(dayMs);
+  clock.advance(millisecondsInDay);
 
   const { items } = await technician.listSessions({});
 

@@ -1,6 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { expect } from 'vitest';
 import { createWorkspaceTest, test } from '../../../test/fixtures';
-import { dayMs, signIn, unauthenticated } from '../../../test/signIn';
+import { signIn, unauthenticated } from '../../../test/signIn';
 
 const testWithoutMail = createWorkspaceTest({ hasMail: false });
 
@@ -28,7 +29,7 @@ test('the cap overrides a longer duration at sign-in', async ({ workspace: { adm
 
   const { signedInAt, expiresAt } = await signIn(technician, { signInDuration: '30d' });
 
-  expect(Date.parse(expiresAt) - Date.parse(signedInAt)).toBe(dayMs);
+  expect(Date.parse(expiresAt) - Date.parse(signedInAt)).toBe(millisecondsInDay);
 });
 
 test('a lower cap shortens existing sessions for good', async ({
@@ -38,7 +39,7 @@ test('a lower cap shortens existing sessions for good', async ({
 
   await admin.updateWorkspacePolicy({ maxSignInDuration: '1d' });
   await admin.updateWorkspacePolicy({ maxSignInDuration: '30d' });
-  clock.advance(dayMs);
+  clock.advance(millisecondsInDay);
 
   await expect(technician.refreshTokens({ refreshToken })).rejects.toMatchObject(unauthenticated);
 });

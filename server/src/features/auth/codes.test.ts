@@ -1,8 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { createWorkspaceTest, test } from '../../../test/fixtures';
-import { getLatestCode, minuteMs, signIn } from '../../../test/signIn';
+import { getLatestCode, signIn } from '../../../test/signIn';
 import type { Workspace } from '../../../test/workspace';
 
 const testWithoutMail = createWorkspaceTest({ hasMail: false });
@@ -59,7 +60,7 @@ test('a code works once, also in a race', async ({ workspace }) => {
 
 test('a code expires after 10 minutes', async ({ workspace }) => {
   const code = await requestCode(workspace);
-  workspace.clock.advance(10 * minuteMs);
+  workspace.clock.advance(10 * millisecondsInMinute);
 
   await expect(signIn(workspace.technician, { code })).rejects.toMatchObject(invalidCode);
 });

@@ -1,7 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { countBy, range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { createWorkspaceTest, test } from '../../../test/fixtures';
-import { forwardSignIn, minuteMs } from '../../../test/signIn';
+import { forwardSignIn } from '../../../test/signIn';
 import type { Workspace } from '../../../test/workspace';
 
 const testWithoutProxy = createWorkspaceTest({ settings: { trustedProxies: [] } });
@@ -49,7 +50,7 @@ test('past the limit the right password is refused, with the time to wait', asyn
 
 test('the limit lifts after 15 minutes', async ({ workspace }) => {
   await sendGuesses(workspace, 11);
-  workspace.clock.advance(15 * minuteMs);
+  workspace.clock.advance(15 * millisecondsInMinute);
 
   expect((await signInFrom(workspace, strangerAddress)).status).toBe(200);
 });

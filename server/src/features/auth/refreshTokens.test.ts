@@ -1,13 +1,14 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { test } from '../../../test/fixtures';
-import { dayMs, hourMs, minuteMs, signIn, unauthenticated } from '../../../test/signIn';
+import { signIn, unauthenticated } from '../../../test/signIn';
 
 test('an access token expires after 15 minutes, and a refresh replaces it', async ({
   workspace: { technician, clock },
 }) => {
   const first = await technician.getTokens();
-  clock.advance(16 * minuteMs);
+  clock.advance(16 * millisecondsInMinute);
   await expect(technician.getProfile({}, { token: first.accessToken })).rejects.toMatchObject(
     unauthenticated,
   );
@@ -30,10 +31,10 @@ test('a refresh rotates both tokens', async ({ workspace: { technician } }) => {
 
 test('a refresh does not extend the session', async ({ workspace: { technician, clock } }) => {
   const { refreshToken, expiresAt } = await signIn(technician, { signInDuration: '1d' });
-  clock.advance(24 * hourMs - 5 * minuteMs);
+  clock.advance(24 * millisecondsInHour - 5 * millisecondsInMinute);
   const tokens = await technician.refreshTokens({ refreshToken });
 
-  clock.advance(6 * minuteMs);
+  clock.advance(6 * millisecondsInMinute);
 
   expect(tokens.expiresAt).toBe(expiresAt);
   await expect(technician.getProfile({}, { token: tokens.accessToken })).rejects.toMatchObject(
@@ -47,7 +48,7 @@ test('a refresh whose answer was lost can be repeated days later', async ({
 }) => {
   const first = await technician.getTokens();
   const lostAnswer = await technician.refreshTokens(first);
-  clock.advance(3 * dayMs);
+  clock.advance(3 * millisecondsInDay);
 
   const repeatedAnswer = await technician.refreshTokens(first);
 

@@ -1,7 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { test } from '../../../test/fixtures';
-import { dayMs, forwardSignIn, signIn, unauthenticated } from '../../../test/signIn';
+import { forwardSignIn, signIn, unauthenticated } from '../../../test/signIn';
 import { disableAccount } from '../accounts/accountStatus';
 import { createSession } from './createSession';
 
@@ -63,7 +64,7 @@ test.for([
   async ({ signInDuration, days }, { workspace }) => {
     const { signedInAt, expiresAt } = await signIn(workspace.technician, { signInDuration });
 
-    expect(Date.parse(expiresAt) - Date.parse(signedInAt)).toBe(days * dayMs);
+    expect(Date.parse(expiresAt) - Date.parse(signedInAt)).toBe(days * millisecondsInDay);
   },
 );
 

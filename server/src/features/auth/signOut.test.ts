@@ -1,13 +1,14 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { expect } from 'vitest';
 import { test } from '../../../test/fixtures';
-import { hourMs, signIn, unauthenticated } from '../../../test/signIn';
+import { signIn, unauthenticated } from '../../../test/signIn';
 import { createAuthenticator } from './authenticator';
 
 test.for(['accessToken', 'pollToken'] as const)(
   'an hour-old %s signs out',
   async (name, { workspace: { technician, clock } }) => {
     const tokens = await technician.getTokens();
-    clock.advance(hourMs);
+    clock.advance(millisecondsInHour);
 
     await technician.signOut({}, { token: tokens[name] });
 

@@ -2,7 +2,7 @@ import { outputRetentionDays } from '@handrail/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect } from 'vitest';
 import { test } from '../../../test/fixtures';
-import { createGate, waitForJob } from '../../../test/jobs';
+import { createLatch, waitForJob } from '../../../test/jobs';
 import type { Workspace } from '../../../test/workspace';
 import { loadActor } from '../../core/access/loadActor';
 import { outputLimits } from './output/OutputBuffer';
@@ -36,10 +36,10 @@ test('a nonzero exit code fails the job', async ({ workspace }) => {
 test('output is live, and an escape sequence split between polls leaves no fragment', async ({
   workspace,
 }) => {
-  const gate = createGate();
+  const latch = createLatch();
   async function* generateOutput() {
     yield 'first\0\r\n10%\r55%\x1b[3';
-    await gate.opened;
+    await latch.opened;
     yield '1m\r100%\r\nDone';
   }
   workspace.fleet.controls.overrideOperations({ output: generateOutput() });
@@ -47,7 +47,7 @@ test('output is live, and an escape sequence split between polls leaves no fragm
 
   const running = await waitForJob(workspace.technician, { id }, (job) => job.output);
   expect(running).toMatchObject({ status: 'running', output: 'first\n', currentLine: '55%' });
-  gate.open();
+  latch.open();
   await waitForJob(workspace.technician, { id });
   expect(await workspace.technician.getJob({ id, offset: running.nextOffset })).toMatchObject({
     output: '100%\nDone',

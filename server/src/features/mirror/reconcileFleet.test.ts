@@ -1,10 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { expect } from 'vitest';
 import { createWorkspaceTest } from '../../../test/fixtures';
 import type { Workspace } from '../../../test/workspace';
 import { getFleetStatus } from './fleetStatus';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
-const hourMs = 3_600_000;
 
 async function listDeviceNames({ technician }: Workspace) {
   return (await technician.listDevices({})).items.map(({ name }) => name);
@@ -68,7 +68,7 @@ test('a removed device returns with the same id', async ({ workspace }) => {
   expect(await workspace.technician.getDevice({ id })).toMatchObject({ removedAt: null, status: 'online' });
 });
 
-test.for([2 * hourMs, -2 * hourMs])(
+test.for([2 * millisecondsInHour, -2 * millisecondsInHour])(
   "lastSeen stays in the server's time when the fleet's clock is off by %i ms",
   async (skewMs, { workspace }) => {
     const { id, fleetId, onlineChangedAt } = await workspace.findDevice('SRV-DC-01');
@@ -91,7 +91,7 @@ test('a device that is offline at import has the last contact that the fleet rep
 });
 
 test('without a recent report the fleet is unreachable until it is reconciled', async ({ workspace }) => {
-  const reportedAt = new Date(Date.now() - hourMs).toISOString();
+  const reportedAt = new Date(Date.now() - millisecondsInHour).toISOString();
   await workspace.database.updateTable('fleetStatus').set({ reportedAt }).execute();
   await workspace.runPeriodicTask('refreshFleetUsers');
   expect(await getFleetStatus(workspace)).toEqual({ reachable: false, since: reportedAt });
@@ -107,7 +107,7 @@ test('a repeated failure keeps the time that the outage began', async ({ workspa
   workspace.fleet.controls.setReachable(false);
   await expect(workspace.reconcile()).rejects.toMatchObject({ code: 'unreachable' });
   const { since } = await getFleetStatus(workspace);
-  workspace.clock.advance(hourMs);
+  workspace.clock.advance(millisecondsInHour);
   await expect(workspace.reconcile()).rejects.toMatchObject({ code: 'unreachable' });
   expect(await getFleetStatus(workspace)).toEqual({ reachable: false, since });
 });

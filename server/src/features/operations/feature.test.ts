@@ -1,7 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { expect } from 'vitest';
 import { runQuery } from '../../../../dev/workspace/databases';
 import { createWorkspaceTest } from '../../../test/fixtures';
-import { dayMs, signIn } from '../../../test/signIn';
+import { signIn } from '../../../test/signIn';
 import type { Workspace } from '../../../test/workspace';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
@@ -65,7 +66,7 @@ test('the periodic deletion keeps what has not expired', async ({ workspace }) =
 
 test('expired sessions, codes, counters and idempotency keys are deleted', async ({ workspace }) => {
   await createExpiringRecords(workspace);
-  workspace.clock.advance(91 * dayMs);
+  workspace.clock.advance(91 * millisecondsInDay);
 
   await workspace.runPeriodicTask('deleteExpiredRecords');
 

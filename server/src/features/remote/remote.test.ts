@@ -1,4 +1,5 @@
 import { extractGuestUrl } from '@handrail/contract';
+import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect } from 'vitest';
 import { createWorkspaceTest } from '../../../test/fixtures';
 
@@ -13,8 +14,6 @@ const test = createWorkspaceTest({
     await use(device);
   },
 });
-
-const dayMs = 25 * 3600_000;
 
 async function setRights(workspace, device, rights) {
   workspace.fleet.controls.setGroupRights('technician', device.groupFleetId, rights);
@@ -56,7 +55,7 @@ describe('RustDesk', () => {
 
   test('an id typed by an admin stands until it is cleared', async ({ workspace, device: { id } }) => {
     async function readIdNextDay() {
-      workspace.clock.advance(dayMs);
+      workspace.clock.advance(25 * millisecondsInHour);
       await workspace.runPeriodicTask('discoverRemoteIds');
       return (await workspace.admin.getDevice({ id })).remoteId;
     }

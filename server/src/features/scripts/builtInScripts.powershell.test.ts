@@ -22,14 +22,14 @@ test.for(builtInScripts)('$key parses', async ({ key }) => {
   expect((await runPowerShell(command, { SOURCE: getSource(key) })).trim()).toBe('0 errors');
 });
 
-test('largestFolders sums nested files and lists the largest first', async ({ sandbox }) => {
+test('largestDirectories sums nested files and lists the largest first', async ({ sandbox }) => {
   await sandbox.createFile('a small/file', { content: 'x' });
   await sandbox.createFile('large [1]/nested/file', { content: 'x'.repeat(3 * 2 ** 20) });
-  const output = await runPowerShell(getSource('largestFolders'), { FOLDER: sandbox.directory });
+  const output = await runPowerShell(getSource('largestDirectories'), { FOLDER: sandbox.directory });
   expect(output).toMatch(/^ +3 MB .*large \[1\]\n +0 MB .*a small$/);
 });
 
-test('clearTempFiles deletes only old files, and follows no link out of a temporary folder', async ({
+test('clearTempFiles deletes only old files, and follows no link out of a temporary directory', async ({
   sandbox,
 }) => {
   const { directory, createFile } = sandbox;

@@ -22,10 +22,10 @@ function runScript(key: BuiltInScriptKey, directory: string, variables: Record<s
 
 const printArguments = { content: '#!/bin/sh\necho "${0##*/} $*"\n' };
 
-test('largestFolders lists the largest first', async ({ sandbox }) => {
+test('largestDirectories lists the largest first', async ({ sandbox }) => {
   await sandbox.createFile('small/file', { content: 'x' });
   await sandbox.createFile('large $one/file', { content: 'x'.repeat(3 * 2 ** 20) });
-  const { stdout } = await runScript('largestFolders', sandbox.directory, { FOLDER: sandbox.directory });
+  const { stdout } = await runScript('largestDirectories', sandbox.directory, { FOLDER: sandbox.directory });
   expect(stdout).toMatch(/3 MB .*\/large \$one\n +0 MB .*\/small$/);
 });
 

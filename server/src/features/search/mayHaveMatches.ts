@@ -12,7 +12,7 @@ export async function mayHaveMatches(
   if (query.words.length === 0) return false;
   if (kind !== 'alert' && kind !== 'job') return true;
   const patternQuery = { ...query, words: query.words.map((word) => word.replace(/\d/g, '0')) };
-  // MATERIALIZED hides the LIMIT from the planner, which could otherwise bet on a sequential scan.
+  // MATERIALIZED hides the LIMIT from the planner, which could otherwise choose a sequential scan.
   const probe = sql`
     with candidates as materialized (
       select from search_patterns

@@ -11,7 +11,7 @@ import { decryptCursor, encryptCursor, type Checkpoint, type SyncCursor } from '
 import { listChangeSteps, listFullSyncSteps, type SyncStep } from './syncSteps';
 import { listRemovedRecords, tombstoneRetentionDays } from './tombstones';
 
-/** The spare day covers a transaction that was long in progress at the cursor's snapshot. */
+/** The one-day margin covers a transaction that was long in progress at the cursor's snapshot. */
 const maxCursorAgeMs = (tombstoneRetentionDays - 1) * millisecondsInDay;
 
 function canContinue({ since, round }: SyncCursor, now: Checkpoint): boolean {

@@ -8,7 +8,13 @@ import type { ControlClient } from './control/ControlClient';
 import { parseReply } from './control/messages';
 import { readNode } from './readNode';
 import { defineRows, requiredText } from './records/fields';
-import { listLinkedIds, toFleetUser, userGroupSchema, userSchema, type MeshUser } from './records/users';
+import {
+  listLinkedIds,
+  convertToFleetUser,
+  userGroupSchema,
+  userSchema,
+  type MeshUser,
+} from './records/users';
 
 const nodeReadConcurrency = 8;
 
@@ -56,5 +62,5 @@ export async function listUsers(client: ControlClient): Promise<FleetUser[]> {
   };
   const linkedDeviceIds = uniq(users.flatMap((user) => listLinkedIds(user, 'node')));
   await pMap(linkedDeviceIds, findGroup, { concurrency: nodeReadConcurrency });
-  return users.map((user) => toFleetUser(user, groupIdByDeviceId));
+  return users.map((user) => convertToFleetUser(user, groupIdByDeviceId));
 }

@@ -6,7 +6,7 @@ import type { ControlConnection } from './control/ControlConnection';
 import { isAgentConnected, parseReply } from './control/messages';
 import { readMeshes } from './directory';
 import { optionalTimestamp } from './records/fields';
-import { agentMeshType, nodeSchema, nodesReplySchema, toFleetDevice } from './records/nodes';
+import { agentMeshType, nodeSchema, nodesReplySchema, convertToFleetDevice } from './records/nodes';
 
 const pageOptions = { timeoutMs: 120_000 };
 const nodeIdSchema = z.object({ _id: z.string() });
@@ -41,7 +41,7 @@ export async function listDevices(client: ControlClient): Promise<FleetListing> 
     const { data: node } = nodeSchema.safeParse(record);
     if (node)
       listing.devices.push(
-        toFleetDevice({ ...node, groupId }, isAgentConnected(node.conn) ? null : lastConnectedAt),
+        convertToFleetDevice({ ...node, groupId }, isAgentConnected(node.conn) ? null : lastConnectedAt),
       );
     else listing.malformedDeviceIds.push(id);
   }

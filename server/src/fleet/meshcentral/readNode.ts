@@ -3,7 +3,13 @@ import type { FleetDevice } from '../records';
 import type { ControlClient } from './control/ControlClient';
 import { isAgentConnected, parseReply } from './control/messages';
 import { optionalTimestamp } from './records/fields';
-import { agentMeshType, nodeSchema, nodesReplySchema, toFleetDevice, type MeshNode } from './records/nodes';
+import {
+  agentMeshType,
+  nodeSchema,
+  nodesReplySchema,
+  convertToFleetDevice,
+  type MeshNode,
+} from './records/nodes';
 
 export async function readNode(client: ControlClient, deviceId: string): Promise<MeshNode | null> {
   // MeshCentral answers an empty id with every node.
@@ -28,10 +34,10 @@ export async function readOnlineNode(client: ControlClient, deviceId: string): P
 export async function readDevice(client: ControlClient, deviceId: string): Promise<FleetDevice | null> {
   const node = await readNode(client, deviceId);
   if (!node) return null;
-  if (isAgentConnected(node.conn)) return toFleetDevice(node, null);
+  if (isAgentConnected(node.conn)) return convertToFleetDevice(node, null);
   const { time } = await client.request(
     { action: 'lastconnect', nodeid: deviceId },
     { isReply: ({ action, nodeid }) => action === 'lastconnect' && nodeid === deviceId },
   );
-  return toFleetDevice(node, optionalTimestamp.parse(time));
+  return convertToFleetDevice(node, optionalTimestamp.parse(time));
 }

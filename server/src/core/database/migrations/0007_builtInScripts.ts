@@ -13,7 +13,7 @@ interface BuiltInScript {
 
 export const builtInScripts: BuiltInScript[] = [
   {
-    key: 'largestFolders',
+    key: 'largestDirectories',
     name: 'Find largest folders',
     description: 'Lists what takes the most space in a folder, or on the system drive.',
     parameters: [{ name: 'FOLDER', label: 'Folder', defaultValue: '', required: false }],
@@ -28,15 +28,15 @@ export const builtInScripts: BuiltInScript[] = [
     foreach ($file in $item.GetFiles()) { $bytes += $file.Length }
     foreach ($child in $item.GetDirectories()) { $bytes += Measure-Size $child }
   } catch {
-    # An unreadable folder counts as empty.
+    # An unreadable directory counts as empty.
   }
   $bytes
 }
 
-$folder = if ($env:FOLDER) { $env:FOLDER } else { $env:SystemDrive }
+$directory = if ($env:FOLDER) { $env:FOLDER } else { $env:SystemDrive }
 # "D:" alone means the current directory of that drive.
-if ($folder.EndsWith(':')) { $folder += '\' }
-Get-ChildItem -LiteralPath $folder -Force -ErrorAction Stop |
+if ($directory.EndsWith(':')) { $directory += '\' }
+Get-ChildItem -LiteralPath $directory -Force -ErrorAction Stop |
   Select-Object FullName, @{ Name = 'Bytes'; Expression = { Measure-Size $_ } } |
   Sort-Object Bytes -Descending |
   Select-Object -First 25 |
@@ -57,7 +57,7 @@ du -xk -d 2 "$(pwd -P)" 2>/dev/null | sort -rn | head -n 25 |
     timeoutSeconds: 1800,
     destructive: true,
     sourceByShell: {
-      powershell: String.raw`# Get-ChildItem -Recurse would follow junctions out of the folder.
+      powershell: String.raw`# Get-ChildItem -Recurse would follow junctions out of the directory.
 function Get-FilesBelow($item) {
   if (-not $item -or ($item.Attributes -band [IO.FileAttributes]::ReparsePoint)) { return }
   if (-not $item.PSIsContainer) { return $item }
@@ -67,13 +67,13 @@ function Get-FilesBelow($item) {
 
 if ($env:MIN_AGE_DAYS -notmatch '^\s*[0-9]{1,4}\s*$') { throw 'The age must be a whole number of days.' }
 $cutoff = (Get-Date).AddDays(-[int]$env:MIN_AGE_DAYS)
-$folders = Get-Item -Force -ErrorAction SilentlyContinue -Path @(
+$directories = Get-Item -Force -ErrorAction SilentlyContinue -Path @(
   "$env:SystemRoot\Temp", "$env:SystemDrive\Users\*\AppData\Local\Temp"
 )
 Write-Output "Deleting temporary files older than $env:MIN_AGE_DAYS days..."
 $fileCount = 0
 $bytes = [long]0
-foreach ($file in $folders | ForEach-Object { Get-FilesBelow $_ }) {
+foreach ($file in $directories | ForEach-Object { Get-FilesBelow $_ }) {
   if ($file.LastWriteTime -ge $cutoff -or $file.LastAccessTime -ge $cutoff) { continue }
   $length = $file.Length
   Remove-Item -LiteralPath $file.FullName -Force -ErrorAction SilentlyContinue

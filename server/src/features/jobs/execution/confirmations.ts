@@ -1,4 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { clamp } from 'es-toolkit';
 import type { Clock } from '../../../core/services';
 import type { Fleet } from '../../../fleet/Fleet';
@@ -7,7 +8,6 @@ import type { FleetOperation } from '../../../fleet/operations';
 
 /** Linux computes its boot time from its uptime, so the value moves a little without a reboot. */
 const bootTimeToleranceMs = 10_000;
-const minuteMs = 60_000;
 
 interface Observation {
   isConfirmed: boolean;
@@ -42,7 +42,7 @@ export async function prepareConfirmation(
     case 'wake':
       return {
         waitingDetail: 'Waiting for the device to come online',
-        timeoutMs: 5 * minuteMs,
+        timeoutMs: 5 * millisecondsInMinute,
         observeEffect: async () =>
           createObservation(
             (await fleet.readDevice(fleetId))?.online === true,
@@ -53,7 +53,7 @@ export async function prepareConfirmation(
     case 'controlService':
       return {
         waitingDetail: "Reading the service's state back",
-        timeoutMs: minuteMs / 2,
+        timeoutMs: millisecondsInMinute / 2,
         async observeEffect() {
           const state = await fleet.readServiceState(fleetId, operation.serviceName);
           const isConfirmed = state === (operation.command === 'stop' ? 'stopped' : 'running');
@@ -67,7 +67,7 @@ export async function prepareConfirmation(
     case 'endProcess':
       return {
         waitingDetail: 'Checking that the process is gone',
-        timeoutMs: minuteMs / 2,
+        timeoutMs: millisecondsInMinute / 2,
         async observeEffect() {
           const processes = await fleet.readProcesses(fleetId);
           const isRunning = processes.some(
@@ -86,7 +86,7 @@ function createShutdownConfirmation(fleet: Fleet, fleetId: string): Confirmation
   let isKnownOnline = true;
   return {
     waitingDetail: 'Waiting for the device to go offline',
-    timeoutMs: 15 * minuteMs,
+    timeoutMs: 15 * millisecondsInMinute,
     expectsDisconnect: true,
     async observeEffect() {
       const wasKnownOnline = isKnownOnline;
@@ -109,7 +109,7 @@ async function prepareRebootConfirmation(fleet: Fleet, fleetId: string): Promise
   return {
     waitingDetail: 'Waiting for the device to come back',
     // Windows installs pending updates during a restart.
-    timeoutMs: 30 * minuteMs,
+    timeoutMs: 30 * millisecondsInMinute,
     expectsDisconnect: true,
     async observeEffect() {
       const device = await fleet.readDevice(fleetId);

@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { createWorkspaceTest } from '../../../../test/fixtures';
-import { createGate, waitForJob } from '../../../../test/jobs';
+import { createLatch, waitForJob } from '../../../../test/jobs';
 import type { Workspace } from '../../../../test/workspace';
 import type { Stop } from '../../../core/feature';
 import { startDispatcher } from './dispatcher';
@@ -116,14 +116,14 @@ test('a running job renews its lease without a new version of the job', async ({
   addDispatcher,
 }) => {
   addDispatcher();
-  const gate = createGate();
-  const { id, version } = await startBlockedJob(workspace, gate.opened);
+  const latch = createLatch();
+  const { id, version } = await startBlockedJob(workspace, latch.opened);
   const readLease = () =>
     workspace.database.selectFrom('jobRuns').select('leaseExpiresAt').executeTakeFirstOrThrow();
   const firstLease = await readLease();
   await expect.poll(readLease).not.toEqual(firstLease);
   expect(await workspace.technician.getJob({ id })).toMatchObject({ status: 'running', version });
-  gate.open();
+  latch.open();
 });
 
 test('a shutdown ends a running job as unknown and keeps its output', async ({
@@ -146,11 +146,11 @@ test('an outcome is saved although the connection drops during the first attempt
 }) => {
   const { database, technician } = workspace;
   addDispatcher();
-  const gate = createGate();
-  const job = await startBlockedJob(workspace, gate.opened);
+  const latch = createLatch();
+  const job = await startBlockedJob(workspace, latch.opened);
   await database.transaction().execute(async (transaction) => {
     await sql`lock table audit_entries`.execute(transaction);
-    gate.open();
+    latch.open();
     const terminateWaiters = sql`select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and wait_event = 'relation'`;
     await expect.poll(async () => (await terminateWaiters.execute(database)).rows).toHaveLength(1);

@@ -41,7 +41,7 @@ async function loadCursor(
 
 async function listNewUids(client: ImapFlow, cursor: MailboxCursor): Promise<number[]> {
   const lastUid = Number(cursor.lastUid);
-  // SINCE compares whole days in the mail server's time zone, so `takeMessage` applies the exact cutoff.
+  // SINCE compares whole days in the mail server's time zone, so `importMessage` applies the exact cutoff.
   const uids = await client.search(
     { uid: `${lastUid + 1}:*`, since: subDays(cursor.cutoffAt, 1) },
     { uid: true },
@@ -51,7 +51,7 @@ async function listNewUids(client: ImapFlow, cursor: MailboxCursor): Promise<num
   return uids.filter((uid) => uid > lastUid).sort((first, second) => first - second);
 }
 
-async function takeMessage(
+async function importMessage(
   services: Services,
   client: ImapFlow,
   cursor: MailboxCursor,
@@ -94,7 +94,7 @@ export async function pollMailbox(services: Services, signal: AbortSignal): Prom
     const cursor = await loadCursor(services, imapUrl, mailbox);
     for (const uid of await listNewUids(client, cursor)) {
       if (signal.aborted) return;
-      await takeMessage(services, client, cursor, uid).catch((error: unknown) =>
+      await importMessage(services, client, cursor, uid).catch((error: unknown) =>
         handleFailure(services, cursor, uid, error),
       );
       await services.database

@@ -39,7 +39,7 @@ export function getPlatform({ agent }: MeshNode): FleetDevice['platform'] {
   return unsupportedAgentIds.includes(agent.id) ? 'unknown' : 'linux';
 }
 
-export function toFleetDevice(node: MeshNode, lastSeenAt: Date | null): FleetDevice {
+export function convertToFleetDevice(node: MeshNode, lastSeenAt: Date | null): FleetDevice {
   const platform = getPlatform(node);
   // Windows reports "Microsoft Windows 11 Pro - 23H2/22631".
   const os = node.osdesc?.replace(/^Microsoft /, '').replace(/ - \w+\/\d+$/, '') ?? 'Unknown';

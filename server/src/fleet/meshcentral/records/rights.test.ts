@@ -2,10 +2,10 @@ import { deviceRights } from '@handrail/contract';
 import { without } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { combineRights, fullRights, toDeviceRights } from './rights';
+import { combineRights, fullRights, convertToDeviceRights } from './rights';
 
 function getRights(linkRights: number[], removedRights = 0) {
-  return toDeviceRights(combineRights(linkRights, removedRights));
+  return convertToDeviceRights(combineRights(linkRights, removedRights));
 }
 
 const remoteControl = ['readSoftware', 'inspect', 'control', 'viewDesktop', 'controlDesktop'];

@@ -48,7 +48,7 @@ export function combineRights(linkRights: number[], removedRights: number): numb
   return (linked & ~(removedRights & removableGrants)) | (removedRights & allRestrictions);
 }
 
-export function toDeviceRights(combinedRights: number): DeviceRight[] {
+export function convertToDeviceRights(combinedRights: number): DeviceRight[] {
   return deviceRights.filter((right) => {
     const { grants, restrictions = 0 } = conditionsByRight[right];
     return (combinedRights & (grants | restrictions)) === grants;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { toFleetUser, userSchema } from './users';
+import { convertToFleetUser, userSchema } from './users';
 
 test('a link whose rights are not a number grants no right', () => {
   const wrongValue = fc
@@ -12,7 +12,7 @@ test('a link whose rights are not a number grants no right', () => {
       name: 'sam',
       links: { 'mesh//office': { rights } },
     });
-    const groupRights = data ? toFleetUser({ ...data, userGroups: [] }, new Map()).groupRights : {};
+    const groupRights = data ? convertToFleetUser({ ...data, userGroups: [] }, new Map()).groupRights : {};
     expect(Object.values(groupRights).flat()).toEqual([]);
   });
   fc.assert(property, { seed: 1 });

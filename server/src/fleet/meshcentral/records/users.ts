@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { FleetUser } from '../../records';
 import { optionalText, requiredText } from './fields';
-import { combineRights, fullRights, siteRights, toDeviceRights } from './rights';
+import { combineRights, fullRights, siteRights, convertToDeviceRights } from './rights';
 
 const bitMask = z
   .number()
@@ -55,15 +55,16 @@ export function getUserConsent(user: MeshUser, targetIds: string[]): number {
   return userGroups.reduce((flags, group) => flags | group.consent, user.consent);
 }
 
-export function toFleetUser(user: MeshUser, groupIdByDeviceId: Map<string, string>): FleetUser {
+export function convertToFleetUser(user: MeshUser, groupIdByDeviceId: Map<string, string>): FleetUser {
   const groupRights: FleetUser['groupRights'] = {};
   for (const groupId of listLinkedIds(user, 'mesh')) {
-    groupRights[groupId] = toDeviceRights(getEffectiveRights(user, [groupId]));
+    groupRights[groupId] = convertToDeviceRights(getEffectiveRights(user, [groupId]));
   }
   const deviceRights: FleetUser['deviceRights'] = {};
   for (const deviceId of listLinkedIds(user, 'node')) {
     const groupId = groupIdByDeviceId.get(deviceId);
-    if (groupId) deviceRights[deviceId] = toDeviceRights(getEffectiveRights(user, [groupId, deviceId]));
+    if (groupId)
+      deviceRights[deviceId] = convertToDeviceRights(getEffectiveRights(user, [groupId, deviceId]));
   }
   const { otpsecret, otphkeys, otpekey, otpduo, otpdev, phone, msghandle } = user;
   return {
