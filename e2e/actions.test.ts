@@ -38,19 +38,19 @@ test('acceptance 8: a reboot shows queued, then running, then succeeded, with ou
 }) => {
   const { fleet } = workspace;
   // The job is queued until the server has read the boot time, and running until the command exits.
-  const [bootTimeGate, exitGate] = [createLatch(), createLatch()];
+  const [bootTimeLatch, exitLatch] = [createLatch(), createLatch()];
   const { readDevice } = fleet;
-  fleet.readDevice = (deviceId) => bootTimeGate.opened.then(() => readDevice(deviceId));
-  fleet.controls.overrideOperations({ ending: exitGate.opened });
+  fleet.readDevice = (deviceId) => bootTimeLatch.opened.then(() => readDevice(deviceId));
+  fleet.controls.overrideOperations({ ending: exitLatch.opened });
   await openActions(app, workspace, 'ACCOUNTS-01');
   await app.pressButton('Reboot');
   await app.pressButton('Confirm');
 
   await expect(app.getText('Queued')).toBeVisible();
-  bootTimeGate.open();
+  bootTimeLatch.open();
   await expect(app.getText('Running')).toBeVisible();
   await expect(app.getText(/Restarting ACCOUNTS-01/)).toBeVisible();
-  exitGate.open();
+  exitLatch.open();
   await expect(app.getText('Succeeded')).toBeVisible();
   await expect(app.getText(/Restarting ACCOUNTS-01/)).toHaveText(
     'Restarting ACCOUNTS-01... Stopping services... The device is back online with a new boot time.',

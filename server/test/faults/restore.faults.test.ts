@@ -40,14 +40,14 @@ test('a job that was queued at the backup does not run again after the restore',
   await expect.poll(() => devices.execute(), pollOptions).toHaveLength(deviceCount);
   const deviceIds = (await devices.execute()).map(({ id }) => id);
 
-  const exitGate = createLatch();
-  fleet.exitBarrier = exitGate.opened;
+  const exitLatch = createLatch();
+  fleet.exitBarrier = exitLatch.opened;
   await workload.client.sendRequest((api) =>
     api.createBatch({ deviceIds, actionKey: 'runCommand', parameters: { shell: 'sh', command } }),
   );
   await expect.poll(countExecutions, pollOptions).toBe(batchConcurrency);
   await deployment.postgres.createBackup();
-  exitGate.open();
+  exitLatch.open();
   await waitForJobs(deployment);
 
   await restoreIntoNewCluster(deployment);
