@@ -86,3 +86,10 @@ test('Processes is disabled for an offline device, with the reason', async ({ ap
 
   await expect(app.getButton(/^Processes.*The device is offline/)).toBeDisabled();
 });
+
+test('on a small screen, a count opens its list with the checked filter in view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.pressButton(/^\d+ Online$/);
+
+  await expect(page.getByRole('radio', { name: 'Online', checked: true })).toBeInViewport({ ratio: 0.9 });
+});

@@ -1,11 +1,16 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from './theme';
 
+interface ChipRowProps extends Pick<ViewProps, 'role' | 'aria-label' | 'children'> {
+  scrollRef?: Ref<ScrollView>;
+}
+
 /** Chips on one scrolling line. It spans the screen and includes the side margins. */
-export function ChipRow(viewProps: Pick<ViewProps, 'role' | 'aria-label' | 'children'>): ReactElement {
+export function ChipRow({ scrollRef, ...viewProps }: ChipRowProps): ReactElement {
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}

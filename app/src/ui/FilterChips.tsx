@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { ChipRow } from './ChipRow';
 import { Text } from './Text';
 import { opacities, radii, sizes, spacing, useTheme } from './theme';
@@ -12,11 +12,23 @@ export interface FilterProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice with every option in view. */
+/** Half the width of the narrowest screen. */
+const maxCheckedChipOffset = 160;
+
+/** A single choice with one chip for each option. It starts scrolled to the checked one. */
 export function FilterChips<Value>({ label, options, value, onChange }: FilterProps<Value>): ReactElement {
   const { colors, tones } = useTheme();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({
+      x: Math.max(nativeEvent.layout.x - maxCheckedChipOffset, 0),
+      animated: false,
+    });
+  }
+
   return (
-    <ChipRow role="radiogroup" aria-label={label}>
+    <ChipRow role="radiogroup" aria-label={label} scrollRef={scrollRef}>
       {options.map((option) => {
         const isChecked = option.value === value;
         return (
@@ -24,6 +36,7 @@ export function FilterChips<Value>({ label, options, value, onChange }: FilterPr
             key={option.label}
             role="radio"
             aria-checked={isChecked}
+            onLayout={isChecked ? scrollToChip : undefined}
             onPress={() => onChange(option.value)}
             style={({ pressed }) => [styles.target, pressed && styles.pressed]}
           >
