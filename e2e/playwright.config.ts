@@ -17,6 +17,10 @@ export default defineConfig({
   projects: [
     { name: 'app', testIgnore: ['meshcentral/**', 'screenshots/**'] },
     { name: 'meshcentral', testDir: 'meshcentral' },
-    { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'screenshots',
+      use: { deviceScaleFactor: 1.5, viewport: { width: 414, height: 896 } },
+    },
   ],
 });
