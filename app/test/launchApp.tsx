@@ -1,5 +1,12 @@
 import type { Role } from '@handrail/contract';
-import { act, fireEvent, isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import type { PersistentState, PhonePlatform } from '../../dev/phone/phoneState';
 import {
@@ -7,6 +14,7 @@ import {
   type PhoneControls,
   type SimulatedPhone,
 } from '../../dev/phone/simulatedPhone';
+import type { Fault } from '../../dev/workspace/gateway';
 import type { WorkspaceOptions } from '../../server/test/workspace';
 import { App } from '../src/shell/App';
 import { startTestBackend, type Backend } from './backend';
@@ -99,6 +107,22 @@ export class LaunchedApp {
         !isHiddenFromAccessibility(node),
     );
     await act(async () => void scrollView!.props.refreshControl.props.onRefresh());
+  }
+
+  /** Withholds the answers to matching requests, and returns the function that releases them. */
+  holdResponse(fault: Fault) {
+    let releaseResponse = () => {};
+    this.gateway.addFault({
+      ...fault,
+      holdUntil: new Promise<void>((resolve) => (releaseResponse = resolve)),
+    });
+    return releaseResponse;
+  }
+
+  async waitForToast(message: string) {
+    await waitFor(() =>
+      expect(this.phone.getState().toasts).toContainEqual(expect.objectContaining({ message })),
+    );
   }
 
   private renderApp(state?: Partial<PersistentState>, storage?: SimulatedPhone['storage']) {

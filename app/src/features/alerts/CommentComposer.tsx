@@ -10,8 +10,10 @@ import { useWrite } from '../../workspace/queries/useWrite';
 const bodySchema = endpoints.createAlertComment.input.shape.body;
 
 export function CommentComposer({ alertId, onSent }: { alertId: string; onSent: () => void }): ReactElement {
-  const [body, setBody] = useDraft(`alert:${alertId}:comment`);
+  const draftKey = `alert:${alertId}:comment`;
+  const [body, setBody] = useDraft(draftKey);
   const create = useWrite('createAlertComment', {
+    draftKey,
     showsErrorInline: true,
     onSuccess(_alert, sent) {
       // Text typed while the request was in flight is kept.

@@ -12,7 +12,8 @@ import { DeleteNoteButton } from './DeleteNoteButton';
 
 export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'>): ReactElement {
   const { deviceId, note } = route.params;
-  const [body, setBody] = useDraft(`device:${deviceId}:note:${note?.id ?? 'new'}`, note?.body);
+  const draftKey = `device:${deviceId}:note:${note?.id ?? 'new'}`;
+  const [body, setBody] = useDraft(draftKey, note?.body);
 
   function closeEditor(): void {
     setBody(null);
@@ -20,7 +21,7 @@ export function NoteEditorScreen({ route, navigation }: ScreenProps<'NoteEditor'
   }
 
   const options = { successMessage: 'Note saved', showsErrorInline: true, onSuccess: closeEditor };
-  const createNote = useWrite('createNote', options);
+  const createNote = useWrite('createNote', { ...options, draftKey });
   const updateNote = useWrite('updateNote', options);
   const write = note ? updateNote : createNote;
   const validationMessage = noteFormSchema.safeParse({ body }).error?.issues[0]?.message;

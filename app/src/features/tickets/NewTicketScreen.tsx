@@ -38,9 +38,11 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
     },
   });
   const { control } = form;
-  const draft = useFormDraft(form, getDraftKey(route.params));
+  const draftKey = getDraftKey(route.params);
+  const draft = useFormDraft(form, draftKey);
   const create = useWrite('createTicket', {
     successMessage: 'Ticket created',
+    draftKey,
     showsErrorInline: true,
     onSuccess({ id }) {
       draft.discardDraft();

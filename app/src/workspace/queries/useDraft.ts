@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { loadDraft, saveDraft } from '../drafts';
 import { ignoreStoreFailure } from '../store/monitorWrites';
 import { useWorkspace } from '../Workspace';
 
@@ -12,22 +13,18 @@ export function useDraft(
 ): [text: string, setText: (text: string | null) => void] {
   const { store } = useWorkspace();
   const [textByKey, setTextByKey] = useState<Record<string, string | null>>({});
-  const storeKey = `draft:${key}`;
 
   useEffect(() => {
-    store
-      .getLocalValue(storeKey)
-      .then(
-        (stored) =>
-          setTextByKey((typed) => (typeof stored === 'string' ? { [storeKey]: stored, ...typed } : typed)),
-        ignoreStoreFailure,
-      );
-  }, [store, storeKey]);
+    loadDraft(store, key).then(
+      (stored) => setTextByKey((typed) => (stored === null ? typed : { [key]: stored, ...typed })),
+      ignoreStoreFailure,
+    );
+  }, [store, key]);
 
   function setText(text: string | null): void {
-    setTextByKey((typed) => ({ ...typed, [storeKey]: text }));
-    store.saveLocalValue(storeKey, text || null).catch(ignoreStoreFailure);
+    setTextByKey((typed) => ({ ...typed, [key]: text }));
+    saveDraft(store, key, text || null).catch(ignoreStoreFailure);
   }
 
-  return [textByKey[storeKey] ?? initialText, setText];
+  return [textByKey[key] ?? initialText, setText];
 }

@@ -37,10 +37,10 @@ function describeAudience(kind: keyof typeof modes, { requesterEmail }: Ticket):
 export function Composer({ ticket }: { ticket: Ticket }): ReactElement {
   const { tones } = useTheme();
   const [kind, setKind] = useState<keyof typeof modes>(ticket.requesterEmail ? 'reply' : 'note');
-  const replyDraft = useDraft(`ticket:${ticket.id}:reply`);
-  const noteDraft = useDraft(`ticket:${ticket.id}:note`);
-  const drafts = { reply: replyDraft, note: noteDraft };
+  const draftKeys = { reply: `ticket:${ticket.id}:reply`, note: `ticket:${ticket.id}:note` };
+  const drafts = { reply: useDraft(draftKeys.reply), note: useDraft(draftKeys.note) };
   const create = useWrite('createTicketMessage', {
+    draftKey: draftKeys[kind],
     showsErrorInline: true,
     onSuccess(_response, sent) {
       const [currentBody, setCurrentBody] = drafts[sent.kind];
