@@ -5,7 +5,7 @@ import { Sheet, type SheetProps } from './Sheet';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+export interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   /** Shown above the children. */
   message?: string;
   confirmLabel?: string;

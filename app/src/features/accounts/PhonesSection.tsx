@@ -1,6 +1,6 @@
 import type { PhoneSession } from '@handrail/contract';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useRelativeTime } from '../../records/currentTime';
 import { QueryStatus } from '../../records/QueryView';
 import { Badge } from '../../ui/Badge';
@@ -10,19 +10,18 @@ import { formatDate, formatDateTime } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { useResponse } from '../../workspace/queries/useResponse';
-import { useWrite } from '../../workspace/queries/useWrite';
+import { useConfirmedWrite } from '../../workspace/queries/useConfirmedWrite';
 import { useHasPermission } from '../../workspace/useProfile';
 
 function PhoneRow({ session }: { session: PhoneSession }): ReactElement {
   const name = session.phoneName ?? 'Unnamed phone';
   const lastActive = useRelativeTime(session.lastActiveAt);
   const canUpdate = useHasPermission('account.update');
-  const [isConfirming, setIsConfirming] = useState(false);
-  const endSession = useWrite('endSession', {
-    successMessage: 'Phone signed out',
-    showsErrorInline: true,
-    onSuccess: () => setIsConfirming(false),
-  });
+  const endSession = useConfirmedWrite(
+    'endSession',
+    { id: session.id },
+    { successMessage: 'Phone signed out' },
+  );
 
   if (session.isCurrent) {
     return (
@@ -48,24 +47,17 @@ function PhoneRow({ session }: { session: PhoneSession }): ReactElement {
               accessibilityLabel={`Sign out ${name}`}
               variant="plain"
               compact
-              disabled={endSession.isDisabled}
-              onPress={() => setIsConfirming(true)}
+              {...endSession.triggerProps}
             />
           )
         }
       />
       <ConfirmSheet
-        visible={isConfirming}
+        {...endSession.sheetProps}
         title={`Sign out ${name}?`}
         message="It loses access at once, and erases its workspace data the next time it connects."
         confirmLabel="Sign out that phone"
         destructive
-        loading={endSession.isPending}
-        disabled={endSession.isDisabled}
-        error={endSession.errorMessage}
-        onClose={() => setIsConfirming(false)}
-        onClosed={endSession.clearError}
-        onConfirm={() => endSession.submit({ id: session.id })}
       />
     </>
   );

@@ -12,7 +12,7 @@ import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { mapQuery } from '../../workspace/queries/Query';
 import { useResponse } from '../../workspace/queries/useResponse';
-import { useWrite } from '../../workspace/queries/useWrite';
+import { useConfirmedWrite } from '../../workspace/queries/useConfirmedWrite';
 import { BatchProgress } from './BatchProgress';
 
 function describeJob({ customerName, statusDetail, exitCode }: Job): string {
@@ -30,17 +30,10 @@ export function BatchScreen({ route }: ScreenProps<'Batch'>): ReactElement {
   );
   const batch = query.data;
   const [status, setStatus] = useState<JobStatus>();
-  const [isCancelling, setIsCancelling] = useState(false);
-  const closeCancelSheet = (): void => setIsCancelling(false);
-  const cancel = useWrite('cancelBatch', { onSuccess: closeCancelSheet, onError: closeCancelSheet });
+  const cancel = useConfirmedWrite('cancelBatch', { id });
 
   const cancelButton = batch?.canCancel && (
-    <Button
-      label="Cancel the rest"
-      variant="secondary"
-      disabled={cancel.isDisabled}
-      onPress={() => setIsCancelling(true)}
-    />
+    <Button label="Cancel the rest" variant="secondary" {...cancel.triggerProps} />
   );
   return (
     <Screen scroll={false} footer={cancelButton}>
@@ -59,16 +52,12 @@ export function BatchScreen({ route }: ScreenProps<'Batch'>): ReactElement {
         )}
       />
       <ConfirmSheet
-        visible={isCancelling}
+        {...cancel.sheetProps}
         title="Cancel the rest?"
         message="Queued jobs won't start, and running ones are stopped. What has already run is not undone."
         confirmLabel="Stop them"
         cancelLabel="Keep running"
         destructive
-        loading={cancel.isPending}
-        disabled={cancel.isDisabled}
-        onConfirm={() => cancel.submit({ id })}
-        onClose={closeCancelSheet}
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { isJobActive, outputRetentionDays, type JobDetail } from '@handrail/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useActionLauncher } from '../../navigation/actionLauncher';
 import { HeaderActions } from '../../navigation/HeaderActions';
 import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
@@ -12,8 +12,9 @@ import { Separator } from '../../ui/Separator';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useBottomInset } from '../../ui/useBottomInset';
-import { useWrite } from '../../workspace/queries/useWrite';
+import { useConfirmedWrite } from '../../workspace/queries/useConfirmedWrite';
 import { useHasPermission } from '../../workspace/useProfile';
+import { useIsOnline } from '../../workspace/useWorkspaceStatus';
 import { CopyOutputButton } from './CopyOutputButton';
 import { JobStatusBar } from './JobStatusBar';
 import { JobSummary } from './JobSummary';
@@ -26,10 +27,9 @@ export function JobScreen({ route }: ScreenProps<'Job'>): ReactElement {
   const query = useJobDetail(id, pollIntervalMs);
   const { data: job, detail } = query;
   const bottomInset = useBottomInset();
-  const [isCancelling, setIsCancelling] = useState(false);
-  const closeCancelSheet = (): void => setIsCancelling(false);
-  const cancel = useWrite('cancelJob', { onSuccess: closeCancelSheet, onError: closeCancelSheet });
-  const buttons = useJobButtons(detail, () => setIsCancelling(true));
+  const isOnline = useIsOnline();
+  const cancel = useConfirmedWrite('cancelJob', { id });
+  const buttons = useJobButtons(detail, { label: 'Cancel job', ...cancel.triggerProps });
 
   if (!job) {
     return (
@@ -43,7 +43,7 @@ export function JobScreen({ route }: ScreenProps<'Job'>): ReactElement {
   const footer = buttons.length > 0 && (
     <Stack direction="row" gap="sm" wrap>
       {buttons.map((button) => (
-        <Button key={button.label} variant="secondary" grow disabled={cancel.isDisabled} {...button} />
+        <Button key={button.label} variant="secondary" grow disabled={!isOnline} {...button} />
       ))}
     </Stack>
   );
@@ -83,29 +83,25 @@ export function JobScreen({ route }: ScreenProps<'Job'>): ReactElement {
         }
       />
       <ConfirmSheet
-        visible={isCancelling}
+        {...cancel.sheetProps}
         title="Cancel this job?"
         message="What it has already done on the device is not undone."
         confirmLabel="Stop it"
         cancelLabel="Keep running"
         destructive
-        loading={cancel.isPending}
-        disabled={cancel.isDisabled}
-        onConfirm={() => cancel.submit({ id })}
-        onClose={closeCancelSheet}
       />
     </Screen>
   );
 }
 
-function useJobButtons(job: JobDetail | undefined, onCancel: () => void): ButtonProps[] {
+function useJobButtons(job: JobDetail | undefined, cancelButton: ButtonProps): ButtonProps[] {
   const { navigate } = useAppNavigation();
   const launchAction = useActionLauncher();
   const canUpdateTickets = useHasPermission('ticket.update');
   if (!job) return [];
 
   const { id, deviceId, actionKey, parameters } = job;
-  if (isJobActive(job)) return job.canCancel ? [{ label: 'Cancel job', onPress: onCancel }] : [];
+  if (isJobActive(job)) return job.canCancel ? [cancelButton] : [];
   const buttons: ButtonProps[] = [];
   if (job.canRunAgain) {
     buttons.push({

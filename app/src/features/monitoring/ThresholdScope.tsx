@@ -1,10 +1,10 @@
 import type { ThresholdSettings } from '@handrail/contract';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { useStoreQuery } from '../../workspace/queries/useStoreQuery';
-import { useWrite } from '../../workspace/queries/useWrite';
+import { useConfirmedWrite } from '../../workspace/queries/useConfirmedWrite';
 import { useHasPermission } from '../../workspace/useProfile';
 
 const customerTexts = {
@@ -27,24 +27,16 @@ interface ThresholdScopeProps {
 /** Says whose thresholds these are, and offers to restore the inherited ones. */
 export function ThresholdScope({ customerId, isCustom, onReset }: ThresholdScopeProps): ReactElement {
   const canReset = useHasPermission('threshold.update') && isCustom;
-  const [isConfirming, setIsConfirming] = useState(false);
   const customers = useStoreQuery(['customer', customerId], (store) =>
     store.getRecords('customer', customerId ? [customerId] : []),
   );
-  const reset = useWrite('updateThresholds', {
-    showsErrorInline: true,
-    onSuccess(settings) {
-      setIsConfirming(false);
-      onReset?.(settings);
-    },
-  });
+  const reset = useConfirmedWrite(
+    'updateThresholds',
+    { customerId, thresholds: null },
+    { onSuccess: onReset },
+  );
   const texts = customerId ? customerTexts : workspaceTexts;
-  const resetButton = {
-    label: texts.reset,
-    variant: 'surface',
-    disabled: reset.isDisabled,
-    onPress: () => setIsConfirming(true),
-  } as const;
+  const resetButton = { label: texts.reset, variant: 'surface', ...reset.triggerProps } as const;
 
   return (
     <Stack padding="lg">
@@ -54,14 +46,9 @@ export function ThresholdScope({ customerId, isCustom, onReset }: ThresholdScope
         actions={canReset ? [resetButton] : []}
       />
       <ConfirmSheet
+        {...reset.sheetProps}
         title={`${texts.reset}?`}
         message="The thresholds set here will be removed."
-        visible={isConfirming}
-        loading={reset.isPending}
-        disabled={reset.isDisabled}
-        error={reset.errorMessage}
-        onClose={() => setIsConfirming(false)}
-        onConfirm={() => reset.submit({ customerId, thresholds: null })}
       />
     </Stack>
   );

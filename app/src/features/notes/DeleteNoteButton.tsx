@@ -1,40 +1,27 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { HeaderActions } from '../../navigation/HeaderActions';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { IconButton } from '../../ui/IconButton';
-import { useWrite } from '../../workspace/queries/useWrite';
+import { useConfirmedWrite } from '../../workspace/queries/useConfirmedWrite';
 
 export function DeleteNoteButton({ id, onDeleted }: { id: string; onDeleted: () => void }): ReactElement {
-  const [step, setStep] = useState<'idle' | 'confirming' | 'deleted'>('idle');
-  const deleteNote = useWrite('deleteNote', {
-    successMessage: 'Note deleted',
-    showsErrorInline: true,
-    onSuccess: () => setStep('deleted'),
-  });
+  const deleteNote = useConfirmedWrite(
+    'deleteNote',
+    { id },
+    { successMessage: 'Note deleted', onSuccess: onDeleted },
+  );
   return (
     <>
       <HeaderActions>
-        <IconButton
-          icon={Trash}
-          label="Delete note"
-          tone="critical"
-          disabled={deleteNote.isDisabled}
-          onPress={() => setStep('confirming')}
-        />
+        <IconButton icon={Trash} label="Delete note" tone="critical" {...deleteNote.triggerProps} />
       </HeaderActions>
       <ConfirmSheet
-        visible={step === 'confirming'}
+        {...deleteNote.sheetProps}
         title="Delete this note?"
         message="It is removed for everyone."
         confirmLabel="Delete"
         destructive
-        loading={deleteNote.isPending}
-        disabled={deleteNote.isDisabled}
-        error={deleteNote.errorMessage}
-        onConfirm={() => deleteNote.submit({ id })}
-        onClose={() => setStep('idle')}
-        onClosed={step === 'deleted' ? onDeleted : undefined}
       />
     </>
   );

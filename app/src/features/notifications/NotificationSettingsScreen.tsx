@@ -28,7 +28,7 @@ function DeliverySettings({ savedSettings }: { savedSettings: NotificationSettin
   return (
     <>
       <ChannelsSection {...editor} />
-      {ntfySubscription && <NtfyTopicSection {...ntfySubscription} isDisabled={editor.isDisabled} />}
+      {ntfySubscription && <NtfyTopicSection {...ntfySubscription} />}
       {(email.isEnabled || ntfy.isEnabled) && (
         <>
           <Section title="What to send">

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { usePorts } from '../../ports/PortsContext';
 import { useCopyText } from '../../ports/useCopyText';
@@ -8,12 +8,12 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { ValueRow } from '../../ui/ValueRow';
-import { useWrite } from '../../workspace/queries/useWrite';
+import { useConfirmedWrite } from '../../workspace/queries/useConfirmedWrite';
+import { useHasPermission } from '../../workspace/useProfile';
 
 interface NtfyTopicSectionProps {
   serverUrl: string;
   topic: string;
-  isDisabled: boolean;
 }
 
 /** Only ntfy's Android app handles this link. */
@@ -22,31 +22,22 @@ function buildSubscribeLink(serverUrl: string, topic: string): string {
   return `${serverUrl.replace(/^\w+:/, 'ntfy:')}/${topic}?display=Handrail${isSecure ? '' : '&secure=false'}`;
 }
 
-export function NtfyTopicSection({ serverUrl, topic, isDisabled }: NtfyTopicSectionProps): ReactElement {
+export function NtfyTopicSection({ serverUrl, topic }: NtfyTopicSectionProps): ReactElement {
   const { links, toasts } = usePorts();
   const copyText = useCopyText();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const replaceTopic = useWrite('replaceNtfyTopic', {
-    successMessage: 'Topic replaced',
-    showsErrorInline: true,
-    onSuccess: () => setIsConfirming(false),
-  });
+  const canUpdate = useHasPermission('notification.update');
+  const replaceTopic = useConfirmedWrite('replaceNtfyTopic', {}, { successMessage: 'Topic replaced' });
 
   async function openNtfy(): Promise<void> {
     const isOpened = await links.openUrl(buildSubscribeLink(serverUrl, topic));
     if (!isOpened) toasts.showError('Install the ntfy app first');
   }
 
-  function openConfirmation(): void {
-    replaceTopic.clearError();
-    setIsConfirming(true);
-  }
-
   return (
     <>
       <Section
         title="Your ntfy topic"
-        action={{ label: 'Replace', disabled: isDisabled, onPress: openConfirmation }}
+        action={canUpdate ? { label: 'Replace', ...replaceTopic.triggerProps } : undefined}
         footer="In the ntfy app, subscribe to this topic on this server. Keep the topic secret, like a password."
       >
         <ValueRow
@@ -73,16 +64,11 @@ export function NtfyTopicSection({ serverUrl, topic, isDisabled }: NtfyTopicSect
         )}
       </Section>
       <ConfirmSheet
-        visible={isConfirming}
+        {...replaceTopic.sheetProps}
         title="Replace your topic?"
         message="The old topic stops at once. You get nothing through ntfy until you subscribe to the new one."
         confirmLabel="Replace topic"
         destructive
-        loading={replaceTopic.isPending}
-        disabled={isDisabled}
-        error={replaceTopic.errorMessage}
-        onConfirm={() => replaceTopic.submit({})}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );
