@@ -7,6 +7,7 @@ import { PortsContext } from '../ports/PortsContext';
 import { SessionContext } from '../session/SessionContext';
 import { SessionManager } from '../session/SessionManager';
 import { darkTheme, lightTheme, ThemeContext } from '../ui/theme';
+import { connectQueryFocus } from '../workspace/connectQueryFocus';
 import { ErrorBoundary } from './ErrorBoundary';
 import { PendingTargetProvider } from './pendingTarget';
 import { SessionGate } from './SessionGate';
@@ -15,6 +16,7 @@ export function App({ ports }: { ports: Ports }): ReactElement {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const [sessionManager] = useState(() => new SessionManager(ports));
   useEffect(() => sessionManager.start(), [sessionManager]);
+  useEffect(() => connectQueryFocus(ports.lifecycle), [ports]);
 
   return (
     <PortsContext value={ports}>

@@ -12,7 +12,11 @@ export async function openStore(
   // The default network mode would hold a write made offline and send it later.
   const options = { networkMode: 'always', retry: false } as const;
   const queryClient = new QueryClient({
-    defaultOptions: { queries: { ...options, gcTime: 60_000 }, mutations: { ...options, gcTime: 0 } },
+    defaultOptions: {
+      // `Workspace.refresh` refetches the server's data when the app becomes active.
+      queries: { ...options, gcTime: 60_000, refetchOnWindowFocus: false },
+      mutations: { ...options, gcTime: 0 },
+    },
   });
   const store = new RecordStore(database, lastSequence, {
     onChange: (...topic) => queryClient.invalidateQueries({ queryKey: ['store', ...topic] }),

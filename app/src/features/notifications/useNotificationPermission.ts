@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import type { LocalNotifications } from '../../ports/notifications';
 import { usePorts } from '../../ports/PortsContext';
 import { ignoreStoreFailure } from '../../workspace/store/monitorWrites';
@@ -7,7 +6,6 @@ import type { RecordStore } from '../../workspace/store/RecordStore';
 import { useConnection } from '../../workspace/useWorkspaceStatus';
 import { useWorkspace } from '../../workspace/Workspace';
 
-const queryKey = ['notificationPermission'];
 const isRequestedKey = 'isNotificationPermissionRequested';
 
 /** Requests at most once for each sign-in, because Android would show its dialog again after a refusal. */
@@ -23,20 +21,14 @@ async function checkOrRequestPermission(
 
 /** Asks for the permission once `isNeeded` is true. Undefined until the person has answered, and in the demo. */
 export function useNotificationPermission(isNeeded = true): boolean | undefined {
-  const { notifications, lifecycle } = usePorts();
-  const { store, queryClient } = useWorkspace();
+  const { notifications } = usePorts();
+  const { store } = useWorkspace();
   const { data } = useQuery({
-    queryKey,
+    queryKey: ['notificationPermission'],
     queryFn: () => checkOrRequestPermission(notifications, store),
     enabled: useConnection() !== 'demo' && isNeeded,
+    // The user may be returning from the system's settings.
+    refetchOnWindowFocus: true,
   });
-  useEffect(
-    () =>
-      lifecycle.subscribe((state) => {
-        // The person may be returning from the system's settings.
-        if (state === 'active') void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-      }),
-    [lifecycle, queryClient],
-  );
   return data;
 }

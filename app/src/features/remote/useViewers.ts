@@ -1,6 +1,5 @@
 import { viewers, viewerSchemes, type Viewer } from '@handrail/contract';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { usePorts } from '../../ports/PortsContext';
 import { usePreferences } from '../../session/usePreferences';
@@ -24,22 +23,16 @@ interface Viewers {
 
 /** Detects the installed viewers on mount and on every return to the foreground. */
 export function useViewers(): Viewers {
-  const { links, lifecycle, settings } = usePorts();
+  const { links, settings } = usePorts();
   const { preferences, updatePreferences } = usePreferences();
-  const { data: installed, refetch } = useQuery({
+  const { data: installed } = useQuery({
     queryKey: ['installedViewers'],
     async queryFn() {
       const results = await Promise.all(viewers.map((viewer) => links.canOpenScheme(viewerSchemes[viewer])));
       return viewers.filter((_viewer, index) => results[index]);
     },
+    refetchOnWindowFocus: true,
   });
-  useEffect(
-    () =>
-      lifecycle.subscribe((state) => {
-        if (state === 'active') void refetch();
-      }),
-    [lifecycle, refetch],
-  );
 
   return {
     selected: preferences.viewer ?? (installed?.includes('companion') ? 'companion' : 'alternative'),
