@@ -62,6 +62,16 @@ describe('the lock', () => {
     expect(screen.queryByLabelText('Handrail')).not.toBeOnTheScreen();
   });
 
+  test('hides an open sheet in the background, which the cover cannot overlap', async () => {
+    const app = await launchApp({ role: 'technician' });
+    await enableLock(app);
+    await app.openRecord('device', (await app.workspace.findDevice('SRV-DC-01')).id);
+    await app.pressButton('Actions');
+    expect(await screen.findByText('Flush DNS')).toBeVisible();
+    await app.controlPhone((controls) => controls.moveToBackground());
+    expect(screen.getByText('Flush DNS')).not.toBeVisible();
+  });
+
   test('a link that arrives before the app is active waits for Unlock', async () => {
     const app = await launchApp({ role: 'technician' });
     const { ports } = app.phone;

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { AuthNavigator } from '../features/auth/AuthNavigator';
 import { Cover } from '../features/security/Cover';
@@ -8,6 +8,7 @@ import { UnlockScreen } from '../features/security/UnlockScreen';
 import { usePorts } from '../ports/PortsContext';
 import type { ActiveSession } from '../session/ActiveSession';
 import { useIsLockEnabled, useMayLockOnResume, useSessionManager } from '../session/SessionContext';
+import { AreSheetsHiddenContext } from '../ui/Sheet';
 import { openDemoWorkspace } from '../workspace/demo/openDemoWorkspace';
 import { openWorkspace } from '../workspace/openWorkspace';
 import type { Workspace } from '../workspace/Workspace';
@@ -35,16 +36,21 @@ function SignedInRoot({ session }: { session: ActiveSession }): ReactElement {
   const isLockEnabled = useIsLockEnabled();
   if (isLockRequired && !isLockEnabled) return <LockRequiredScreen />;
   return (
-    <>
+    <BackgroundCover>
       <WorkspaceLoader session={session} />
-      <BackgroundCover />
-    </>
+    </BackgroundCover>
   );
 }
 
 /** The system redraws the last frame before the app learns that it has resumed, so that frame must hold no data. */
-function BackgroundCover(): ReactElement | null {
-  return useMayLockOnResume() ? <Cover /> : null;
+function BackgroundCover({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useMayLockOnResume();
+  return (
+    <AreSheetsHiddenContext value={isCovered}>
+      {children}
+      {isCovered && <Cover />}
+    </AreSheetsHiddenContext>
+  );
 }
 
 /** Mounts workspace data only for an unlocked session or the demo. */

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useEffectEvent, useReducer, type ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { Modal, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -12,6 +12,9 @@ export interface SheetProps extends SheetPanelProps {
 }
 
 type SheetModalProps = Omit<SheetProps, 'footer'>;
+
+/** Makes every open sheet transparent. No view can cover a sheet, because a Modal is a separate native layer. */
+export const AreSheetsHiddenContext = createContext(false);
 
 const IsInSequenceContext = createContext(false);
 
@@ -30,6 +33,7 @@ export function SheetSequence({ children, ...modalProps }: SheetModalProps): Rea
 }
 
 function SheetModal({ visible, title, onClose, onClosed, children }: SheetModalProps): ReactElement {
+  const isHidden = use(AreSheetsHiddenContext);
   // Modal's onDismiss is iOS-only, but both platforms unmount a Modal's children when it is dismissed.
   const [dismissalCount, countDismissal] = useReducer((count: number) => count + 1, 0);
   const notifyClosed = useEffectEvent(() => {
@@ -52,7 +56,12 @@ function SheetModal({ visible, title, onClose, onClosed, children }: SheetModalP
     >
       <UnmountListener onUnmount={countDismissal} />
       {/* A Modal covers the whole window, so its insets can differ from those of the screen below. */}
-      <SafeAreaProvider>{children}</SafeAreaProvider>
+      <SafeAreaProvider>
+        {/* Without `collapsable`, a change of opacity would reparent the native views and blur a field. */}
+        <View style={{ flex: 1, opacity: isHidden ? 0 : 1 }} collapsable={false}>
+          {children}
+        </View>
+      </SafeAreaProvider>
     </Modal>
   );
 }
