@@ -5,6 +5,7 @@ import { ContentColumn } from './ContentColumn';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { spacing, useTheme, type Tone } from './theme';
+import { useSideInsets } from './useSideInsets';
 
 interface BannerProps {
   text: string;
@@ -13,11 +14,12 @@ interface BannerProps {
   action?: ButtonProps;
 }
 
-/** A full-width strip for a lasting condition. It pushes content down and has no safe-area padding. */
+/** A full-width strip for a lasting condition. It pushes content down and does not pad for the status bar. */
 export function Banner({ text, tone = 'neutral', icon, action }: BannerProps): ReactElement {
   const { tones } = useTheme();
+  const sideInsets = useSideInsets();
   return (
-    <View style={{ backgroundColor: tones[tone].tint }}>
+    <View style={[sideInsets, { backgroundColor: tones[tone].tint }]}>
       <ContentColumn style={styles.banner}>
         {icon && <Icon icon={icon} tone={tone} size={16} />}
         <View aria-live="polite" style={styles.text}>

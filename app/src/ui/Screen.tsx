@@ -7,6 +7,7 @@ import { Separator } from './Separator';
 import { spacing, useTheme } from './theme';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
+import { useSideInsets } from './useSideInsets';
 
 interface ScreenProps {
   /** Pass false when a child scrolls, such as a List. */
@@ -33,9 +34,16 @@ export function Screen({
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const sideInsets = useSideInsets();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: topInset ? top : 0 }]}>
+    <View
+      style={[
+        styles.fill,
+        sideInsets,
+        { backgroundColor: colors.background, paddingTop: topInset ? top : 0 },
+      ]}
+    >
       <KeyboardAvoider bottomInset={bottomInset}>
         {scroll ? (
           <ScrollView

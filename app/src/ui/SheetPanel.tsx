@@ -6,6 +6,7 @@ import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './KeyboardAvoider';
 import { Text } from './Text';
 import { radii, sizes, spacing, useTheme } from './theme';
+import { useSideInsets } from './useSideInsets';
 
 export interface SheetPanelProps {
   visible: boolean;
@@ -23,6 +24,7 @@ const slideDistance = 120;
 export function SheetPanel({ visible, title, onClose, footer, children }: SheetPanelProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const sideInsets = useSideInsets();
   const [translateY] = useState(() => new Animated.Value(slideDistance));
 
   useEffect(() => {
@@ -37,7 +39,13 @@ export function SheetPanel({ visible, title, onClose, footer, children }: SheetP
   }, [translateY, visible]);
 
   return (
-    <View style={[styles.scrim, { backgroundColor: colors.scrim, pointerEvents: visible ? 'auto' : 'none' }]}>
+    <View
+      style={[
+        styles.scrim,
+        sideInsets,
+        { backgroundColor: colors.scrim, pointerEvents: visible ? 'auto' : 'none' },
+      ]}
+    >
       <KeyboardAvoider bottomInset={insets.bottom}>
         <Pressable
           accessible={false}
