@@ -7,6 +7,7 @@ import {
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactElement } from 'react';
+import { DiscardGuard } from '../../navigation/DiscardGuard';
 import { QueryView } from '../../records/QueryView';
 import { Button } from '../../ui/Button';
 import { ChoiceRow } from '../../ui/ChoiceRow';
@@ -77,6 +78,7 @@ export function WorkspacePolicyScreen(): ReactElement {
   const query = useResponse('getWorkspacePolicy', {});
   const canUpdate = useHasPermission('workspace.update');
   const [changes, setChanges] = useState<PolicyChanges>({});
+  const hasChanges = Object.keys(changes).length > 0;
   const updatePolicy = useWrite('updateWorkspacePolicy', {
     successMessage: 'Policy saved',
     showsErrorInline: true,
@@ -91,7 +93,7 @@ export function WorkspacePolicyScreen(): ReactElement {
         <Button
           label="Save policy"
           loading={updatePolicy.isPending}
-          disabled={updatePolicy.isDisabled || Object.keys(changes).length === 0}
+          disabled={updatePolicy.isDisabled || !hasChanges}
           onPress={() => updatePolicy.submit(changes)}
         />
       )}
@@ -109,6 +111,7 @@ export function WorkspacePolicyScreen(): ReactElement {
           />
         )}
       </QueryView>
+      <DiscardGuard hasChanges={hasChanges && canUpdate && !updatePolicy.isPending} />
     </Screen>
   );
 }
