@@ -10,6 +10,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { useResponse } from '../../workspace/queries/useResponse';
 import { useWrite } from '../../workspace/queries/useWrite';
 import { useHasPermission } from '../../workspace/useProfile';
+import { useWorkspace } from '../../workspace/Workspace';
 import { DisableCodeSheet } from './DisableCodeSheet';
 
 function getDisabledReason(security: AccountSecurity): string | undefined {
@@ -21,7 +22,12 @@ function getDisabledReason(security: AccountSecurity): string | undefined {
 
 function CodeRow({ security }: { security: AccountSecurity }): ReactElement {
   const [isDisabling, setIsDisabling] = useState(false);
-  const enableCode = useWrite('updateAccountSecurity', { successMessage: 'Sign-in code turned on' });
+  const { refresh } = useWorkspace();
+  // Pending until the new value has been fetched, because the native switch would spring back meanwhile.
+  const enableCode = useWrite('updateAccountSecurity', {
+    successMessage: 'Sign-in code turned on',
+    onSuccess: refresh,
+  });
   const disabledReason = getDisabledReason(security);
   return (
     <>
@@ -30,7 +36,10 @@ function CodeRow({ security }: { security: AccountSecurity }): ReactElement {
         title="Sign-in code"
         subtitle={disabledReason ?? 'Also ask for an e-mailed code when you sign in'}
         value={
-          security.requiresCode || security.isCodeRequiredByWorkspace || security.isCodeRequiredByMeshCentral
+          enableCode.isPending ||
+          security.requiresCode ||
+          security.isCodeRequiredByWorkspace ||
+          security.isCodeRequiredByMeshCentral
         }
         disabled={disabledReason !== undefined || enableCode.isDisabled || enableCode.isPending}
         onChange={(requiresCode) =>
