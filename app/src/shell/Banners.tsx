@@ -7,6 +7,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useFleetStaleSince } from '../features/overview/useOverview';
 import { useLastSyncTime } from '../features/sync/useLastSyncTime';
 import { useCurrentTime } from '../records/currentTime';
+import { saveFailureMessage } from '../session/errors';
 import { Banner } from '../ui/Banner';
 import { formatRelativeTime } from '../ui/format';
 import { useTheme } from '../ui/theme';
@@ -51,7 +52,7 @@ function useBanners(onExitDemo: () => void): ComponentProps<typeof Banner>[] {
     banners.push({
       tone: 'critical',
       icon: HardDrive,
-      text: "Can't save to this phone. Free up some storage.",
+      text: saveFailureMessage,
     });
   }
   return banners;

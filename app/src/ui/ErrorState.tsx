@@ -6,19 +6,18 @@ import { EmptyState } from './EmptyState';
 interface ErrorStateProps {
   message: string;
   onRetry: () => void;
-  retrying?: boolean;
   /** One row, for use inside a Section. */
   compact?: boolean;
 }
 
-export function ErrorState({ message, onRetry, retrying, compact }: ErrorStateProps): ReactElement {
+export function ErrorState({ message, onRetry, compact }: ErrorStateProps): ReactElement {
   return (
     <View role="alert" aria-live="polite">
       <EmptyState
         icon={CircleAlert}
         tone="critical"
         title={message}
-        action={{ label: 'Retry', onPress: onRetry, loading: retrying }}
+        action={{ label: 'Retry', onPress: onRetry }}
         compact={compact}
       />
     </View>

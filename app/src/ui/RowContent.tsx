@@ -15,8 +15,6 @@ export interface RowContentProps {
   subtitle?: ReactNode;
   icon?: IconComponent;
   iconTone?: Tone;
-  /** Shown where `icon` would be. */
-  leading?: ReactNode;
   /** A string is shown muted. Must not be interactive: see Row's `control`. */
   trailing?: ReactNode;
   chevron?: boolean;
@@ -36,7 +34,6 @@ export function RowContent({
   subtitle,
   icon,
   iconTone,
-  leading,
   trailing,
   chevron,
   unread,
@@ -64,15 +61,14 @@ export function RowContent({
         <View style={styles.unread}>{unread && <Dot tone="accent" label="Unread" />}</View>
       )}
       {selected === undefined ? (
-        (leading ??
-        (icon && (
+        icon && (
           <Icon
             icon={icon}
             tone={titleTone ?? iconTone}
             color={disabled ? colors.outline : undefined}
             size={22}
           />
-        )))
+        )
       ) : (
         <Icon icon={selected ? CircleCheck : Circle} tone={selected ? 'accent' : 'neutral'} size={22} />
       )}

@@ -24,7 +24,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'secureTe
   ref?: Ref<TextInput>;
 }
 
-const verbatimInputProps = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+export const verbatimInputProps = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
 export function TextField({
   label,

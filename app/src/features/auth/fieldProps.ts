@@ -1,10 +1,10 @@
-const verbatimProps = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+import { verbatimInputProps } from '../../ui/TextField';
 
 /** Return moves to the next field and keeps the keyboard open. */
 export const nextFieldProps = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
 export const addressFieldProps = {
-  ...verbatimProps,
+  ...verbatimInputProps,
   ...nextFieldProps,
   label: 'Workspace address',
   placeholder: 'rmm.example.com',
@@ -13,7 +13,7 @@ export const addressFieldProps = {
 } as const;
 
 export const emailFieldProps = {
-  ...verbatimProps,
+  ...verbatimInputProps,
   ...nextFieldProps,
   label: 'E-mail',
   inputMode: 'email',
@@ -21,7 +21,7 @@ export const emailFieldProps = {
 } as const;
 
 export const codeFieldProps = {
-  ...verbatimProps,
+  ...verbatimInputProps,
   label: 'Code',
   placeholder: 'XXXX-XXXX',
   autoCapitalize: 'characters',
