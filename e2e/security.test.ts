@@ -1,4 +1,4 @@
-import { hourMs, minuteMs } from '../server/test/signIn';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
@@ -14,7 +14,7 @@ test('acceptance 5: after 2 minutes in the background, Unlock appears before any
   await app.enableLock();
   await app.controlPhone('setPromptResponse', 'wait');
 
-  await leaveApp(app, 2 * minuteMs);
+  await leaveApp(app, 2 * millisecondsInMinute);
 
   await expect(app.page.getByRole('alertdialog', { name: 'Unlock Handrail' })).toBeVisible();
   await expect(app.getText('Handrail is locked')).toBeVisible();
@@ -35,7 +35,7 @@ test('acceptance 6: with a duration of 1 day, 25 hours later the app is at Sign-
   await app.pressButton('Sign out this phone');
   await app.signIn(workspace.technician);
 
-  await app.controlPhone('advanceClock', 25 * hourMs);
+  await app.controlPhone('advanceClock', 25 * millisecondsInHour);
 
   await expect(app.getText('Your sign-in has expired. Sign in again.')).toBeVisible();
   await expect(app.getButton('Sign in')).toBeVisible();
@@ -62,7 +62,7 @@ test('without a passcode the lock is disabled and explained, until one is set', 
   await app.expectAccessible();
 
   await app.controlPhone('setPasscode', true);
-  await leaveApp(app, minuteMs);
+  await leaveApp(app, millisecondsInMinute);
 
   await expect(app.getField('App lock')).toBeEnabled();
 });
@@ -72,7 +72,7 @@ test('a workspace that starts to require the lock shows no data until it is on',
   workspace,
 }) => {
   await workspace.admin.updateWorkspacePolicy({ requireLock: true });
-  await leaveApp(app, minuteMs);
+  await leaveApp(app, millisecondsInMinute);
   await expect(app.getText('Your workspace requires the lock')).toBeVisible();
   await expect(app.page.getByText('Overview')).toHaveCount(0);
   await app.expectAccessible();
