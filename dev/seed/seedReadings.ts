@@ -16,7 +16,9 @@ import type { SeedContext } from './SeedContext';
 /** Newest first. Each chart gets one reading for each of its points, which is a thirtieth of a real week. */
 const sampleAgesMinutes = [
   ...range(0, 60),
-  ...range(60, minutesInDay, 10),
+  // Going straight from a 1-minute to a 10-minute step can leave a gap in the 24-hour chart.
+  ...range(60, 90, 5),
+  ...range(90, minutesInDay, 10),
   ...range(minutesInDay, readingRetentionDays * minutesInDay, 60),
 ];
 
