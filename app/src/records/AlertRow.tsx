@@ -1,7 +1,7 @@
 import type { Alert } from '@handrail/contract';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { Row, type RowProps } from '../ui/Row';
 import { alertStateLabels, severityLabels } from './labels';
@@ -9,7 +9,10 @@ import { StatusAndTime } from './StatusAndTime';
 
 const snoozedLabel = { label: 'Snoozed', tone: 'neutral' } as const;
 
-export function AlertRow({ alert, ...rowProps }: { alert: Alert } & Partial<RowProps>): ReactElement {
+export const AlertRow = memo(function AlertRow({
+  alert,
+  ...rowProps
+}: { alert: Alert } & Partial<RowProps>): ReactElement {
   const navigation = useAppNavigation();
   const severity = severityLabels[alert.severity];
   const status = alert.snoozedUntil ? snoozedLabel : alertStateLabels[alert.state];
@@ -25,4 +28,4 @@ export function AlertRow({ alert, ...rowProps }: { alert: Alert } & Partial<RowP
       {...rowProps}
     />
   );
-}
+});

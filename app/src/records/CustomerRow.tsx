@@ -1,12 +1,12 @@
 import type { Customer } from '@handrail/contract';
 import Building from 'lucide-react-native/icons/building';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { Row, type RowProps } from '../ui/Row';
 import { formatCount } from '../ui/format';
 import { StatusLabel } from '../ui/StatusLabel';
 
-export function CustomerRow({
+export const CustomerRow = memo(function CustomerRow({
   customer,
   ...rowProps
 }: { customer: Customer } & Partial<RowProps>): ReactElement {
@@ -26,4 +26,4 @@ export function CustomerRow({
       {...rowProps}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import type { Device } from '@handrail/contract';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Server from 'lucide-react-native/icons/server';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { Row, type RowProps } from '../ui/Row';
 import { StatusLabel } from '../ui/StatusLabel';
@@ -12,7 +12,10 @@ function shortenOsName(os: string): string {
   return /Windows (Server )?[\d.]+( R2)?/.exec(os)?.[0] ?? os;
 }
 
-export function DeviceRow({ device, ...rowProps }: { device: Device } & Partial<RowProps>): ReactElement {
+export const DeviceRow = memo(function DeviceRow({
+  device,
+  ...rowProps
+}: { device: Device } & Partial<RowProps>): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Row
@@ -24,4 +27,4 @@ export function DeviceRow({ device, ...rowProps }: { device: Device } & Partial<
       {...rowProps}
     />
   );
-}
+});

@@ -1,12 +1,15 @@
 import type { Job } from '@handrail/contract';
 import Terminal from 'lucide-react-native/icons/square-terminal';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { Row, type RowProps } from '../ui/Row';
 import { jobStatusLabels } from './labels';
 import { StatusAndTime } from './StatusAndTime';
 
-export function JobRow({ job, ...rowProps }: { job: Job } & Partial<RowProps>): ReactElement {
+export const JobRow = memo(function JobRow({
+  job,
+  ...rowProps
+}: { job: Job } & Partial<RowProps>): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Row
@@ -18,4 +21,4 @@ export function JobRow({ job, ...rowProps }: { job: Job } & Partial<RowProps>): 
       {...rowProps}
     />
   );
-}
+});

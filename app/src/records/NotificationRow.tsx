@@ -6,7 +6,7 @@ import Monitor from 'lucide-react-native/icons/monitor';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import Ticket from 'lucide-react-native/icons/ticket';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { createOpenAction } from '../navigation/targets';
 import type { IconComponent } from '../ui/Icon';
@@ -27,7 +27,11 @@ const iconsByTargetType: Record<Notification['targetType'], IconComponent> = {
   unknown: Bell,
 };
 
-export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
+export const NotificationRow = memo(function NotificationRow({
+  notification,
+}: {
+  notification: Notification;
+}): ReactElement {
   const navigation = useAppNavigation();
   const markRead = useMarkRead();
 
@@ -50,4 +54,4 @@ export function NotificationRow({ notification }: { notification: Notification }
       onPress={openNotification}
     />
   );
-}
+});

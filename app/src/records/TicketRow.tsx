@@ -1,12 +1,15 @@
 import type { Ticket } from '@handrail/contract';
 import TicketIcon from 'lucide-react-native/icons/ticket';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { Row, type RowProps } from '../ui/Row';
 import { ticketPriorityLabels, ticketStatusLabels } from './labels';
 import { StatusAndTime } from './StatusAndTime';
 
-export function TicketRow({ ticket, ...rowProps }: { ticket: Ticket } & Partial<RowProps>): ReactElement {
+export const TicketRow = memo(function TicketRow({
+  ticket,
+  ...rowProps
+}: { ticket: Ticket } & Partial<RowProps>): ReactElement {
   const navigation = useAppNavigation();
   const priority = ticketPriorityLabels[ticket.priority];
   const details = [
@@ -27,4 +30,4 @@ export function TicketRow({ ticket, ...rowProps }: { ticket: Ticket } & Partial<
       {...rowProps}
     />
   );
-}
+});

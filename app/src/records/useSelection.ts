@@ -11,10 +11,18 @@ export interface Selection {
 
 export function useSelection(isEnabled: boolean): Selection {
   const [selectedIds, setSelectedIds] = useState<readonly string[] | null>(null);
+  // A new handler in each render would render every row again.
+  const [longPressHandlers] = useState(() => new Map<string, () => void>());
+
+  function getLongPressHandler(id: string): () => void {
+    const handler = longPressHandlers.get(id) ?? (() => setSelectedIds([id]));
+    longPressHandlers.set(id, handler);
+    return handler;
+  }
 
   function getRowProps(id: string): Partial<RowProps> {
     if (!isEnabled) return {};
-    if (!selectedIds) return { onLongPress: () => setSelectedIds([id]) };
+    if (!selectedIds) return { onLongPress: getLongPressHandler(id) };
     const selected = selectedIds.includes(id);
     return {
       selected,
