@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers';
 import type { FleetOperation } from '../../../server/src/fleet/operations';
 import { buildInventory, getMacAddress } from '../catalog/inventory';
 import { buildProcesses, runawayPid } from '../catalog/processes';

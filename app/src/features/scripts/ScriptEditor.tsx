@@ -5,7 +5,6 @@ import { DraftNotice } from '../../records/DraftNotice';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
-import { Stack } from '../../ui/Stack';
 import { useWrite } from '../../workspace/queries/useWrite';
 import { DeleteScriptSection } from './DeleteScriptSection';
 import { ScriptFields } from './ScriptFields';
