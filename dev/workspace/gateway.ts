@@ -40,8 +40,7 @@ async function answerWithFault(
 
   const upstream = await fetch(target + request.url, {
     method: request.method,
-    // A kept-alive connection that is busy when the server stops delays it by the 72-second keep-alive timeout.
-    headers: { ...(request.headers as Record<string, string>), connection: 'close' },
+    headers: request.headers as Record<string, string>,
     body: (await text(request)) || undefined,
   });
   const body = await upstream.text();

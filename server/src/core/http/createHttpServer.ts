@@ -31,9 +31,9 @@ export async function createHttpServer(
     void reply.headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
   });
   await registerRateLimit(http, requestsPerMinute);
-  http.addHook('onSend', async (_request, reply) => {
+  http.addHook('onResponse', async () => {
     // Shutdown would otherwise wait for the keep-alive timeout of a connection that was busy when it began.
-    if (!http.server.listening) void reply.header('Connection', 'close');
+    if (!http.server.listening) http.server.closeIdleConnections();
   });
   http.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
     log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) }, 'Request');
