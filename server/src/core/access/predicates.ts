@@ -21,16 +21,15 @@ export function isAnyOf(column: string, ids: Iterable<string>): RawBuilder<boole
   const list = [...ids];
   if (list.length <= maxPlainListLength) return isInList(column, list);
 
-  const sortedIds = Float64Array.from(list.map(Number)).sort();
-  const [first = 0, last = 0] = [sortedIds.at(0), sortedIds.at(-1)];
+  const numbers = list.map(Number);
+  const first = numbers.reduce((lowest, id) => Math.min(lowest, id));
+  const last = numbers.reduce((highest, id) => Math.max(highest, id));
   if (!Number.isSafeInteger(last) || last - first >= 2 * list.length) return isInList(column, list);
 
+  const isListed = new Uint8Array(last - first + 1);
+  for (const id of numbers) isListed[id - first] = 1;
   const gaps: number[] = [];
-  let previous = first;
-  for (const id of sortedIds) {
-    for (let gap = previous + 1; gap < id; gap++) gaps.push(gap);
-    previous = id;
-  }
+  for (let id = first; id <= last; id++) if (!isListed[id - first]) gaps.push(id);
   return sql`(${sql.ref(column)} between ${first} and ${last} and not ${isInList(column, gaps)})`;
 }
 

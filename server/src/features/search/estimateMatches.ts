@@ -5,21 +5,21 @@ import type { Database } from '../../core/database/database';
 import { selectRecordsOfKind } from '../sync/selectRecordsOfKind';
 import { computeRank, containsWords } from './conditions';
 
-/** About 2,000 rows. */
-const sampleBytes = 400_000;
-const maxSampledMatchCount = 200;
-const minCommonMatchCount = 5;
+/** About 1,000 rows. */
+const sampleBytes = 200_000;
+const maxSampledMatchCount = 100;
+const minCommonMatchCount = 3;
 const maxSmallScopeSize = 3000;
 
 interface MatchEstimate {
   /** The ranks that have too many matches to sort. */
   commonRanks: number[];
-  /** A rank is common, but the actor sees so few records that reading them all is cheaper than the index. */
+  /** The actor sees so few records of a large table that reading them all is cheaper than the index. */
   isScopeSmall: boolean;
 }
 
 /** A wrong estimate costs time, and changes no result. */
-export async function estimateMatches(
+export function estimateMatches(
   database: Database,
   actor: Actor,
   kind: RecordKind,
@@ -28,12 +28,16 @@ export async function estimateMatches(
   const table = kind === 'device' ? 'device_search_texts' : `${kind}s`;
   const percentage = sql`100.0 * ${sampleBytes} / greatest(pg_relation_size(${table}), ${sampleBytes})`;
   const visibleRows = selectRecordsOfKind(database, actor, kind).clearSelect();
-  const { rows } = await sql<{ rank: number; isScopeSmall: boolean }>`
-    select ${computeRank(query)} as rank, not exists ${visibleRows.offset(maxSmallScopeSize)} as is_scope_small
-    from (
+  const isScopeSmall = sql<boolean>`
+    pg_relation_size(${table}) > ${sampleBytes} and not exists ${visibleRows.offset(maxSmallScopeSize)}`;
+  const commonRanks = sql<number[]>`array(
+    select ${computeRank(query)} from (
       select search_text from ${sql.table(table)} tablesample system (${percentage}) repeatable (0)
       where ${containsWords(query)} limit ${maxSampledMatchCount}
     ) as sample
-    group by 1 having count(*) >= ${minCommonMatchCount}`.execute(database);
-  return { commonRanks: rows.map(({ rank }) => rank), isScopeSmall: rows[0]?.isScopeSmall ?? false };
+    group by 1 having count(*) >= ${minCommonMatchCount}
+  )`;
+  return database
+    .selectNoFrom([isScopeSmall.as('isScopeSmall'), commonRanks.as('commonRanks')])
+    .executeTakeFirstOrThrow();
 }

@@ -26,6 +26,18 @@ test("another customer's records are not found", async ({ workspace }) => {
   expect(await countMatches(workspace.helpdesk)).toBe(0);
 });
 
+test('a person who sees few records of a large table finds only those', async ({ workspace }) => {
+  const hidden = await workspace.findDevice('RECEPTION-01');
+  await sql`insert into alerts (device_id, group_id, cause, severity, state, title, search_text, created_at)
+    select ${hidden.id}, ${hidden.groupId}, 'cpu', 'warning', 'resolved', 'Fan stopped', 'fan stopped', now()
+    from generate_series(1, 4000)`.execute(workspace.database);
+  await insertAlert(workspace, await workspace.findDevice('SRV-DC-01'), { title: 'Fan stopped' });
+
+  const { alerts } = await workspace.helpdesk.search({ query: 'fan' });
+
+  expect(alerts).toMatchObject({ items: [{ deviceName: 'SRV-DC-01' }], nextCursor: null });
+});
+
 test('a device that has left the fleet is not found', async ({ workspace }) => {
   workspace.fleet.controls.removeDevice((await workspace.findDevice('SRV-DC-01')).fleetId);
   await workspace.reconcile();
