@@ -1,7 +1,7 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
 const sourceDirectories = '{contract,server,dev}';
-const globalSetup = 'server/test/globalSetup.ts';
+const globalSetup = 'server/test/support/globalSetup.ts';
 
 /** Suites named `<file>.<suite>.test.ts` need more than Node and PostgreSQL, or run for minutes. */
 const optionalSuites = ['meshcentral', 'powershell', 'mailbox', 'ntfy', 'faults'];

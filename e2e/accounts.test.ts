@@ -1,4 +1,4 @@
-import { signIn } from '../server/test/signIn';
+import { signIn } from '../server/test/support/features/signIn';
 import { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 

@@ -1,5 +1,5 @@
-import { createLatch } from '../server/test/jobs';
-import type { Workspace } from '../server/test/workspace';
+import { createLatch } from '../server/test/support/features/jobs';
+import type { Workspace } from '../server/test/support/workspace';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 

@@ -1,4 +1,4 @@
-import { buildDiskHealth, raiseAlert } from '../server/test/raiseAlert';
+import { buildDiskHealth, raiseAlert } from '../server/test/support/features/raiseAlert';
 import { expect, test } from './support/fixtures';
 
 // These devices have no fault, so the only alerts are those that a test raises.

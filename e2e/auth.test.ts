@@ -1,5 +1,5 @@
 import { saveCode, sendCode } from '../server/src/features/auth/codes';
-import { getLatestCode } from '../server/test/signIn';
+import { getLatestCode } from '../server/test/support/features/signIn';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 

@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
 import type { Gateway } from '../dev/workspace/gateway';
-import { createLatch, waitForJob } from '../server/test/jobs';
-import type { Workspace } from '../server/test/workspace';
+import { createLatch, waitForJob } from '../server/test/support/features/jobs';
+import type { Workspace } from '../server/test/support/workspace';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 

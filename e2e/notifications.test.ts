@@ -1,8 +1,8 @@
-import { notifyAccounts } from '../server/test/notifications';
-import { startNtfySink, type NtfySink } from '../server/test/ntfySink';
-import { raiseAlert } from '../server/test/raiseAlert';
-import type { TestAccount } from '../server/test/testAccount';
-import { createTestTicket } from '../server/test/tickets';
+import { notifyAccounts } from '../server/test/support/features/notifications';
+import { startNtfySink, type NtfySink } from '../server/test/support/services/ntfySink';
+import { raiseAlert } from '../server/test/support/features/raiseAlert';
+import type { TestAccount } from '../server/test/support/testAccount';
+import { createTestTicket } from '../server/test/support/features/tickets';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test as baseTest } from './support/fixtures';
 import { waitForSync } from './support/waitForSync';

@@ -1,4 +1,4 @@
-import { raiseAlert } from '../server/test/raiseAlert';
+import { raiseAlert } from '../server/test/support/features/raiseAlert';
 import { expect, test } from './support/fixtures';
 
 test.use({ workspaceOptions: { fleetSize: 11 } });

@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from '../dev/chromium';
 
 export default defineConfig({
-  globalSetup: ['../server/test/globalSetup.ts', './support/buildApp.ts'],
+  globalSetup: ['../server/test/support/globalSetup.ts', './support/buildApp.ts'],
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -1,5 +1,5 @@
 import { seedReadings } from '../dev/seed/seedReadings';
-import { buildDiskHealth } from '../server/test/raiseAlert';
+import { buildDiskHealth } from '../server/test/support/features/raiseAlert';
 import { expect, test } from './support/fixtures';
 
 test("Health shows a device's current readings, volumes and system details", async ({ app, workspace }) => {

@@ -1,4 +1,4 @@
-import type { Workspace } from '../server/test/workspace';
+import type { Workspace } from '../server/test/support/workspace';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 

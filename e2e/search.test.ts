@@ -1,4 +1,4 @@
-import { insertAlert, insertJob, insertTicket } from '../server/test/records';
+import { insertAlert, insertJob, insertTicket } from '../server/test/support/records';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { waitForSync } from './support/waitForSync';

@@ -1,12 +1,12 @@
-import { waitForJob } from '../server/test/jobs';
-import { raiseAlert } from '../server/test/raiseAlert';
+import { waitForJob } from '../server/test/support/features/jobs';
+import { raiseAlert } from '../server/test/support/features/raiseAlert';
 import {
   addNorthwindDomain,
   createTestTicket,
   deliverMail,
   listThread,
   requesterEmail,
-} from '../server/test/tickets';
+} from '../server/test/support/features/tickets';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 

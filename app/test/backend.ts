@@ -1,5 +1,5 @@
 import type { Gateway } from '../../dev/workspace/gateway';
-import type { Workspace, WorkspaceOptions } from '../../server/test/workspace';
+import type { Workspace, WorkspaceOptions } from '../../server/test/support/workspace';
 
 export interface Backend {
   workspace: Workspace;

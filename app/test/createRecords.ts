@@ -1,4 +1,4 @@
-import { insertAlert } from '../../server/test/records';
+import { insertAlert } from '../../server/test/support/records';
 import type { Backend } from './backend';
 
 /** An alert and a ticket on SRV-DC-01. */

@@ -3,7 +3,7 @@ const { importServerModule } = require('./importServerModule');
 
 /** Runs outside Jest's sandbox, which would resolve and compile the server's modules as React Native code. */
 async function startBackend(workspaceOptions) {
-  const { startWorkspace } = await importServerModule('server/test/workspace.ts');
+  const { startWorkspace } = await importServerModule('server/test/support/workspace.ts');
   const { startGateway } = await importServerModule('dev/workspace/gateway.ts');
   const workspace = await startWorkspace(workspaceOptions);
   return { workspace, gateway: await startGateway(workspace.apiUrl) };

@@ -1,6 +1,6 @@
 const { importServerModule } = require('./importServerModule');
 
 module.exports = async () => {
-  const { dropTestDatabases } = await importServerModule('server/test/globalSetup.ts');
+  const { dropTestDatabases } = await importServerModule('server/test/support/globalSetup.ts');
   await dropTestDatabases();
 };

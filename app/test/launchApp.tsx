@@ -15,7 +15,7 @@ import {
   type SimulatedPhone,
 } from '../../dev/phone/simulatedPhone';
 import type { Fault } from '../../dev/workspace/gateway';
-import type { WorkspaceOptions } from '../../server/test/workspace';
+import type { WorkspaceOptions } from '../../server/test/support/workspace';
 import { App } from '../src/shell/App';
 import { startTestBackend, type Backend } from './backend';
 

@@ -1,6 +1,6 @@
 import { range, uniqBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { describeFleet } from '../../server/test/fleetSuite';
+import { describeFleet } from '../../server/test/support/fleet/fleetSuite';
 import { computeHealth } from './computeHealth';
 import { createSimulatedFleet } from './simulatedFleet';
 

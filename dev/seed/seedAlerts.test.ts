@@ -1,7 +1,7 @@
 import { liveAlertStates } from '@handrail/contract';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../server/test/fixtures';
-import type { Workspace } from '../../server/test/workspace';
+import { createWorkspaceTest } from '../../server/test/support/fixtures';
+import type { Workspace } from '../../server/test/support/workspace';
 import { seedAlerts } from './seedAlerts';
 import { seedReadings } from './seedReadings';
 

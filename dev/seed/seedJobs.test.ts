@@ -1,6 +1,6 @@
 import { isJobActive } from '@handrail/contract';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../server/test/fixtures';
+import { createWorkspaceTest } from '../../server/test/support/fixtures';
 import { seedJobs } from './seedJobs';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });

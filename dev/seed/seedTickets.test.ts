@@ -1,6 +1,6 @@
 import { countBy } from 'es-toolkit';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../server/test/fixtures';
+import { createWorkspaceTest } from '../../server/test/support/fixtures';
 import { seedContacts } from './seedContacts';
 import { seedTickets } from './seedTickets';
 

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../../server/test/fixtures';
-import { createTestTicket, listThread, replyAndWait } from '../../server/test/tickets';
+import { test } from '../../server/test/support/fixtures';
+import { createTestTicket, listThread, replyAndWait } from '../../server/test/support/features/tickets';
 import { createPanelRoutes } from './panelRoutes';
 
 test("the panel's answer to a sent reply joins its thread", async ({ workspace }) => {

@@ -1,6 +1,6 @@
 import { test as base } from '@playwright/test';
 import { startGateway, type Gateway } from '../../dev/workspace/gateway';
-import { startWorkspace } from '../../server/test/workspace';
+import { startWorkspace } from '../../server/test/support/workspace';
 import { AppDriver } from './AppDriver';
 
 interface Fixtures {

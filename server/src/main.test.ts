@@ -9,7 +9,7 @@ import {
   openResettingPort,
   runAdmin,
   spawnServer,
-} from '../test/commandLine';
+} from '../test/support/commandLine';
 
 async function createEnvironment() {
   return {

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { insertJob } from '../../../server/test/records';
+import { insertJob } from '../../../server/test/support/records';
 import { createRecords } from '../../test/createRecords';
 import { insertNotification } from '../../test/insertNotification';
 import { launchApp } from '../../test/launchApp';

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../../../server/test/fixtures';
-import { waitForJob } from '../../../server/test/jobs';
+import { test } from '../../../server/test/support/fixtures';
+import { waitForJob } from '../../../server/test/support/features/jobs';
 
 test("the server's clean-up script frees the full disk", async ({
   workspace: { technician, fleet, findDevice },

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import type { FleetOperation } from '../../../server/src/fleet/operations';
-import { observeOperation } from '../../../server/test/observeOperation';
+import { observeOperation } from '../../../server/test/support/fleet/observeOperation';
 import { createSimulatedFleet } from '../simulatedFleet';
 
 function setUpDevice(deviceName: string) {

@@ -6,8 +6,8 @@ import { startMeshCentral, type MeshCentral } from '../../../dev/meshcentral/sta
 import { createApiClient } from '../../../dev/workspace/apiClient';
 import { startMailSink } from '../../../dev/workspace/mailSink';
 import type { Environment } from '../../../dev/workspace/spawnEntry';
-import { createEmptyDatabase, runAdmin, spawnServer } from '../../test/commandLine';
-import { getLatestCode } from '../../test/signIn';
+import { createEmptyDatabase, runAdmin, spawnServer } from '../../test/support/commandLine';
+import { getLatestCode } from '../../test/support/features/signIn';
 
 const credentials = { email: 'sam@handrail.example', password: crypto.randomUUID() };
 let meshCentral: MeshCentral;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { runAdmin } from '../../test/commandLine';
+import { runAdmin } from '../../test/support/commandLine';
 
 test('help needs no settings', async () => {
   expect(await runAdmin({}, ['--help'])).toMatchObject({

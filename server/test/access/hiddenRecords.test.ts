@@ -1,10 +1,10 @@
 import { endpoints, recordKinds, type EndpointName } from '@handrail/contract';
 import { omit, uniq } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
-import { runDelivery } from '../deliveryTest';
-import { notifyAccounts } from '../notifications';
-import { raiseAlert } from '../raiseAlert';
-import { deliverMail } from '../tickets';
+import { runDelivery } from '../support/features/deliveryTest';
+import { notifyAccounts } from '../support/features/notifications';
+import { raiseAlert } from '../support/features/raiseAlert';
+import { deliverMail } from '../support/features/tickets';
 import { customerIdFields, listEndpointNames } from './support/inputFields';
 import { insertRecords, type Records } from './support/insertRecords';
 import { callEndpoint } from './support/requests';

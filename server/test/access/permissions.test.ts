@@ -1,7 +1,7 @@
 import { actionKeys, deviceRights, endpoints, roles, type DeviceRight, type Role } from '@handrail/contract';
 import { pickBy, uniq, without } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
-import { insertJob } from '../records';
+import { insertJob } from '../support/records';
 import { customerIdFields, listEndpointNames } from './support/inputFields';
 import { insertRecords } from './support/insertRecords';
 import { callEndpoint, classifyResponse, requestEveryAction } from './support/requests';

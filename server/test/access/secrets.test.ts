@@ -5,8 +5,8 @@ import { execa } from 'execa';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createMeshCentralFleet } from '../../src/fleet/meshcentral/createMeshCentralFleet';
 import { createLogger } from '../../src/startup/createLogger';
-import { ScriptedPeer } from '../meshcentral/ScriptedPeer';
-import { createScriptedTerminal } from '../meshcentral/scriptedTerminal';
+import { ScriptedPeer } from '../support/meshcentral/ScriptedPeer';
+import { createScriptedTerminal } from '../support/meshcentral/scriptedTerminal';
 import {
   exerciseEveryEndpoint,
   exerciseNtfy,

@@ -1,7 +1,7 @@
 import { batchConcurrency } from '@handrail/contract';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { createLatch } from '../jobs';
+import { createLatch } from '../support/features/jobs';
 import { expectRecovery } from './support/expectRecovery';
 import { test } from './support/fixtures';
 import { pollOptions, type Deployment } from './support/startDeployment';

@@ -4,7 +4,7 @@ import { execa } from 'execa';
 import { databaseName } from '../../../app/src/session/storage/sessionDatabase';
 import { saveRecentConnection } from '../../../app/src/workspace/recentConnections';
 import { seedWorkspace } from '../../../dev/seed/seedWorkspace';
-import { startWorkspace } from '../workspace';
+import { startWorkspace } from '../support/workspace';
 import { countUserRows } from './countUserRows';
 import { createPhone, draftKey, getFormatFile, workspaceHost, type Recording } from './storedFormat';
 

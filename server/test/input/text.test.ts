@@ -4,10 +4,10 @@ import { expect, test } from 'vitest';
 import { sendReply } from '../../src/features/tickets/mail/sendReply';
 import { buildAccountRequest } from '../access/support/requests';
 import { startSharedWorkspace } from '../access/support/startSharedWorkspace';
-import { getDatabaseEnvironment, runAdmin } from '../commandLine';
-import { runDelivery } from '../deliveryTest';
-import { notifyAccounts } from '../notifications';
-import { createTestTicket, deliverMail, listThread, requesterEmail } from '../tickets';
+import { getDatabaseEnvironment, runAdmin } from '../support/commandLine';
+import { runDelivery } from '../support/features/deliveryTest';
+import { notifyAccounts } from '../support/features/notifications';
+import { createTestTicket, deliverMail, listThread, requesterEmail } from '../support/features/tickets';
 import { oddText } from './support/arbitraries';
 
 const workspace = await startSharedWorkspace({ fleetSize: 11 });

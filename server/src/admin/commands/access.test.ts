@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { getDatabaseEnvironment, getMailEnvironment, runAdmin } from '../../../test/commandLine';
-import { test } from '../../../test/fixtures';
-import { getLatestCode, signIn, unauthenticated } from '../../../test/signIn';
+import { getDatabaseEnvironment, getMailEnvironment, runAdmin } from '../../../test/support/commandLine';
+import { test } from '../../../test/support/fixtures';
+import { getLatestCode, signIn, unauthenticated } from '../../../test/support/features/signIn';
 
 const newPassword = crypto.randomUUID();
 

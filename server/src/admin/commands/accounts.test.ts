@@ -4,8 +4,8 @@ import {
   getUnreachableFleetEnvironment,
   runAdmin,
   runWithSimulatedFleet,
-} from '../../../test/commandLine';
-import { test } from '../../../test/fixtures';
+} from '../../../test/support/commandLine';
+import { test } from '../../../test/support/fixtures';
 import { getFleetStatus } from '../../features/mirror/fleetStatus';
 import { runLink } from './accounts';
 

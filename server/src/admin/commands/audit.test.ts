@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { getDatabaseEnvironment, runAdmin } from '../../../test/commandLine';
-import { test } from '../../../test/fixtures';
-import type { Workspace } from '../../../test/workspace';
+import { getDatabaseEnvironment, runAdmin } from '../../../test/support/commandLine';
+import { test } from '../../../test/support/fixtures';
+import type { Workspace } from '../../../test/support/workspace';
 import { recordAudit } from '../../core/audit';
 
 async function auditRenamedDevice(workspace: Workspace, name: string, entryCount = 1) {

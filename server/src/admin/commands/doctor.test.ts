@@ -6,10 +6,10 @@ import {
   openResettingPort,
   runAdmin,
   runWithSimulatedFleet,
-} from '../../../test/commandLine';
-import { test } from '../../../test/fixtures';
-import { startNtfySink } from '../../../test/ntfySink';
-import type { Workspace } from '../../../test/workspace';
+} from '../../../test/support/commandLine';
+import { test } from '../../../test/support/fixtures';
+import { startNtfySink } from '../../../test/support/services/ntfySink';
+import type { Workspace } from '../../../test/support/workspace';
 import { runDoctor } from './doctor';
 
 async function startNtfyServer(token: string) {

@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect } from 'vitest';
-import { runWithSimulatedFleet } from '../../../test/commandLine';
-import { test } from '../../../test/fixtures';
-import { getLatestCode } from '../../../test/signIn';
-import type { Workspace } from '../../../test/workspace';
+import { runWithSimulatedFleet } from '../../../test/support/commandLine';
+import { test } from '../../../test/support/fixtures';
+import { getLatestCode } from '../../../test/support/features/signIn';
+import type { Workspace } from '../../../test/support/workspace';
 import { runInvite } from './invite';
 
 const email = 'sam@handrail.example';

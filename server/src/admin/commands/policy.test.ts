@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { getDatabaseEnvironment, getMailEnvironment, runAdmin } from '../../../test/commandLine';
-import { test } from '../../../test/fixtures';
+import { getDatabaseEnvironment, getMailEnvironment, runAdmin } from '../../../test/support/commandLine';
+import { test } from '../../../test/support/fixtures';
 
 test('policy changes the rules of the running server', async ({ workspace }) => {
   await runAdmin(getMailEnvironment(workspace), [

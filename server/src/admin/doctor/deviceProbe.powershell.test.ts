@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { createPowerShellTerminal } from '../../../test/meshcentral/powerShellTerminal';
-import { deviceIds } from '../../../test/meshcentral/records';
-import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
-import { observeOperation } from '../../../test/observeOperation';
+import { createPowerShellTerminal } from '../../../test/support/meshcentral/powerShellTerminal';
+import { deviceIds } from '../../../test/support/meshcentral/records';
+import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
+import { observeOperation } from '../../../test/support/fleet/observeOperation';
 import { buildProbe, evaluateProbe } from './deviceProbe';
 
 test('the Windows probe passes through the connector', async () => {

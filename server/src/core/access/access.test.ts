@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { insertAlert, insertJob, insertTicket } from '../../../test/records';
-import type { TestAccount } from '../../../test/testAccount';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { insertAlert, insertJob, insertTicket } from '../../../test/support/records';
+import type { TestAccount } from '../../../test/support/testAccount';
 import { listViewerIds } from './listViewerIds';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });

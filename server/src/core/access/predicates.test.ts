@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
 import { isAnyOf } from './predicates';
 
 const test = createWorkspaceTest({ fleetSize: 0, hasBackgroundWork: false });

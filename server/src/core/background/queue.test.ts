@@ -1,7 +1,7 @@
 import type { TaskList } from 'graphile-worker';
 import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
 import type { Database } from '../database/database';
 import type { Stop } from '../feature';
 import { enqueueTask } from './queue';

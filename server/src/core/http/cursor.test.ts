@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { listAllPages } from '../../../test/listAllPages';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { listAllPages } from '../../../test/support/listAllPages';
 import { encodeCursor } from './cursor';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
 
 const test = createWorkspaceTest({ fleetSize: 1, hasBackgroundWork: false });
 const note = { deviceId: '1', body: 'Replaced the toner' };

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import type { Workspace } from '../../../test/support/workspace';
 
 const test = createWorkspaceTest({ fleetSize: 11, hasBackgroundWork: false });
 

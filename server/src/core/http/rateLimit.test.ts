@@ -1,6 +1,6 @@
 import { countBy, range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
 
 const test = createWorkspaceTest({ settings: { requestsPerMinute: 3 }, hasBackgroundWork: false });
 

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { createWorkspaceTest, test } from '../../../test/fixtures';
-import { signIn } from '../../../test/signIn';
+import { createWorkspaceTest, test } from '../../../test/support/fixtures';
+import { signIn } from '../../../test/support/features/signIn';
 
 const testWithoutMail = createWorkspaceTest({ hasMail: false });
 

@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { getLatestCode, signIn, unauthenticated } from '../../../test/signIn';
-import type { Workspace } from '../../../test/workspace';
+import { test } from '../../../test/support/fixtures';
+import { getLatestCode, signIn, unauthenticated } from '../../../test/support/features/signIn';
+import type { Workspace } from '../../../test/support/workspace';
 import { saveCode, sendCode } from '../auth/codes';
 
 const newPassword = crypto.randomUUID();

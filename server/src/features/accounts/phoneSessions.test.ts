@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { signIn, unauthenticated } from '../../../test/signIn';
+import { test } from '../../../test/support/fixtures';
+import { signIn, unauthenticated } from '../../../test/support/features/signIn';
 
 test('a person sees their own phones, the current one first', async ({ workspace: { technician } }) => {
   const { signedInAt, expiresAt } = await signIn(technician, { phoneName: 'Pixel 9' });

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect } from 'vitest';
-import { createWorkspaceTest, test } from '../../../test/fixtures';
-import { signIn, unauthenticated } from '../../../test/signIn';
+import { createWorkspaceTest, test } from '../../../test/support/fixtures';
+import { signIn, unauthenticated } from '../../../test/support/features/signIn';
 
 const testWithoutMail = createWorkspaceTest({ hasMail: false });
 

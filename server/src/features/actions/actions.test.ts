@@ -1,6 +1,6 @@
 import { actionKeys } from '@handrail/contract';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
 
 // No dispatcher runs, so every job stays queued.
 const test = createWorkspaceTest({ hasBackgroundWork: false });

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/monitoring';
-import { buildDiskHealth, raiseAlert } from '../../../test/raiseAlert';
+import { test } from '../../../test/support/features/monitoring';
+import { buildDiskHealth, raiseAlert } from '../../../test/support/features/raiseAlert';
 
 test('each state change is written to the comments and the audit log', async ({ workspace }) => {
   const { technician, database } = workspace;

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/monitoring';
-import { buildDiskHealth, raiseAlert } from '../../../test/raiseAlert';
+import { test } from '../../../test/support/features/monitoring';
+import { buildDiskHealth, raiseAlert } from '../../../test/support/features/raiseAlert';
 
 const northwindServers = ['SRV-DC-01', 'SRV-PRINT-01', 'SRV-WEB-01', 'SERVER01'];
 

@@ -2,9 +2,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { createWorkspaceTest, test } from '../../../test/fixtures';
-import { getLatestCode, signIn } from '../../../test/signIn';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest, test } from '../../../test/support/fixtures';
+import { getLatestCode, signIn } from '../../../test/support/features/signIn';
+import type { Workspace } from '../../../test/support/workspace';
 
 const testWithoutMail = createWorkspaceTest({ hasMail: false });
 const codeRequired = { status: 401, code: 'codeRequired' };

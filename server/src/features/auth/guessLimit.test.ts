@@ -1,9 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { countBy, range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { createWorkspaceTest, test } from '../../../test/fixtures';
-import { forwardSignIn } from '../../../test/signIn';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest, test } from '../../../test/support/fixtures';
+import { forwardSignIn } from '../../../test/support/features/signIn';
+import type { Workspace } from '../../../test/support/workspace';
 
 const testWithoutProxy = createWorkspaceTest({ settings: { trustedProxies: [] } });
 const officeAddress = '198.51.100.1';

@@ -1,8 +1,8 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { signIn, unauthenticated } from '../../../test/signIn';
+import { test } from '../../../test/support/fixtures';
+import { signIn, unauthenticated } from '../../../test/support/features/signIn';
 
 test('an access token expires after 15 minutes, and a refresh replaces it', async ({
   workspace: { technician, clock },

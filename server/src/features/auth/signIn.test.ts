@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { forwardSignIn, signIn, unauthenticated } from '../../../test/signIn';
+import { test } from '../../../test/support/fixtures';
+import { forwardSignIn, signIn, unauthenticated } from '../../../test/support/features/signIn';
 import { disableAccount } from '../accounts/accountStatus';
 import { createSession } from './createSession';
 

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { signIn, unauthenticated } from '../../../test/signIn';
+import { test } from '../../../test/support/fixtures';
+import { signIn, unauthenticated } from '../../../test/support/features/signIn';
 import { createAuthenticator } from './authenticator';
 
 test.for(['accessToken', 'pollToken'] as const)(

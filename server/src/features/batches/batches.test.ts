@@ -1,9 +1,9 @@
 import { batchConcurrency, maxBatchSize } from '@handrail/contract';
 import { countBy } from 'es-toolkit';
 import { expect } from 'vitest';
-import { createWorkspaceTest, test } from '../../../test/fixtures';
-import { waitForJob } from '../../../test/jobs';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest, test } from '../../../test/support/fixtures';
+import { waitForJob } from '../../../test/support/features/jobs';
+import type { Workspace } from '../../../test/support/workspace';
 
 const testWithoutDispatcher = createWorkspaceTest({ hasBackgroundWork: false });
 const testWithLargeFleet = createWorkspaceTest({ fleetSize: 700 });

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { addNorthwindDomain, deliverMail } from '../../../test/tickets';
+import { test } from '../../../test/support/fixtures';
+import { addNorthwindDomain, deliverMail } from '../../../test/support/features/tickets';
 
 test('contacts and domains are stored in their clean form', async ({ workspace }) => {
   const { customerId: id } = await workspace.findDevice('SRV-DC-01');

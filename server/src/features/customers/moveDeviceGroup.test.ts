@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { insertTicket } from '../../../test/records';
-import { addNorthwindDomain, createTestTicket, deliverMail } from '../../../test/tickets';
-import type { TestDevice, Workspace } from '../../../test/workspace';
+import { test } from '../../../test/support/fixtures';
+import { insertTicket } from '../../../test/support/records';
+import { addNorthwindDomain, createTestTicket, deliverMail } from '../../../test/support/features/tickets';
+import type { TestDevice, Workspace } from '../../../test/support/workspace';
 
 async function findDevices(workspace: Workspace) {
   return {

@@ -1,6 +1,6 @@
 import { deviceRights } from '@handrail/contract';
 import { expect, vi } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
 

@@ -1,7 +1,7 @@
 import { maxFavoriteCount } from '@handrail/contract';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import type { TestAccount } from '../../../test/testAccount';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import type { TestAccount } from '../../../test/support/testAccount';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
 

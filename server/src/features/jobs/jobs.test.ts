@@ -1,9 +1,9 @@
 import { outputRetentionDays } from '@handrail/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { createLatch, waitForJob } from '../../../test/jobs';
-import type { Workspace } from '../../../test/workspace';
+import { test } from '../../../test/support/fixtures';
+import { createLatch, waitForJob } from '../../../test/support/features/jobs';
+import type { Workspace } from '../../../test/support/workspace';
 import { loadActor } from '../../core/access/loadActor';
 import { outputLimits } from './output/OutputBuffer';
 import { readJobTail } from './readJob';

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import type { Workspace } from '../../../test/support/workspace';
 import { getFleetStatus } from './fleetStatus';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });

@@ -1,7 +1,7 @@
 import { buildSearchText } from '@handrail/contract';
 import { expect, vi } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { insertAlert, insertJob, insertTicket } from '../../../test/records';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { insertAlert, insertJob, insertTicket } from '../../../test/support/records';
 import { FleetError } from '../../fleet/FleetError';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });

@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { insertAlert } from '../../../test/records';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { insertAlert } from '../../../test/support/records';
+import type { Workspace } from '../../../test/support/workspace';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
 

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/monitoring';
-import { buildDiskHealth, raiseAlert } from '../../../test/raiseAlert';
+import { test } from '../../../test/support/features/monitoring';
+import { buildDiskHealth, raiseAlert } from '../../../test/support/features/raiseAlert';
 
 test('a device in maintenance raises nothing until that ends by itself', async ({
   workspace,

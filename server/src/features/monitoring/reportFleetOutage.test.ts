@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/monitoring';
-import type { Workspace } from '../../../test/workspace';
+import { test } from '../../../test/support/features/monitoring';
+import type { Workspace } from '../../../test/support/workspace';
 import { reportFleetOutage } from './reportFleetOutage';
 
 async function disconnectFleet(workspace: Workspace) {

@@ -1,7 +1,7 @@
 import { defaultThresholds } from '@handrail/contract';
 import { expect } from 'vitest';
-import { test } from '../../../test/monitoring';
-import { buildDiskHealth } from '../../../test/raiseAlert';
+import { test } from '../../../test/support/features/monitoring';
+import { buildDiskHealth } from '../../../test/support/features/raiseAlert';
 
 const strictThresholds = { ...defaultThresholds, disk: { warning: 25, critical: 15 } };
 

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/monitoring';
+import { test } from '../../../test/support/features/monitoring';
 
 test('watching a service twice lists it once', async ({ workspace, device }) => {
   const input = { id: device.id, serviceName: 'MSSQL$BACKUP', isWatched: true };

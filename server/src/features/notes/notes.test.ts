@@ -1,6 +1,6 @@
 import type { Note } from '@handrail/contract';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
 
 /** `note` is the technician's, on a device that helpdesk may not see. */
 const test = createWorkspaceTest({ hasBackgroundWork: false }).extend<{ note: Note }>({

@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { buildEvent, notifyAccounts } from '../../../test/notifications';
-import type { TestAccount } from '../../../test/testAccount';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { buildEvent, notifyAccounts } from '../../../test/support/features/notifications';
+import type { TestAccount } from '../../../test/support/testAccount';
 import { createNotifications } from './createNotifications';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });

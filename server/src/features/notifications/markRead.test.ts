@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { notifyAccounts } from '../../../test/notifications';
-import type { TestAccount } from '../../../test/testAccount';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { notifyAccounts } from '../../../test/support/features/notifications';
+import type { TestAccount } from '../../../test/support/testAccount';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
 

@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { buildEvent, notifyAccounts } from '../../../test/notifications';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { buildEvent, notifyAccounts } from '../../../test/support/features/notifications';
+import type { Workspace } from '../../../test/support/workspace';
 import { createSession } from '../auth/createSession';
 import { createNotifications } from './createNotifications';
 

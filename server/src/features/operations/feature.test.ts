@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { expect } from 'vitest';
 import { runQuery } from '../../../../dev/workspace/databases';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { signIn } from '../../../test/signIn';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { signIn } from '../../../test/support/features/signIn';
+import type { Workspace } from '../../../test/support/workspace';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
 const databaseUnavailable = { status: 503, code: 'databaseUnavailable' };

@@ -2,9 +2,9 @@ import { countBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { insertAlert } from '../../../test/records';
-import type { TestDevice, Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { insertAlert } from '../../../test/support/records';
+import type { TestDevice, Workspace } from '../../../test/support/workspace';
 
 const fleetSize = 4;
 const test = createWorkspaceTest({ fleetSize, hasBackgroundWork: false });

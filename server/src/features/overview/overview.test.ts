@@ -1,9 +1,9 @@
 import { overviewListLength, type Severity } from '@handrail/contract';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { listAllPages } from '../../../test/listAllPages';
-import { insertAlert } from '../../../test/records';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { listAllPages } from '../../../test/support/listAllPages';
+import { insertAlert } from '../../../test/support/records';
+import type { Workspace } from '../../../test/support/workspace';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
 

@@ -1,6 +1,6 @@
 import { expect, vi } from 'vitest';
-import { test } from '../../../test/monitoring';
-import { buildDiskHealth } from '../../../test/raiseAlert';
+import { test } from '../../../test/support/features/monitoring';
+import { buildDiskHealth } from '../../../test/support/features/raiseAlert';
 
 test('opening a device reads it', async ({ workspace, device }) => {
   workspace.fleet.controls.setHealth(device.fleetId, { cpuPct: 12.4, ramPct: 64, ...buildDiskHealth(69) });

@@ -1,6 +1,6 @@
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { expect } from 'vitest';
-import { test } from '../../../test/monitoring';
+import { test } from '../../../test/support/features/monitoring';
 
 const minutesInDay = 24 * 60;
 

@@ -1,7 +1,7 @@
 import { subSeconds } from 'date-fns/subSeconds';
 import { expect, vi } from 'vitest';
-import { test } from '../../../test/monitoring';
-import { buildDiskHealth } from '../../../test/raiseAlert';
+import { test } from '../../../test/support/features/monitoring';
+import { buildDiskHealth } from '../../../test/support/features/raiseAlert';
 import { FleetError } from '../../fleet/FleetError';
 import { recordReadings } from './recordReadings';
 

@@ -1,7 +1,7 @@
 import { extractGuestUrl } from '@handrail/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 import { describe, expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
 
 const test = createWorkspaceTest({
   fleetSize: 11,

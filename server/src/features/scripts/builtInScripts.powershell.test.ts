@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { BuiltInScriptKey } from '@handrail/contract';
 import { execa } from 'execa';
 import { expect } from 'vitest';
-import { test } from '../../../test/scriptSandbox';
+import { test } from '../../../test/support/features/scriptSandbox';
 import { builtInScripts } from '../../core/database/migrations/0007_builtInScripts';
 
 function getSource(key: BuiltInScriptKey) {

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import type { BuiltInScriptKey } from '@handrail/contract';
 import { execa } from 'execa';
 import { expect } from 'vitest';
-import { test } from '../../../test/scriptSandbox';
+import { test } from '../../../test/support/features/scriptSandbox';
 import { builtInScripts } from '../../core/database/migrations/0007_builtInScripts';
 
 /** Moves every absolute path that `find` is given below the sandbox, so that it deletes nothing outside it. */

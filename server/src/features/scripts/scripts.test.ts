@@ -1,7 +1,7 @@
 import type { EndpointInput, Script } from '@handrail/contract';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import type { Workspace } from '../../../test/support/workspace';
 import { claimJobs } from '../jobs/execution/leases';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { listAllPages } from '../../../test/listAllPages';
-import { insertAlert, insertJob, insertTicket } from '../../../test/records';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { listAllPages } from '../../../test/support/listAllPages';
+import { insertAlert, insertJob, insertTicket } from '../../../test/support/records';
 
 const test = createWorkspaceTest({ fleetSize: 14, hasBackgroundWork: false });
 

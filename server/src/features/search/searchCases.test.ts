@@ -1,10 +1,10 @@
 import { buildSearchText, type RecordKind, type RecordsByKind } from '@handrail/contract';
 import { subDays } from 'date-fns/subDays';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { listAllPages } from '../../../test/listAllPages';
-import { insertAlert, insertJob, insertTicket } from '../../../test/records';
-import { TestPhone } from '../../../test/TestPhone';
-import { startWorkspace, type Workspace } from '../../../test/workspace';
+import { listAllPages } from '../../../test/support/listAllPages';
+import { insertAlert, insertJob, insertTicket } from '../../../test/support/records';
+import { TestPhone } from '../../../test/support/TestPhone';
+import { startWorkspace, type Workspace } from '../../../test/support/workspace';
 
 const customerName = 'Zoë & Jørgen';
 const devices = [

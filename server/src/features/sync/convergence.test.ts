@@ -2,8 +2,8 @@ import { liveAlertStates, liveTicketStatuses, recordKinds, recordSchemas } from 
 import fc from 'fast-check';
 import pg from 'pg';
 import { expect, test } from 'vitest';
-import { TestPhone } from '../../../test/TestPhone';
-import { startWorkspace, type Workspace } from '../../../test/workspace';
+import { TestPhone } from '../../../test/support/TestPhone';
+import { startWorkspace, type Workspace } from '../../../test/support/workspace';
 import { loadActor } from '../../core/access/loadActor';
 import { selectRecordsOfKind } from './selectRecordsOfKind';
 

@@ -9,10 +9,10 @@ import {
   runQuery,
 } from '../../../../dev/workspace/databases';
 import { startServer } from '../../../../dev/workspace/startServer';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { insertAlert } from '../../../test/records';
-import { TestPhone } from '../../../test/TestPhone';
-import type { Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { insertAlert } from '../../../test/support/records';
+import { TestPhone } from '../../../test/support/TestPhone';
+import type { Workspace } from '../../../test/support/workspace';
 
 const test = createWorkspaceTest({ fleetSize: 11, hasBackgroundWork: false });
 const noChanges = { fullSync: null, removed: [], changed: [], hasMore: false };

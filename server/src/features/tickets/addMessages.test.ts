@@ -1,9 +1,9 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { waitForJob } from '../../../test/jobs';
-import { listAllPages } from '../../../test/listAllPages';
-import { insertJob, insertTicket } from '../../../test/records';
-import { createTestTicket } from '../../../test/tickets';
+import { test } from '../../../test/support/fixtures';
+import { waitForJob } from '../../../test/support/features/jobs';
+import { listAllPages } from '../../../test/support/listAllPages';
+import { insertJob, insertTicket } from '../../../test/support/records';
+import { createTestTicket } from '../../../test/support/features/tickets';
 
 test('the thread is paged, newest first', async ({ workspace }) => {
   const { id: ticketId } = await createTestTicket(workspace);

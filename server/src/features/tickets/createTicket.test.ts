@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { insertAlert } from '../../../test/records';
-import { createTestTicket, listThread } from '../../../test/tickets';
+import { test } from '../../../test/support/fixtures';
+import { insertAlert } from '../../../test/support/records';
+import { createTestTicket, listThread } from '../../../test/support/features/tickets';
 
 test('search finds a new ticket by its number', async ({ workspace }) => {
   const ticket = await createTestTicket(workspace);

@@ -1,8 +1,8 @@
 import { ticketStatuses, ticketTransitions, type EndpointInput } from '@handrail/contract';
 import { expect } from 'vitest';
-import { test } from '../../../test/fixtures';
-import { insertTicket } from '../../../test/records';
-import { createTestTicket, deliverMail, listThread } from '../../../test/tickets';
+import { test } from '../../../test/support/fixtures';
+import { insertTicket } from '../../../test/support/records';
+import { createTestTicket, deliverMail, listThread } from '../../../test/support/features/tickets';
 
 test('a status changes only along the allowed transitions', async ({ workspace }) => {
   const device = await workspace.findDevice('SRV-DC-01');

@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../test/fixtures';
-import { listAllPages } from '../../../test/listAllPages';
-import { insertAlert, insertJob, insertTicket } from '../../../test/records';
-import type { TestDevice, Workspace } from '../../../test/workspace';
+import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { listAllPages } from '../../../test/support/listAllPages';
+import { insertAlert, insertJob, insertTicket } from '../../../test/support/records';
+import type { TestDevice, Workspace } from '../../../test/support/workspace';
 
 const test = createWorkspaceTest({ hasBackgroundWork: false });
 

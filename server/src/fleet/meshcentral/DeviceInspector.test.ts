@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
-import { deviceIds, groupId } from '../../../test/meshcentral/records';
-import { startPeer, type ScriptedPeer } from '../../../test/meshcentral/ScriptedPeer';
-import { createScriptedTerminal, sendConsentStatus } from '../../../test/meshcentral/scriptedTerminal';
+import { deviceIds, groupId } from '../../../test/support/meshcentral/records';
+import { startPeer, type ScriptedPeer } from '../../../test/support/meshcentral/ScriptedPeer';
+import {
+  createScriptedTerminal,
+  sendConsentStatus,
+} from '../../../test/support/meshcentral/scriptedTerminal';
 import { consentFlags } from './consent';
 
 const consent = consentFlags.terminalPrompt;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { deviceIds } from '../../../test/meshcentral/records';
-import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
+import { deviceIds } from '../../../test/support/meshcentral/records';
+import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
 
 const recoveryKey = '111111-222222-333333-444444-555555-666666-777777-888888';
 const windowsHardware = {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { deviceIds, groupId, type Fields } from '../../../test/meshcentral/records';
-import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
+import { deviceIds, groupId, type Fields } from '../../../test/support/meshcentral/records';
+import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
 import { fullRights, meshRights } from './records/rights';
 
 async function readViewer(fields: Fields, userGroups: Record<string, Fields> | null = null) {

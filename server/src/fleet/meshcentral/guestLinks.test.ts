@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { deviceIds } from '../../../test/meshcentral/records';
-import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
+import { deviceIds } from '../../../test/support/meshcentral/records';
+import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
 import { consentFlags } from './consent';
 
 const request = { guestName: 'Guest', viewOnly: true, lifetimeMinutes: 15 };

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { createNode, deviceIds, groupId } from '../../../test/meshcentral/records';
-import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
+import { createNode, deviceIds, groupId } from '../../../test/support/meshcentral/records';
+import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
 
 async function startPagedPeer(deviceCount: number, pageSize = 10) {
   const { peer, fleet } = await startPeer();

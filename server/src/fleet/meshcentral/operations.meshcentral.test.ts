@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startMeshCentral, type MeshCentral } from '../../../../dev/meshcentral/startMeshCentral';
-import { observeOperation } from '../../../test/observeOperation';
+import { observeOperation } from '../../../test/support/fleet/observeOperation';
 import type { Fleet } from '../Fleet';
 import type { FleetOperation } from '../operations';
 import { ControlConnection } from './control/ControlConnection';

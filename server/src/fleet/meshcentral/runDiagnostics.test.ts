@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
+import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
 import type { Fleet } from '../Fleet';
 import { meshRights, siteRights } from './records/rights';
 

@@ -1,8 +1,11 @@
 import { expect, test } from 'vitest';
-import { deviceIds } from '../../../test/meshcentral/records';
-import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
-import { createScriptedTerminal, sendConsentStatus } from '../../../test/meshcentral/scriptedTerminal';
-import { observeOperation } from '../../../test/observeOperation';
+import { deviceIds } from '../../../test/support/meshcentral/records';
+import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
+import {
+  createScriptedTerminal,
+  sendConsentStatus,
+} from '../../../test/support/meshcentral/scriptedTerminal';
+import { observeOperation } from '../../../test/support/fleet/observeOperation';
 
 const succeedingTerminal = createScriptedTerminal((process) => process.exit(0));
 const devices = Object.entries(deviceIds);

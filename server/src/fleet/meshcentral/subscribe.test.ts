@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { createNode, deviceIds } from '../../../test/meshcentral/records';
-import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
+import { createNode, deviceIds } from '../../../test/support/meshcentral/records';
+import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
 import type { FleetEvent } from '../Fleet';
 
 async function subscribeToPeer() {

@@ -1,9 +1,12 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { waitForJob } from '../../../test/jobs';
-import { deviceIds } from '../../../test/meshcentral/records';
-import { startPeer } from '../../../test/meshcentral/ScriptedPeer';
-import { createScriptedTerminal, sendConsentStatus } from '../../../test/meshcentral/scriptedTerminal';
-import { startWorkspace } from '../../../test/workspace';
+import { waitForJob } from '../../../test/support/features/jobs';
+import { deviceIds } from '../../../test/support/meshcentral/records';
+import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
+import {
+  createScriptedTerminal,
+  sendConsentStatus,
+} from '../../../test/support/meshcentral/scriptedTerminal';
+import { startWorkspace } from '../../../test/support/workspace';
 
 // The whole server, through its HTTP API, on the connector and the scripted peer.
 

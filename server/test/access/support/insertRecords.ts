@@ -3,9 +3,9 @@ import { buildSearchText } from '@handrail/contract';
 import { sql, type Insertable } from 'kysely';
 import type { Tables } from '../../../src/core/database/database';
 import { createSession } from '../../../src/features/auth/createSession';
-import { insertAlert, insertJob, insertTicket } from '../../records';
-import type { TestAccount } from '../../testAccount';
-import type { TestDevice, Workspace } from '../../workspace';
+import { insertAlert, insertJob, insertTicket } from '../../support/records';
+import type { TestAccount } from '../../support/testAccount';
+import type { TestDevice, Workspace } from '../../support/workspace';
 
 export interface Records {
   owner: TestAccount;

@@ -6,8 +6,8 @@ import {
   type HttpRequest,
   type HttpResponse,
 } from '@handrail/contract';
-import type { TestAccount } from '../../testAccount';
-import type { Workspace } from '../../workspace';
+import type { TestAccount } from '../../support/testAccount';
+import type { Workspace } from '../../support/workspace';
 import { buildInput } from './buildInput';
 import type { Records } from './insertRecords';
 

@@ -1,6 +1,6 @@
 import { afterAll } from 'vitest';
-import { startNtfySink } from '../../ntfySink';
-import { startWorkspace, type WorkspaceOptions } from '../../workspace';
+import { startNtfySink } from '../../support/services/ntfySink';
+import { startWorkspace, type WorkspaceOptions } from '../../support/workspace';
 
 /** A workspace with mail and ntfy for all the tests of a file. It has no background work. */
 export async function startSharedWorkspace(options: WorkspaceOptions = {}) {

@@ -2,9 +2,9 @@ import { EventEmitter, once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { pickInteger, pickItem } from '../../../../dev/fleet/noise';
 import { fullRights } from '../../../src/fleet/meshcentral/records/rights';
-import { createNode, groupId } from '../../meshcentral/records';
-import { ScriptedPeer } from '../../meshcentral/ScriptedPeer';
-import { createScriptedTerminal, type ScriptedProcess } from '../../meshcentral/scriptedTerminal';
+import { createNode, groupId } from '../../support/meshcentral/records';
+import { ScriptedPeer } from '../../support/meshcentral/ScriptedPeer';
+import { createScriptedTerminal, type ScriptedProcess } from '../../support/meshcentral/scriptedTerminal';
 
 /** What a device did, whatever the server saw of it. */
 interface Execution {

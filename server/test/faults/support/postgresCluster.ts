@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { execa, type ResultPromise } from 'execa';
 import { vi } from 'vitest';
-import { getUnprivilegedUser } from '../../unprivilegedUser';
+import { getUnprivilegedUser } from '../../support/services/unprivilegedUser';
 
 /** `immediate` skips the checkpoint, so the next start runs crash recovery. */
 const signalsByShutdownMode = { fast: 'SIGINT', immediate: 'SIGQUIT' } as const;

@@ -6,7 +6,7 @@ import { startMailSink } from '../../../../dev/workspace/mailSink';
 import { connectDatabase } from '../../../src/core/database/database';
 import { getFleetStatus } from '../../../src/features/mirror/fleetStatus';
 import { createLogger } from '../../../src/startup/createLogger';
-import { startDovecot } from '../../dovecot';
+import { startDovecot } from '../../support/services/dovecot';
 import { createPostgresCluster } from './postgresCluster';
 import { RecordingFleet } from './RecordingFleet';
 import { buildServerBundle, ServerProcess } from './ServerProcess';

@@ -3,7 +3,7 @@ import { buildInput } from '../../access/support/buildInput';
 import type { InputField } from '../../access/support/inputFields';
 import type { Records } from '../../access/support/insertRecords';
 import { buildAccountRequest, sendRequest } from '../../access/support/requests';
-import type { Workspace } from '../../workspace';
+import type { Workspace } from '../../support/workspace';
 
 export function locateField({ name, path }: InputField) {
   if (endpoints[name].path.split('/').includes(`:${path}`)) return 'path';

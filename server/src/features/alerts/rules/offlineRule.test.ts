@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
-import { test } from '../../../../test/monitoring';
-import { raiseAlert } from '../../../../test/raiseAlert';
-import { insertJob } from '../../../../test/records';
-import type { TestDevice, Workspace } from '../../../../test/workspace';
+import { test } from '../../../../test/support/features/monitoring';
+import { raiseAlert } from '../../../../test/support/features/raiseAlert';
+import { insertJob } from '../../../../test/support/records';
+import type { TestDevice, Workspace } from '../../../../test/support/workspace';
 
 function insertStartedJob(workspace: Workspace, device: TestDevice, job: Parameters<typeof insertJob>[2]) {
   const startedAt = workspace.clock.getTime();

@@ -1,7 +1,7 @@
 import { defaultThresholds } from '@handrail/contract';
 import { expect } from 'vitest';
-import { test } from '../../../../test/monitoring';
-import { buildDiskHealth, raiseAlert } from '../../../../test/raiseAlert';
+import { test } from '../../../../test/support/features/monitoring';
+import { buildDiskHealth, raiseAlert } from '../../../../test/support/features/raiseAlert';
 import { checkDevice } from '../../readings/checkDevice';
 
 const buildCpuSamples = (...percents: (number | null)[]) => percents.map((cpuPct) => ({ cpuPct }));

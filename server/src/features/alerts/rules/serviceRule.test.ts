@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
-import { test as backgroundTest } from '../../../../test/fixtures';
-import { test } from '../../../../test/monitoring';
-import { raiseAlert } from '../../../../test/raiseAlert';
-import type { TestDevice, Workspace } from '../../../../test/workspace';
+import { test as backgroundTest } from '../../../../test/support/fixtures';
+import { test } from '../../../../test/support/features/monitoring';
+import { raiseAlert } from '../../../../test/support/features/raiseAlert';
+import type { TestDevice, Workspace } from '../../../../test/support/workspace';
 import { enqueueTask } from '../../../core/background/queue';
 
 async function watchStoppedSpooler({ fleet, technician }: Workspace, { id, fleetId }: TestDevice) {

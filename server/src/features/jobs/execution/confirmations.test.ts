@@ -2,9 +2,9 @@ import type { EndpointInput } from '@handrail/contract';
 import { addSeconds } from 'date-fns/addSeconds';
 import { millisecondsInHour } from 'date-fns/constants';
 import { expect, vi } from 'vitest';
-import { test } from '../../../../test/fixtures';
-import { waitForJob } from '../../../../test/jobs';
-import type { Workspace } from '../../../../test/workspace';
+import { test } from '../../../../test/support/fixtures';
+import { waitForJob } from '../../../../test/support/features/jobs';
+import type { Workspace } from '../../../../test/support/workspace';
 
 interface Scenario extends Omit<EndpointInput<'runAction'>, 'id'> {
   deviceName: string;

@@ -2,11 +2,11 @@ import { addHours } from 'date-fns/addHours';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { range } from 'es-toolkit';
 import { expect } from 'vitest';
-import { listSubjects, runDelivery, test } from '../../../../test/deliveryTest';
-import { createWorkspaceTest } from '../../../../test/fixtures';
-import { notifyAccounts } from '../../../../test/notifications';
-import { raiseAlert } from '../../../../test/raiseAlert';
-import type { Workspace } from '../../../../test/workspace';
+import { listSubjects, runDelivery, test } from '../../../../test/support/features/deliveryTest';
+import { createWorkspaceTest } from '../../../../test/support/fixtures';
+import { notifyAccounts } from '../../../../test/support/features/notifications';
+import { raiseAlert } from '../../../../test/support/features/raiseAlert';
+import type { Workspace } from '../../../../test/support/workspace';
 
 const testWithBackgroundWork = createWorkspaceTest({ fleetSize: 11 });
 

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { runDelivery, test } from '../../../../test/deliveryTest';
-import { notifyAccounts, type EventFields } from '../../../../test/notifications';
-import type { Workspace } from '../../../../test/workspace';
+import { runDelivery, test } from '../../../../test/support/features/deliveryTest';
+import { notifyAccounts, type EventFields } from '../../../../test/support/features/notifications';
+import type { Workspace } from '../../../../test/support/workspace';
 
 async function receiveMail(workspace: Workspace, fields?: EventFields) {
   await workspace.technician.updateNotificationSettings({ email: true });

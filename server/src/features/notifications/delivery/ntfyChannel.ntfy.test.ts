@@ -7,9 +7,9 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { findFreePort } from '../../../../../dev/workspace/ports';
-import { runDelivery } from '../../../../test/deliveryTest';
-import { notifyAccounts, type EventFields } from '../../../../test/notifications';
-import { startWorkspace, type Workspace } from '../../../../test/workspace';
+import { runDelivery } from '../../../../test/support/features/deliveryTest';
+import { notifyAccounts, type EventFields } from '../../../../test/support/features/notifications';
+import { startWorkspace, type Workspace } from '../../../../test/support/workspace';
 
 // Needs the `ntfy` server program on PATH.
 

@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { expect } from 'vitest';
-import { runDelivery, test } from '../../../../test/deliveryTest';
-import { notifyAccounts } from '../../../../test/notifications';
-import type { Workspace } from '../../../../test/workspace';
+import { runDelivery, test } from '../../../../test/support/features/deliveryTest';
+import { notifyAccounts } from '../../../../test/support/features/notifications';
+import type { Workspace } from '../../../../test/support/workspace';
 import { deriveTopic } from './ntfyChannel';
 
 async function enableNtfy({ technician }: Workspace) {

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { listSubjects, test } from '../../../../test/deliveryTest';
-import { createWorkspaceTest } from '../../../../test/fixtures';
+import { listSubjects, test } from '../../../../test/support/features/deliveryTest';
+import { createWorkspaceTest } from '../../../../test/support/fixtures';
 
 const testWithoutChannels = createWorkspaceTest({ hasMail: false, hasBackgroundWork: false });
 const quietHours = { start: '22:00', end: '07:00', timeZone: 'Europe/Berlin' };

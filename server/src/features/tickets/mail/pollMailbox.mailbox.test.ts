@@ -1,11 +1,15 @@
 import { subHours } from 'date-fns/subHours';
 import { subYears } from 'date-fns/subYears';
 import { expect } from 'vitest';
-import { getMailEnvironment, getUnreachableFleetEnvironment, runAdmin } from '../../../../test/commandLine';
-import { startDovecot, type Dovecot } from '../../../../test/dovecot';
-import { createWorkspaceTest } from '../../../../test/fixtures';
-import { composeRequesterMail, listThread, replyAndWait } from '../../../../test/tickets';
-import type { Workspace } from '../../../../test/workspace';
+import {
+  getMailEnvironment,
+  getUnreachableFleetEnvironment,
+  runAdmin,
+} from '../../../../test/support/commandLine';
+import { startDovecot, type Dovecot } from '../../../../test/support/services/dovecot';
+import { createWorkspaceTest } from '../../../../test/support/fixtures';
+import { composeRequesterMail, listThread, replyAndWait } from '../../../../test/support/features/tickets';
+import type { Workspace } from '../../../../test/support/workspace';
 import { maxMailBytes } from './limits';
 
 const test = createWorkspaceTest({ fleetSize: 11 }).extend<{ dovecot: Dovecot }>({

@@ -1,5 +1,5 @@
 import { describe, expect } from 'vitest';
-import { createWorkspaceTest } from '../../../../test/fixtures';
+import { createWorkspaceTest } from '../../../../test/support/fixtures';
 import {
   addNorthwindDomain,
   composeRequesterMail,
@@ -8,9 +8,9 @@ import {
   listThread,
   replyAndWait,
   requesterEmail,
-} from '../../../../test/tickets';
-import type { TestAccount } from '../../../../test/testAccount';
-import type { Workspace } from '../../../../test/workspace';
+} from '../../../../test/support/features/tickets';
+import type { TestAccount } from '../../../../test/support/testAccount';
+import type { Workspace } from '../../../../test/support/workspace';
 import { receiveMail } from './receiveMail';
 
 const test = createWorkspaceTest({ fleetSize: 11 });

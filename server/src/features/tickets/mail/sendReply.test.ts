@@ -1,14 +1,14 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { expect } from 'vitest';
-import { createWorkspaceTest } from '../../../../test/fixtures';
+import { createWorkspaceTest } from '../../../../test/support/fixtures';
 import {
   createTestTicket,
   deliverMail,
   listThread,
   replyAndWait,
   requesterEmail,
-} from '../../../../test/tickets';
-import type { Workspace } from '../../../../test/workspace';
+} from '../../../../test/support/features/tickets';
+import type { Workspace } from '../../../../test/support/workspace';
 
 const test = createWorkspaceTest({ fleetSize: 11 });
 const testWithoutMail = createWorkspaceTest({ hasMail: false });

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { afterEach, expect, test, vi } from 'vitest';
-import { deviceIds } from '../../../../test/meshcentral/records';
-import { startPeer, type ScriptedPeer } from '../../../../test/meshcentral/ScriptedPeer';
+import { deviceIds } from '../../../../test/support/meshcentral/records';
+import { startPeer, type ScriptedPeer } from '../../../../test/support/meshcentral/ScriptedPeer';
 
 afterEach(() => void vi.useRealTimers());
 

@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { expect, onTestFinished, test } from 'vitest';
-import { createPowerShellTerminal } from '../../../../test/meshcentral/powerShellTerminal';
-import { deviceIds } from '../../../../test/meshcentral/records';
-import { startPeer } from '../../../../test/meshcentral/ScriptedPeer';
-import { observeOperation } from '../../../../test/observeOperation';
+import { createPowerShellTerminal } from '../../../../test/support/meshcentral/powerShellTerminal';
+import { deviceIds } from '../../../../test/support/meshcentral/records';
+import { startPeer } from '../../../../test/support/meshcentral/ScriptedPeer';
+import { observeOperation } from '../../../../test/support/fleet/observeOperation';
 import type { FleetOperation } from '../../operations';
 import { parseScriptServices } from '../records/services';
 import { diagnoseDiskScripts, diagnoseNetworkScripts } from './diagnostics';

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { isProcessRunning } from '../../../../test/meshcentral/isProcessRunning';
+import { isProcessRunning } from '../../../../test/support/meshcentral/isProcessRunning';
 import { createPosixProtocol } from './posixProtocol';
 
 /** Runs the protocol in a local pseudo-terminal, with `systemShell` in place of /bin/sh. */

@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { isProcessRunning } from '../../../../test/meshcentral/isProcessRunning';
-import { createPowerShellTerminal } from '../../../../test/meshcentral/powerShellTerminal';
-import { deviceIds } from '../../../../test/meshcentral/records';
-import { startPeer } from '../../../../test/meshcentral/ScriptedPeer';
-import { observeOperation } from '../../../../test/observeOperation';
+import { isProcessRunning } from '../../../../test/support/meshcentral/isProcessRunning';
+import { createPowerShellTerminal } from '../../../../test/support/meshcentral/powerShellTerminal';
+import { deviceIds } from '../../../../test/support/meshcentral/records';
+import { startPeer } from '../../../../test/support/meshcentral/ScriptedPeer';
+import { observeOperation } from '../../../../test/support/fleet/observeOperation';
 
 async function startScript(source: string, parameters = {}, terminal = createPowerShellTerminal()) {
   const { peer, fleet } = await startPeer();

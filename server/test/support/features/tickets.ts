@@ -1,9 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import type { EndpointInput } from '@handrail/contract';
 import type { SendMailOptions } from 'nodemailer';
-import { composeMail } from '../../dev/workspace/composeMail';
-import { receiveMail } from '../src/features/tickets/mail/receiveMail';
-import type { Workspace } from './workspace';
+import { composeMail } from '../../../../dev/workspace/composeMail';
+import { receiveMail } from '../../../src/features/tickets/mail/receiveMail';
+import type { Workspace } from '../workspace';
 
 export const requesterEmail = 'dana@northwind.example';
 

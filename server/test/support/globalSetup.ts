@@ -1,8 +1,13 @@
 import { pino } from 'pino';
-import { createDatabase, dropDatabase, generateDatabaseName, runQuery } from '../../dev/workspace/databases';
-import { migrateQueue } from '../src/core/background/queue';
-import { connectDatabase } from '../src/core/database/database';
-import { migrateDatabase } from '../src/core/database/migrate';
+import {
+  createDatabase,
+  dropDatabase,
+  generateDatabaseName,
+  runQuery,
+} from '../../../dev/workspace/databases';
+import { migrateQueue } from '../../src/core/background/queue';
+import { connectDatabase } from '../../src/core/database/database';
+import { migrateDatabase } from '../../src/core/database/migrate';
 
 /** Drops this run's template, and any clone of it that an interrupted test left behind. */
 export async function dropTestDatabases(templateName = process.env.HANDRAIL_TEST_TEMPLATE): Promise<void> {

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { isJobActive, type JobDetail } from '@handrail/contract';
-import type { ApiClient } from '../../dev/workspace/apiClient';
+import type { ApiClient } from '../../../../dev/workspace/apiClient';
 
 /** Polls until `isExpected` holds, by default until the job has finished. The result has all of its output. */
 export async function waitForJob(

@@ -7,9 +7,9 @@ import { pino } from 'pino';
 import { generate } from 'selfsigned';
 import { onTestFinished } from 'vitest';
 import { WebSocketServer, type WebSocket } from 'ws';
-import type { ControlMessage } from '../../src/fleet/meshcentral/control/messages';
-import { createMeshCentralFleet } from '../../src/fleet/meshcentral/createMeshCentralFleet';
-import type { MeshCentralSettings } from '../../src/fleet/meshcentral/MeshCentralSettings';
+import type { ControlMessage } from '../../../src/fleet/meshcentral/control/messages';
+import { createMeshCentralFleet } from '../../../src/fleet/meshcentral/createMeshCentralFleet';
+import type { MeshCentralSettings } from '../../../src/fleet/meshcentral/MeshCentralSettings';
 import { createInitialRecords, type Fields } from './records';
 
 const certificate = generate([{ name: 'commonName', value: 'Scripted peer' }], {

@@ -1,8 +1,8 @@
 import type { Alert, AlertCause, ThresholdLevel } from '@handrail/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { checkDevice } from '../src/features/readings/checkDevice';
-import type { HealthSample } from '../src/fleet/records';
-import type { TestDevice, Workspace } from './workspace';
+import { checkDevice } from '../../../src/features/readings/checkDevice';
+import type { HealthSample } from '../../../src/fleet/records';
+import type { TestDevice, Workspace } from '../workspace';
 
 interface AlertOptions {
   deviceName?: string;

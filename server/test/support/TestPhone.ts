@@ -1,12 +1,12 @@
 import type { RecordKind } from '@handrail/contract';
-import type { Database } from '../../app/src/ports/database';
-import type { CallEndpoint } from '../../app/src/session/ActiveSession';
-import { createStoringCaller } from '../../app/src/workspace/createStoringCaller';
-import { openStore } from '../../app/src/workspace/openStore';
-import type { RecordStore } from '../../app/src/workspace/store/RecordStore';
-import { cleanStore } from '../../app/src/workspace/sync/cleanStore';
-import { syncNextPage } from '../../app/src/workspace/sync/syncNextPage';
-import { createSimulatedPhone } from '../../dev/phone/simulatedPhone';
+import type { Database } from '../../../app/src/ports/database';
+import type { CallEndpoint } from '../../../app/src/session/ActiveSession';
+import { createStoringCaller } from '../../../app/src/workspace/createStoringCaller';
+import { openStore } from '../../../app/src/workspace/openStore';
+import type { RecordStore } from '../../../app/src/workspace/store/RecordStore';
+import { cleanStore } from '../../../app/src/workspace/sync/cleanStore';
+import { syncNextPage } from '../../../app/src/workspace/sync/syncNextPage';
+import { createSimulatedPhone } from '../../../dev/phone/simulatedPhone';
 import type { TestAccount } from './testAccount';
 
 const clock = { getWallTime: Date.now, getMonotonicTime: Date.now };

@@ -1,10 +1,10 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { once } from 'es-toolkit';
-import { generatePassword, type Account } from '../../dev/workspace/accounts';
-import { createApiClient, type ApiClient } from '../../dev/workspace/apiClient';
-import type { RunningServer } from '../../dev/workspace/startServer';
-import { createSession } from '../src/features/auth/createSession';
-import { hashPassword } from '../src/features/auth/passwords';
+import { generatePassword, type Account } from '../../../dev/workspace/accounts';
+import { createApiClient, type ApiClient } from '../../../dev/workspace/apiClient';
+import type { RunningServer } from '../../../dev/workspace/startServer';
+import { createSession } from '../../src/features/auth/createSession';
+import { hashPassword } from '../../src/features/auth/passwords';
 
 /** Shorter than the lifetime of an access token. */
 const sessionRenewalMinutes = 10;

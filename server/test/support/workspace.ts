@@ -1,18 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
-import { createSimulatedFleet, type SimulatedFleet } from '../../dev/fleet/simulatedFleet';
-import { insertAccount, insertRoleAccounts, type AccountOptions } from '../../dev/workspace/accounts';
-import { createDatabase, dropDatabase } from '../../dev/workspace/databases';
-import { startMailSink, type MailSink } from '../../dev/workspace/mailSink';
-import { startServer, type RunningServer } from '../../dev/workspace/startServer';
-import type { DeviceRow } from '../src/core/access/authorize';
-import type { Database } from '../src/core/database/database';
-import type { Clock, Services, WorkspaceSettings } from '../src/core/services';
-import { reconcileFleet } from '../src/features/mirror/reconcileFleet';
-import { refreshFleetUsers } from '../src/features/mirror/refreshFleetUsers';
-import { collectSerialNumbers } from '../src/features/mirror/serialNumbers';
-import type { Fleet } from '../src/fleet/Fleet';
-import { createLogger } from '../src/startup/createLogger';
+import { createSimulatedFleet, type SimulatedFleet } from '../../../dev/fleet/simulatedFleet';
+import { insertAccount, insertRoleAccounts, type AccountOptions } from '../../../dev/workspace/accounts';
+import { createDatabase, dropDatabase } from '../../../dev/workspace/databases';
+import { startMailSink, type MailSink } from '../../../dev/workspace/mailSink';
+import { startServer, type RunningServer } from '../../../dev/workspace/startServer';
+import type { DeviceRow } from '../../src/core/access/authorize';
+import type { Database } from '../../src/core/database/database';
+import type { Clock, Services, WorkspaceSettings } from '../../src/core/services';
+import { reconcileFleet } from '../../src/features/mirror/reconcileFleet';
+import { refreshFleetUsers } from '../../src/features/mirror/refreshFleetUsers';
+import { collectSerialNumbers } from '../../src/features/mirror/serialNumbers';
+import type { Fleet } from '../../src/fleet/Fleet';
+import { createLogger } from '../../src/startup/createLogger';
 import { getPasswordHash, signInTestAccount, type TestAccount } from './testAccount';
 
 export interface WorkspaceOptions<TestFleet extends Fleet = SimulatedFleet> {

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { buildSearchText } from '@handrail/contract';
 import type { Insertable } from 'kysely';
-import type { Tables } from '../src/core/database/database';
+import type { Tables } from '../../src/core/database/database';
 import type { TestDevice, Workspace } from './workspace';
 
 // For tests that need a record with given values, and not the behaviour of the feature that creates it.

@@ -1,8 +1,8 @@
 import {
   createNotifications,
   type NotificationEvent,
-} from '../src/features/notifications/createNotifications';
-import type { Workspace } from './workspace';
+} from '../../../src/features/notifications/createNotifications';
+import type { Workspace } from '../workspace';
 
 export type EventFields = Partial<NotificationEvent> & { deviceName?: string };
 

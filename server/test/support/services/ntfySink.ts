@@ -1,6 +1,6 @@
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { listenOnLoopback } from '../../dev/workspace/ports';
+import { listenOnLoopback } from '../../../../dev/workspace/ports';
 
 interface PublishedMessage {
   topic: string;

@@ -1,9 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import type { HealthSample } from '../src/fleet/records';
-import { checkDevice } from '../src/features/readings/checkDevice';
-import { createWorkspaceTest } from './fixtures';
-import type { TestAccount } from './testAccount';
-import type { TestDevice, Workspace } from './workspace';
+import type { HealthSample } from '../../../src/fleet/records';
+import { checkDevice } from '../../../src/features/readings/checkDevice';
+import { createWorkspaceTest } from '../fixtures';
+import type { TestAccount } from '../testAccount';
+import type { TestDevice, Workspace } from '../workspace';
 
 function createMonitor(workspace: Workspace, device: TestDevice) {
   const { admin, clock, fleet, services } = workspace;

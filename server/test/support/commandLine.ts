@@ -1,9 +1,9 @@
 import { createServer } from 'node:net';
 import { onTestFinished, vi } from 'vitest';
-import { createDatabase, dropDatabase, generateDatabaseName } from '../../dev/workspace/databases';
-import { listenOnLoopback } from '../../dev/workspace/ports';
-import { spawnEntry, type Environment } from '../../dev/workspace/spawnEntry';
-import type { AdminContext } from '../src/admin/context';
+import { createDatabase, dropDatabase, generateDatabaseName } from '../../../dev/workspace/databases';
+import { listenOnLoopback } from '../../../dev/workspace/ports';
+import { spawnEntry, type Environment } from '../../../dev/workspace/spawnEntry';
+import type { AdminContext } from '../../src/admin/context';
 import type { Workspace } from './workspace';
 
 export function runAdmin(environment: Environment, commandArguments: string[], input?: string) {

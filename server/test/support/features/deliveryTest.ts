@@ -1,6 +1,6 @@
 import { test as baseTest } from 'vitest';
-import { startNtfySink, type NtfySink } from './ntfySink';
-import { startWorkspace, type Workspace } from './workspace';
+import { startNtfySink, type NtfySink } from '../services/ntfySink';
+import { startWorkspace, type Workspace } from '../workspace';
 
 /** A workspace with mail and ntfy, which sends only when the test calls `runDelivery`. */
 export const test = baseTest.extend<{ ntfyToken: string; ntfySink: NtfySink; workspace: Workspace }>({

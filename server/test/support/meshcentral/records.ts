@@ -1,4 +1,4 @@
-import { fullRights } from '../../src/fleet/meshcentral/records/rights';
+import { fullRights } from '../../../src/fleet/meshcentral/records/rights';
 
 export type Fields = Record<string, unknown>;
 

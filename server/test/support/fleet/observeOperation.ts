@@ -1,5 +1,5 @@
-import type { Fleet } from '../src/fleet/Fleet';
-import type { FleetOperation } from '../src/fleet/operations';
+import type { Fleet } from '../../../src/fleet/Fleet';
+import type { FleetOperation } from '../../../src/fleet/operations';
 
 export interface ObservedOperation {
   /** The output so far. */

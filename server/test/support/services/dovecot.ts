@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import { execa } from 'execa';
 import { ImapFlow } from 'imapflow';
 import { vi } from 'vitest';
-import { findFreePort, listenOnLoopback } from '../../dev/workspace/ports';
+import { findFreePort, listenOnLoopback } from '../../../../dev/workspace/ports';
 import { getUnprivilegedUser } from './unprivilegedUser';
 
 const host = '127.0.0.1';

@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
-import type { Fleet, FleetEvent } from '../src/fleet/Fleet';
-import type { FleetOperation } from '../src/fleet/operations';
+import type { Fleet, FleetEvent } from '../../../src/fleet/Fleet';
+import type { FleetOperation } from '../../../src/fleet/operations';
 import { observeOperation } from './observeOperation';
 
 interface FleetFixture {

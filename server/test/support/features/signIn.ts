@@ -1,6 +1,6 @@
 import { buildRequest, type EndpointInput } from '@handrail/contract';
-import type { MailSink } from '../../dev/workspace/mailSink';
-import type { TestAccount } from './testAccount';
+import type { MailSink } from '../../../../dev/workspace/mailSink';
+import type { TestAccount } from '../testAccount';
 
 export const unauthenticated = { status: 401, code: 'unauthenticated' };
 
