@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as delay } from 'node:timers/promises';
 import type { FleetOperation } from '../../../server/src/fleet/operations';
 import { buildInventory, getMacAddress } from '../catalog/inventory';
 import { buildProcesses, runawayPid } from '../catalog/processes';
@@ -21,7 +21,9 @@ export function planOperation(
   operation: FleetOperation,
 ): OperationPlan {
   function scheduleChange(stepCount: number, applyChange: () => void): void {
-    setTimeout(() => state.devices.has(device.id) && applyChange(), stepCount * state.stepMs).unref();
+    void delay(stepCount * state.stepMs, undefined, { ref: false }).then(() => {
+      if (state.devices.has(device.id)) applyChange();
+    });
   }
 
   function endRunawayProcess(): void {
