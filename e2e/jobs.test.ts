@@ -133,7 +133,7 @@ test("helpdesk sees that a colleague's command ran, but not its text or output",
 }) => {
   await openNewJob(app, workspace, workspace.helpdesk);
   await expect(app.getText('Succeeded')).toBeVisible();
-  await expect(app.getText(/^Only people who may run commands/)).toBeVisible();
+  await expect(app.getText(/^Only people who may run this/)).toBeVisible();
   await expect(app.getText(/whoami|root|Run again|Add to ticket/)).toHaveCount(0);
 });
 

@@ -12,6 +12,7 @@ import { sql } from 'kysely';
 import type { PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import { createPool, type Database } from '../database/database';
+import { migrationLockName } from '../database/migrate';
 
 const concurrency = 4;
 
@@ -47,7 +48,7 @@ export async function migrateQueue(connection: PoolConfig, logger: Logger): Prom
   const lockHolder = await pgPool.connect();
   try {
     // graphile-worker does not serialize the creation of its schema between processes.
-    await lockHolder.query(`select pg_advisory_lock(hashtext('handrail.migrateQueue'))`);
+    await lockHolder.query('select pg_advisory_lock(hashtext($1))', [migrationLockName]);
     await runMigrations({ pgPool, logger: adaptLogger(logger) });
   } finally {
     lockHolder.release();

@@ -35,9 +35,15 @@ const migrations = Object.fromEntries(
   ]),
 );
 
+/** Also held while the task queue migrates: Migrator inspects every table, and fails when one is renamed meanwhile. */
+export const migrationLockName = 'handrail.migrate';
+
 /** Applies pending migrations in one transaction, under a lock, so several processes can start at once. */
-export async function migrateDatabase(database: Database): Promise<void> {
-  const migrator = new Migrator({ db: database, provider: { getMigrations: async () => migrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+export function migrateDatabase(database: Database): Promise<void> {
+  return database.transaction().execute(async (lockHolder) => {
+    await sql`select pg_advisory_xact_lock(hashtext(${migrationLockName}))`.execute(lockHolder);
+    const migrator = new Migrator({ db: database, provider: { getMigrations: async () => migrations } });
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw error;
+  });
 }
