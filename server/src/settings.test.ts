@@ -1,9 +1,11 @@
-import { readFileSync } from 'node:fs';
-import { parseEnv } from 'node:util';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import dotenv from 'dotenv';
 import fc from 'fast-check';
 import pg from 'pg';
-import { expect, test } from 'vitest';
-import { allSectionNames, readSettings } from './settings';
+import { expect, onTestFinished, test } from 'vitest';
+import { allSectionNames, loadEnvironmentFile, readSettings } from './settings';
 
 const requiredVariables = {
   DATABASE_URL: 'postgres://handrail@localhost/handrail',
@@ -26,7 +28,7 @@ test('by default the server listens on loopback, trusts only a proxy there, and 
 });
 
 test('.env.example lacks only the required variables, and one error names them all', () => {
-  const example = parseEnv(readFileSync(new URL('../../.env.example', import.meta.url), 'utf8'));
+  const example = dotenv.parse(readFileSync(new URL('../../.env.example', import.meta.url), 'utf8'));
 
   for (const name of Object.keys(requiredVariables)) {
     expect(() => readSettings(allSectionNames, { ...example })).toThrow(name);
@@ -123,4 +125,14 @@ test('any value of any variable is accepted, or refused without being repeated',
     }
   });
   fc.assert(property, { seed: 1, numRuns: 1000 });
+});
+
+test('a variable that follows a line of spaces in .env is read', () => {
+  const path = join(tmpdir(), `${crypto.randomUUID()}.env`);
+  writeFileSync(path, 'HANDRAIL_TEST_FIRST=1\n  \nHANDRAIL_TEST_SECOND=2\n');
+  onTestFinished(() => rmSync(path));
+
+  loadEnvironmentFile(path);
+
+  expect(process.env.HANDRAIL_TEST_SECOND).toBe('2');
 });

@@ -1,5 +1,6 @@
 import { X509Certificate } from 'node:crypto';
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
+import dotenv from 'dotenv';
 import { z } from 'zod';
 import { isRemoteDatabase } from './core/database/isRemoteDatabase';
 import { getCredentials, isLoopback } from './core/serverUrls';
@@ -207,9 +208,10 @@ type Settings = { [Name in keyof typeof sections]: z.output<(typeof sections)[Na
 
 export const allSectionNames = Object.keys(sections) as (keyof Settings)[];
 
-/** Adds the variables of `.env` in the working directory to those that the environment does not set. */
-export function loadEnvironmentFile(): void {
-  if (existsSync('.env')) process.loadEnvFile();
+/** Adds the variables of the file at `path`, if it exists, to those that the environment does not set. */
+export function loadEnvironmentFile(path = '.env'): void {
+  // Node 20's process.loadEnvFile drops the variable that follows a line of spaces.
+  dotenv.config({ path, quiet: true });
 }
 
 /** An empty variable counts as unset. Throws one error that names every wrong variable. */
