@@ -1,8 +1,8 @@
-import { ApiError, endpoints, MalformedResponseError } from '@handrail/contract';
+import { endpoints } from '@handrail/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Ports } from '../ports/Ports';
 import type { ActiveSession, CallEndpoint } from '../session/ActiveSession';
-import { UnreachableError } from '../session/errors';
+import { createConnectionTracker } from './createConnectionTracker';
 import { createStoringCaller } from './createStoringCaller';
 import { openStore } from './openStore';
 import { monitorWrites } from './store/monitorWrites';
@@ -25,28 +25,16 @@ export async function openWorkspace(
   const { store, queryClient } = await openStore(database, settings.appVersion);
   status.setState({ sync: await loadSyncState(store) });
 
-  async function trackConnection<Result>(request: Promise<Result>): Promise<Result> {
-    try {
-      const result = await request;
-      status.setState({ connection: 'online' });
-      return result;
-    } catch (error) {
-      if (error instanceof ApiError) status.setState({ connection: 'online' });
-      // A body that is not JSON came from a captive portal or a proxy, not from the workspace server.
-      const isIntercepted = error instanceof MalformedResponseError && error.cause instanceof SyntaxError;
-      if (error instanceof UnreachableError || isIntercepted) {
-        status.setState({ connection: connectivity.isConnected() ? 'unreachable' : 'noNetwork' });
-      }
-      throw error;
-    }
-  }
+  const { trackRequest, reportNetworkLoss } = createConnectionTracker(connectivity, (connection) =>
+    status.setState({ connection }),
+  );
 
   async function refreshProfile(): Promise<void> {
-    await trackConnection(session.refreshProfile()).catch(() => undefined);
+    await trackRequest(session.refreshProfile()).catch(() => undefined);
   }
 
   const callAndStore = createStoringCaller(
-    (name, input, options) => trackConnection(session.callEndpoint(name, input, options)),
+    (name, input, options) => trackRequest(session.callEndpoint(name, input, options)),
     store,
   );
   const synchronize = createSynchronizer(
@@ -88,7 +76,7 @@ export async function openWorkspace(
       }),
       connectivity.subscribe((isConnected) => {
         if (isConnected) void refresh();
-        else status.setState({ connection: 'noNetwork' });
+        else reportNetworkLoss();
       }),
       lifecycle.subscribe((state) => {
         if (state === 'active') void refresh();
