@@ -76,6 +76,20 @@ test('a reopened alert takes over its cause when that returns', async ({ workspa
   expect(await monitor.listAlerts()).toMatchObject([{ id, state: 'open', severity: 'warning' }]);
 });
 
+test('a reopened alert has the severity that its cause has reached meanwhile', async ({
+  workspace,
+  monitor,
+}) => {
+  const { id } = await raiseAlert(workspace, { severity: 'warning' });
+  for (const state of ['acknowledged', 'resolved'] as const) await workspace.admin.updateAlert({ id, state });
+  await monitor.reportHealth(buildDiskHealth(2));
+
+  await workspace.admin.updateAlert({ id, state: 'open' });
+  await monitor.runChecks(15);
+
+  expect((await monitor.listNotifications())[0]).toMatchObject({ targetId: id, severity: 'critical' });
+});
+
 test('a bulk change skips alerts that are stale or in another state', async ({ workspace }) => {
   const { admin } = workspace;
   const current = await raiseAlert(workspace);

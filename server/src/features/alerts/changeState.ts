@@ -2,6 +2,7 @@ import { ApiError, canChangeAlertState, type AlertState, type ParsedInput } from
 import type { Actor } from '../../core/access/Actor';
 import { authorizeDevice } from '../../core/access/authorize';
 import { violatesConstraint, type DatabaseTransaction } from '../../core/database/database';
+import { matchesFilter } from '../../core/database/matchesFilter';
 import { assertVersion } from '../../core/errors';
 import type { Services } from '../../core/services';
 import { recordActivity, type AlertActivity } from './comments';
@@ -40,6 +41,20 @@ async function writeState(
   await recordActivity(transaction, actor, alerts, activitiesByState[state], now);
 }
 
+/** A cause can get worse or better while its alert is resolved. */
+async function refreshSeverity(transaction: DatabaseTransaction, alert: AlertRow): Promise<AlertRow> {
+  const { id, deviceId, cause, subject } = alert;
+  const condition = await transaction
+    .selectFrom('alertConditions')
+    .select('level')
+    .where(matchesFilter({ deviceId, cause, subject }))
+    .executeTakeFirst();
+  const severity = condition?.level;
+  if (!severity || severity === alert.severity) return alert;
+  await transaction.updateTable('alerts').set({ severity }).where('id', '=', id).execute();
+  return { ...alert, severity };
+}
+
 export async function changeAlertState(
   { database, clock }: Services,
   actor: Actor,
@@ -55,7 +70,8 @@ export async function changeAlertState(
       if (state === 'open' && (await authorizeDevice(transaction, actor, alert.deviceId)).removedAt) {
         throw new ApiError(409, 'deviceRemoved', "This device was removed, so its alerts can't be reopened");
       }
-      await writeState(transaction, actor, [alert], state, clock.getTime());
+      const currentAlert = state === 'open' ? await refreshSeverity(transaction, alert) : alert;
+      await writeState(transaction, actor, [currentAlert], state, clock.getTime());
     });
   } catch (error) {
     if (!violatesConstraint(error, 'alerts_one_live_per_cause')) throw error;

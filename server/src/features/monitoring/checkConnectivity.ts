@@ -27,26 +27,17 @@ async function listUnreportedOutages(
     .where('removedAt', 'is', null)
     .where(offlineSince, '<=', subMilliseconds(now, siteOutageGraceMs))
     .where(sql<boolean>`${isWatched} and not (${isInMaintenance(now)} or ${isOutageExpected(now)})`)
+    // A condition that began during maintenance has no level, and so no alert.
     .where(
       sql<boolean>`not exists (
-        select from alert_conditions c where c.device_id = devices.id and c.cause = 'offline'
+        select from alert_conditions c
+        where c.device_id = devices.id and c.cause = 'offline' and c.level is not null
       )`,
     )
     .groupBy('customerId')
     .having(sql`min(${offlineSince})`, '<=', subMilliseconds(now, offlineGraceMs))
     .execute();
   return outages.map(({ deviceIds }) => deviceIds);
-}
-
-/** Devices with an offline condition that are online, or with a CPU or RAM condition that are offline. */
-async function listDevicesWithEndingConditions(database: Database): Promise<string[]> {
-  const conditions = await database
-    .selectFrom('alertConditions')
-    .innerJoin('devices', 'devices.id', 'alertConditions.deviceId')
-    .select('deviceId')
-    .where(sql<boolean>`case when online then cause = 'offline' else cause in ('cpu', 'ram') end`)
-    .execute();
-  return conditions.map(({ deviceId }) => deviceId);
 }
 
 /** When the event of a device's return is lost, it is stored as offline until the next reconcile. */
@@ -64,15 +55,25 @@ async function confirmOffline({ database, fleet }: Services, deviceIds: string[]
   return devices.filter((_device, index) => fleetDevices[index]?.online === false).map(({ id }) => id);
 }
 
+/** Devices with an offline condition that are online, or with a CPU or RAM condition that are offline. */
+async function listDevicesWithEndingConditions(services: Services): Promise<string[]> {
+  const devices = await services.database
+    .selectFrom('alertConditions')
+    .innerJoin('devices', 'devices.id', 'alertConditions.deviceId')
+    .select(['id', 'online'])
+    .where(sql<boolean>`case when online then cause = 'offline' else cause in ('cpu', 'ram') end`)
+    .execute();
+  const onlineIds = devices.filter(({ online }) => online).map(({ id }) => id);
+  const offlineIds = devices.filter(({ online }) => !online).map(({ id }) => id);
+  return [...onlineIds, ...(await confirmOffline(services, offlineIds))];
+}
+
 /** Applies the alert rules to the devices that went offline or came back. */
 export async function checkConnectivity(services: Services): Promise<void> {
   const { database, clock } = services;
   const { reachable, since } = await getFleetStatus(services);
   if (!reachable) return;
   const now = clock.getTime();
-
-  const endingIds = await listDevicesWithEndingConditions(database);
-  await database.transaction().execute((transaction) => evaluateDevices(transaction, endingIds, now));
 
   for (const storedIds of await listUnreportedOutages(database, now, since)) {
     const deviceIds = await confirmOffline(services, storedIds);
@@ -81,4 +82,8 @@ export async function checkConnectivity(services: Services): Promise<void> {
       .transaction()
       .execute((transaction) => evaluateDevices(transaction, deviceIds, now, graceMs));
   }
+
+  // Last, because evaluating a device raises its offline alert, which would separate it from its site's.
+  const endingIds = await listDevicesWithEndingConditions(services);
+  await database.transaction().execute((transaction) => evaluateDevices(transaction, endingIds, now));
 }

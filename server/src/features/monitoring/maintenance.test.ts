@@ -45,3 +45,18 @@ test('a person who may see one device cannot silence its whole customer', async 
     contractor.updateCustomerMaintenance({ id: device.customerId, minutes: 30 }),
   ).rejects.toMatchObject({ status: 403 });
 });
+
+test('a busy server that goes down during maintenance raises its offline alert afterwards', async ({
+  workspace,
+  device,
+  monitor,
+}) => {
+  await workspace.technician.updateDeviceMaintenance({ id: device.id, minutes: 30 });
+  await monitor.reportHealth({ cpuPct: 99 });
+  await monitor.setOnline(false);
+  await monitor.runChecks(10);
+
+  await monitor.runChecks(30);
+
+  expect(await monitor.listAlerts()).toMatchObject([{ cause: 'offline', severity: 'critical' }]);
+});

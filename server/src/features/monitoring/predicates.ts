@@ -14,17 +14,19 @@ export function isInMaintenance(now: Date): RawBuilder<boolean> {
 }
 
 /**
- * Whether the device went offline during a shutdown or reboot job. A shutdown accounts for the whole outage,
- * and a reboot for 30 minutes of it, so that a device which never returns is still reported.
+ * Whether the device went offline during a shutdown or reboot job. A shutdown that it accepted accounts for the
+ * whole outage, and any other such job for 30 minutes, so that a device which never returns is still reported.
  */
 export function isOutageExpected(now: Date): RawBuilder<boolean> {
   return sql`(not devices.online and exists (
     select from jobs j
     where j.device_id = devices.id and j.started_at is not null and coalesce(j.exit_code, 0) = 0
       and devices.online_changed_at <= coalesce(j.finished_at, ${now}) + interval '5 minutes'
-      and (j.action_key = 'shutdown' or (
-        j.action_key = 'reboot' and j.status <> 'succeeded' and j.started_at + interval '30 minutes' > ${now}
-      ))
+      and j.action_key in ('reboot', 'shutdown')
+      and (
+        (j.action_key = 'shutdown' and (j.status = 'succeeded' or j.exit_code = 0))
+        or (j.status <> 'succeeded' and j.started_at + interval '30 minutes' > ${now})
+      )
   ))`;
 }
 

@@ -138,3 +138,26 @@ test.for([
     expect(await monitor.listAlerts()).toHaveLength(1);
   },
 );
+
+test('a busy device whose return was missed raises nothing', async ({ workspace, device, monitor }) => {
+  await monitor.reportHealth({ cpuPct: 99 });
+  await monitor.setOnline(false);
+  workspace.fleet.controls.updateDevice(device.fleetId, { online: true });
+
+  await monitor.runChecks(6);
+
+  expect(await monitor.listAlerts()).toEqual([]);
+});
+
+test('a shutdown that the device never accepted hides an outage for only 30 minutes', async ({
+  workspace,
+  device,
+  monitor,
+}) => {
+  await insertStartedJob(workspace, device, { actionKey: 'shutdown', status: 'cancelled' });
+  await monitor.setOnline(false);
+
+  await monitor.runChecks(30);
+
+  expect(await monitor.listAlerts()).toHaveLength(1);
+});
