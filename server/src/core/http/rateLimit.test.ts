@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { countBy, range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { createWorkspaceTest } from '../../../test/support/fixtures';
@@ -31,4 +33,16 @@ test('a new token for each request meets the limit of the address', async ({ wor
   const responses = await Promise.all(range(35).map((index) => fetchProfile(apiUrl, `token-${index}`)));
 
   expect(countBy(responses, ({ status }) => status)).toEqual({ 401: 30, 429: 5 });
+});
+
+test('a request whose client has already disconnected is no server error', async ({ workspace }) => {
+  const socket = connect(Number(new URL(workspace.apiUrl).port), '127.0.0.1');
+  await once(socket, 'connect');
+
+  // The server shares this thread, so it reads the request only after the reset.
+  socket.write('POST /auth/login HTTP/1.1\r\nHost: localhost\r\n\r\n');
+  socket.resetAndDestroy();
+  await workspace.viewer.getProfile({});
+
+  expect(workspace.logs.join()).not.toContain('Request failed');
 });

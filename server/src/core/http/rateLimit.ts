@@ -32,6 +32,9 @@ export async function registerRateLimit(http: FastifyInstance, requestsPerMinute
   ];
 
   http.addHook('onRequest', async (request) => {
+    // A socket that was reset while its request waited to be read has no address.
+    if (!request.socket.remoteAddress)
+      throw new ApiError(400, 'connectionClosed', 'The connection was closed');
     for (const countRequest of limiters) {
       const usage = await countRequest(request);
       if (!usage.isAllowed && usage.isExceeded)
