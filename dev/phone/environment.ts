@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '../../app/src/ports/environment';
 import type { Ports } from '../../app/src/ports/Ports';
+import type { RegionalSettings } from '../../app/src/ports/region';
 import type { PhoneState, PhoneStore } from './phoneState';
 
 export interface EnvironmentControls {
@@ -14,10 +15,11 @@ export interface EnvironmentControls {
   setClockBack(durationMs: number): void;
   /** Returns the wall clock to the real time. */
   resetClock(): void;
+  setRegionalSettings(settings: RegionalSettings): void;
 }
 
 export function createEnvironment(store: PhoneStore): {
-  ports: Pick<Ports, 'clock' | 'lifecycle' | 'connectivity'>;
+  ports: Pick<Ports, 'clock' | 'region' | 'lifecycle' | 'connectivity'>;
   controls: EnvironmentControls;
 } {
   function subscribeToField<Field extends keyof PhoneState>(
@@ -45,6 +47,7 @@ export function createEnvironment(store: PhoneStore): {
         getWallTime: () => Date.now() + store.getState().wallClockOffsetMs,
         getMonotonicTime: () => performance.now() + store.getState().monotonicClockOffsetMs,
       },
+      region: { getSettings: () => store.getState().regionalSettings },
       lifecycle: {
         getState: () => store.getState().appState,
         subscribe: (listener) => subscribeToField('appState', listener),
@@ -62,6 +65,7 @@ export function createEnvironment(store: PhoneStore): {
       advanceWallClock: (durationMs) => shiftClocks(durationMs, 0),
       setClockBack: (durationMs) => shiftClocks(-durationMs, 0),
       resetClock: () => store.setState({ wallClockOffsetMs: 0 }),
+      setRegionalSettings: (regionalSettings) => store.setState({ regionalSettings }),
     },
   };
 }

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ApiFailureReport } from '../../app/src/ports/crashReporter';
 import type { AppState } from '../../app/src/ports/environment';
 import type { LocalNotification } from '../../app/src/ports/notifications';
+import type { RegionalSettings } from '../../app/src/ports/region';
 import type { SecureItemName } from '../../app/src/ports/security';
 
 export type PhonePlatform = 'ios' | 'android';
@@ -28,6 +29,7 @@ export interface PersistentState {
   isDiskFull: boolean;
   wallClockOffsetMs: number;
   monotonicClockOffsetMs: number;
+  regionalSettings: RegionalSettings;
   notificationPermission: NotificationPermission;
   notifications: readonly LocalNotification[];
   isBackgroundTaskRegistered: boolean;
@@ -67,6 +69,7 @@ export const initialPersistentState: PersistentState = {
   isDiskFull: false,
   wallClockOffsetMs: 0,
   monotonicClockOffsetMs: 0,
+  regionalSettings: { locale: 'en-US', uses24HourClock: false },
   notificationPermission: 'undetermined',
   notifications: [],
   isBackgroundTaskRegistered: false,

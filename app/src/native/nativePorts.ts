@@ -13,6 +13,7 @@ import { lifecycle } from './lifecycle';
 import { createLinks } from './links';
 import { createNotifications } from './notifications';
 import { preferences } from './preferences';
+import { region } from './region';
 import { secureStore } from './secureStore';
 import { toasts } from './toasts';
 
@@ -23,6 +24,7 @@ export function createNativePorts(): Ports {
     crashReporter: createCrashReporter(readSentryDsn()),
     settings: readBuildSettings(),
     clock,
+    region,
     lifecycle,
     connectivity: createConnectivity(),
     http,

@@ -4,6 +4,7 @@ import type { AppLifecycle, BuildSettings, Clock, Connectivity } from './environ
 import type { HttpTransport } from './http';
 import type { Clipboard, Links, Toasts } from './interaction';
 import type { BackgroundTask, LocalNotifications } from './notifications';
+import type { Region } from './region';
 import type { Cryptography, DeviceSecurity, SecureStore } from './security';
 import type { PreferenceStore } from './preferences';
 
@@ -11,6 +12,7 @@ import type { PreferenceStore } from './preferences';
 export interface Ports {
   settings: BuildSettings;
   clock: Clock;
+  region: Region;
   lifecycle: AppLifecycle;
   connectivity: Connectivity;
   http: HttpTransport;

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { usePorts } from '../ports/PortsContext';
-import { formatRelativeTime } from '../ui/format';
+import { useDateFormatter } from '../ui/dateFormatter';
 
 const tickIntervalMs = 30_000;
 
@@ -28,5 +28,6 @@ export function useCurrentTime(): number {
 }
 
 export function useRelativeTime(timestamp: string): string {
+  const { formatRelativeTime } = useDateFormatter();
   return formatRelativeTime(timestamp, useCurrentTime());
 }

@@ -8,6 +8,7 @@ import { SessionContext } from '../session/SessionContext';
 import { SessionManager } from '../session/SessionManager';
 import { darkTheme, lightTheme, ThemeContext } from '../ui/theme';
 import { connectQueryFocus } from '../workspace/connectQueryFocus';
+import { DateFormatterProvider } from './DateFormatterProvider';
 import { ErrorBoundary } from './ErrorBoundary';
 import { PendingTargetProvider } from './pendingTarget';
 import { SessionGate } from './SessionGate';
@@ -27,7 +28,9 @@ export function App({ ports }: { ports: Ports }): ReactElement {
               <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
               <ErrorBoundary crashReporter={ports.crashReporter}>
                 <PendingTargetProvider>
-                  <SessionGate />
+                  <DateFormatterProvider>
+                    <SessionGate />
+                  </DateFormatterProvider>
                 </PendingTargetProvider>
               </ErrorBoundary>
             </SafeAreaProvider>

@@ -9,7 +9,7 @@ import { useLastSyncTime } from '../features/sync/useLastSyncTime';
 import { useCurrentTime } from '../records/currentTime';
 import { saveFailureMessage } from '../session/errors';
 import { Banner } from '../ui/Banner';
-import { formatRelativeTime } from '../ui/format';
+import { useDateFormatter } from '../ui/dateFormatter';
 import { useTheme } from '../ui/theme';
 import { useConnection, useHasStoreFailed } from '../workspace/useWorkspaceStatus';
 import { useWorkspace } from '../workspace/Workspace';
@@ -20,6 +20,7 @@ interface BannersProps {
 }
 
 function useBanners(onExitDemo: () => void): ComponentProps<typeof Banner>[] {
+  const { formatRelativeTime } = useDateFormatter();
   const { refresh } = useWorkspace();
   const connection = useConnection();
   const hasStoreFailed = useHasStoreFailed();

@@ -7,7 +7,8 @@ import {
   type ChartPoint,
   type KnownPoint,
 } from './chartSeries';
-import { formatDay, formatPercent, formatTime } from './format';
+import { useDateFormatter } from './dateFormatter';
+import { formatPercent } from './format';
 import { LineChartPlot, plotHeight, plotPadding, type ChartThreshold } from './LineChartPlot';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -32,6 +33,7 @@ export function LineChart({
   maxGapMs = Infinity,
   thresholds = [],
 }: LineChartProps): ReactElement {
+  const dateFormatter = useDateFormatter();
   const [width, setWidth] = useState(0);
   const [touchedTimeMs, setTouchedTimeMs] = useState<number | null>(null);
   const segments = splitAtGaps(points, maxGapMs);
@@ -50,7 +52,7 @@ export function LineChart({
         <Text style={styles.label}>{label}</Text>
         {touchedPoint && (
           <Text variant="caption">
-            {formatDay(touchedPoint.timeMs)}, {formatTime(touchedPoint.timeMs)}
+            {dateFormatter.formatDay(touchedPoint.timeMs)}, {dateFormatter.formatTime(touchedPoint.timeMs)}
           </Text>
         )}
         {shownPoint ? (
@@ -88,7 +90,7 @@ export function LineChart({
             )}
           </View>
           <Stack direction="row" justify="space-between">
-            {formatTimeTicks(startMs, endMs).map(renderTick)}
+            {formatTimeTicks(startMs, endMs, dateFormatter).map(renderTick)}
           </Stack>
         </Stack>
         <View style={styles.valueAxis}>{[100, 50, 0].map(formatPercent).map(renderTick)}</View>

@@ -1,4 +1,5 @@
 import { findNearestPoint, formatTimeTicks, splitAtGaps } from './chartSeries';
+import { createDateFormatter } from './dateFormatter';
 
 const createPoint = (timeMs: number) => ({ timeMs, value: 50 });
 
@@ -25,6 +26,10 @@ test('findNearestPoint returns the closer neighbour of a time inside a gap', () 
 });
 
 test('the two ends of a 24-hour axis have different labels', () => {
-  const ticks = formatTimeTicks(Date.parse('2025-06-19T11:00:00'), Date.parse('2025-06-20T11:00:00'));
-  expect(ticks).toEqual(['Thu 11 AM', 'Thu 11 PM', 'Fri 11 AM']);
+  const ticks = formatTimeTicks(
+    Date.parse('2025-06-19T11:00:00'),
+    Date.parse('2025-06-20T11:00:00'),
+    createDateFormatter('en-US', true),
+  );
+  expect(ticks).toEqual(['Thu 11:00', 'Thu 23:00', 'Fri 11:00']);
 });

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { format } from 'date-fns/format';
+import type { DateFormatter } from './dateFormatter';
 
 export interface ChartPoint {
   timeMs: number;
@@ -32,13 +32,12 @@ export function findNearestPoint(points: readonly KnownPoint[], timeMs: number):
   return nearest;
 }
 
-function getTickPattern(spanMs: number): string {
-  if (spanMs > 2 * millisecondsInDay) return 'MMM d';
-  return spanMs > millisecondsInDay / 2 ? 'EEE h a' : 'p';
+function getTickFormat(spanMs: number, formatter: DateFormatter): (timeMs: number) => string {
+  if (spanMs > 2 * millisecondsInDay) return formatter.formatDay;
+  return spanMs > millisecondsInDay / 2 ? formatter.formatWeekdayTime : formatter.formatTime;
 }
 
 /** Labels for the start, middle and end of a time axis. */
-export function formatTimeTicks(startMs: number, endMs: number): string[] {
-  const pattern = getTickPattern(endMs - startMs);
-  return [startMs, (startMs + endMs) / 2, endMs].map((timeMs) => format(timeMs, pattern));
+export function formatTimeTicks(startMs: number, endMs: number, formatter: DateFormatter): string[] {
+  return [startMs, (startMs + endMs) / 2, endMs].map(getTickFormat(endMs - startMs, formatter));
 }

@@ -3,42 +3,7 @@ import {
   millisecondsInHour,
   millisecondsInMinute,
   millisecondsInSecond,
-  millisecondsInWeek,
 } from 'date-fns/constants';
-import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
-import { parseISO } from 'date-fns/parseISO';
-
-/** "just now", "5m ago", "3h ago", "6d ago", then "Mar 2". A time after `nowMs` is "just now". */
-export function formatRelativeTime(iso: string, nowMs: number): string {
-  const timeMs = Date.parse(iso);
-  const ageMs = nowMs - timeMs;
-  if (ageMs < millisecondsInMinute) return 'just now';
-  if (ageMs < millisecondsInHour) return `${Math.floor(ageMs / millisecondsInMinute)}m ago`;
-  if (ageMs < millisecondsInDay) return `${Math.floor(ageMs / millisecondsInHour)}h ago`;
-  if (ageMs < millisecondsInWeek) return `${Math.floor(ageMs / millisecondsInDay)}d ago`;
-  return isSameYear(timeMs, nowMs) ? formatDay(timeMs) : formatDate(iso);
-}
-
-/** "Mar 2, 2025, 9:14 AM", in the phone's time zone. */
-export function formatDateTime(iso: string): string {
-  return format(parseISO(iso), 'PP, p');
-}
-
-/** "Mar 2, 2025". An `iso` without a time is the same day in every time zone. */
-export function formatDate(iso: string): string {
-  return format(parseISO(iso), 'PP');
-}
-
-/** "Mar 2" */
-export function formatDay(timeMs: number): string {
-  return format(timeMs, 'MMM d');
-}
-
-/** "9:14 AM" */
-export function formatTime(timeMs: number): string {
-  return format(timeMs, 'p');
-}
 
 const durationUnits = [
   { suffix: 'd', unitMs: millisecondsInDay, modulus: Infinity },

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { formatDateTime } from '../../../app/src/ui/format';
 import { sentMailQuery } from './devRoutes';
 import { MailForm } from './MailForm';
 import { PanelSection } from './PanelSection';
@@ -19,7 +18,7 @@ export function MailSection(): ReactElement {
             <summary className="card">
               <strong>{mail.subject}</strong>
               <span className="muted">To {mail.to}</span>
-              <span className="muted">{formatDateTime(mail.receivedAt)}</span>
+              <span className="muted">{new Date(mail.receivedAt).toLocaleString()}</span>
             </summary>
             <p className="mail-text">{mail.text}</p>
             <MailForm inReplyTo={mail} />

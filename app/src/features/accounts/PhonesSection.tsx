@@ -6,7 +6,7 @@ import { QueryStatus } from '../../records/QueryView';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import { formatDate, formatDateTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { useResponse } from '../../workspace/queries/useResponse';
@@ -14,6 +14,7 @@ import { useConfirmedWrite } from '../../workspace/queries/useConfirmedWrite';
 import { useHasPermission } from '../../workspace/useProfile';
 
 function PhoneRow({ session }: { session: PhoneSession }): ReactElement {
+  const { formatDate, formatDateTime } = useDateFormatter();
   const name = session.phoneName ?? 'Unnamed phone';
   const lastActive = useRelativeTime(session.lastActiveAt);
   const canUpdate = useHasPermission('account.update');

@@ -1,12 +1,13 @@
 import type { Alert } from '@handrail/contract';
 import type { ReactElement } from 'react';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatDateTime } from '../../ui/format';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
 export function AlertComments({ comments }: Pick<Alert, 'comments'>): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   return (
     <Section title="Activity">
       {comments.length === 0 && <EmptyState compact title="No comments yet" />}

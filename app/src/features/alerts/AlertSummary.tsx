@@ -3,7 +3,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { alertStateLabels, severityLabels } from '../../records/labels';
 import { Badge } from '../../ui/Badge';
-import { formatDateTime, formatDuration } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
+import { formatDuration } from '../../ui/format';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { StatusLabel } from '../../ui/StatusLabel';
@@ -12,6 +13,7 @@ import { useHasPermission } from '../../workspace/useProfile';
 import { AlertControls } from './AlertControls';
 
 function ResolutionNotice({ alert, resolvedAt }: { alert: Alert; resolvedAt: string }): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   const resolvedMs = Date.parse(resolvedAt);
   // The server comments on every resolution, at the time of it.
   const comment = alert.comments.find(
@@ -27,6 +29,7 @@ function ResolutionNotice({ alert, resolvedAt }: { alert: Alert; resolvedAt: str
 }
 
 export function AlertSummary({ alert }: { alert: Alert }): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   const canUpdate = useHasPermission('alert.update');
   return (
     <Stack surface padding="lg" gap="md">

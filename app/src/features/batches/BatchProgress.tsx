@@ -1,8 +1,8 @@
 import { isJobActive, type Batch, type JobStatus } from '@handrail/contract';
 import type { ReactElement } from 'react';
 import { jobStatusLabels } from '../../records/labels';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { FilterChips } from '../../ui/FilterChips';
-import { formatDateTime } from '../../ui/format';
 import { Stack } from '../../ui/Stack';
 import { StackedBar } from '../../ui/StackedBar';
 import { Text } from '../../ui/Text';
@@ -17,6 +17,7 @@ interface BatchProgressProps {
 }
 
 export function BatchProgress({ batch, statusFilter, onFilterChange }: BatchProgressProps): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   const { jobs } = batch;
   const segments = segmentOrder.map((status) => ({
     ...jobStatusLabels[status],

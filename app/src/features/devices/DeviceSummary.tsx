@@ -2,13 +2,14 @@ import type { Device } from '@handrail/contract';
 import type { ReactElement } from 'react';
 import { useCurrentTime } from '../../records/currentTime';
 import { deviceStatusLabels } from '../../records/labels';
-import { formatDateTime, formatRelativeTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { StatusLabel } from '../../ui/StatusLabel';
 import { Text } from '../../ui/Text';
 
 export function DeviceSummary({ device }: { device: Device }): ReactElement {
+  const { formatDateTime, formatRelativeTime } = useDateFormatter();
   const nowMs = useCurrentTime();
   const lastSeen =
     device.status === 'offline'

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatDateTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useIsOnline } from '../../workspace/useWorkspaceStatus';
@@ -16,6 +16,7 @@ export function SnapshotNotice({
 }: {
   snapshot: Snapshot<unknown> | undefined;
 }): ReactElement | null {
+  const { formatDateTime } = useDateFormatter();
   const isOnline = useIsOnline();
   if (!snapshot || (snapshot.isLive && isOnline)) return null;
   return (

@@ -1,7 +1,7 @@
 import type { SoftwareItem } from '@handrail/contract';
 import type { ReactElement } from 'react';
 import type { SegmentProps } from '../../records/SegmentProps';
-import { formatDate } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { Row } from '../../ui/Row';
 import { useResponse } from '../../workspace/queries/useResponse';
 import { SnapshotList } from './SnapshotList';
@@ -10,7 +10,8 @@ function getFilterText({ name, version, publisher }: SoftwareItem): string {
   return [name, version, publisher].join(' ');
 }
 
-function renderRow({ name, version, publisher, installedAt }: SoftwareItem): ReactElement {
+function SoftwareRow({ name, version, publisher, installedAt }: SoftwareItem): ReactElement {
+  const { formatDate } = useDateFormatter();
   return (
     <Row
       title={name}
@@ -28,7 +29,7 @@ export function SoftwareList({ device, header }: SegmentProps): ReactElement {
       itemsName="software"
       getFilterText={getFilterText}
       header={header}
-      renderRow={renderRow}
+      renderRow={(item) => <SoftwareRow {...item} />}
     />
   );
 }

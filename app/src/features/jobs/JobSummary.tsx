@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Monitor from 'lucide-react-native/icons/monitor';
 import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
-import { formatDateTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
 import { Sheet } from '../../ui/Sheet';
@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { ValueRow } from '../../ui/ValueRow';
 
 export function JobSummary({ job, detail }: { job: Job; detail?: JobDetail }): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   const { navigate } = useAppNavigation();
   const { batchId } = job;
   const facts = [

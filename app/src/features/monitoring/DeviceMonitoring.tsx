@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { QueryStatus } from '../../records/QueryView';
-import { formatDateTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
 import { Section } from '../../ui/Section';
@@ -16,6 +16,7 @@ import { MaintenanceRow } from './MaintenanceRow';
 import { OfflineWatchRow } from './OfflineWatchRow';
 
 export function DeviceMonitoring({ device }: { device: Device }): ReactElement | null {
+  const { formatDateTime } = useDateFormatter();
   const { id } = device;
   const navigation = useAppNavigation();
   const canWatch = useHasPermission('device.watch');

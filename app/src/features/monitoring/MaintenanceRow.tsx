@@ -2,7 +2,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { listQuietOptions } from '../../records/quietOptions';
 import { Badge } from '../../ui/Badge';
-import { formatDateTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { Row } from '../../ui/Row';
 import { useWrite } from '../../workspace/queries/useWrite';
@@ -15,6 +15,7 @@ interface MaintenanceRowProps {
 }
 
 export function MaintenanceRow({ endpoint, id, maintenanceUntil }: MaintenanceRowProps): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   const canUpdate = useHasPermission('maintenance.update');
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const update = useWrite(endpoint);

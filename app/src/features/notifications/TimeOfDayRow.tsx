@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { formatTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { OptionSheet } from '../../ui/OptionSheet';
 import { ValueRow } from '../../ui/ValueRow';
 
@@ -20,11 +20,6 @@ function listHalfHours(firstHour: number): string[] {
   return hours.flatMap((hour) => [`${hour}:00`, `${hour}:30`]);
 }
 
-function formatTimeOfDay(time: string): string {
-  // Any date will do on which clocks did not change.
-  return formatTime(Date.parse(`2020-01-15T${time}:00`));
-}
-
 export function TimeOfDayRow({
   label,
   value,
@@ -33,7 +28,10 @@ export function TimeOfDayRow({
   disabled,
   onChange,
 }: TimeOfDayRowProps): ReactElement {
+  const { formatTime } = useDateFormatter();
   const [isPicking, setIsPicking] = useState(false);
+  // Any date will do on which clocks did not change.
+  const formatTimeOfDay = (time: string): string => formatTime(`2020-01-15T${time}`);
   return (
     <>
       <ValueRow

@@ -2,7 +2,8 @@ import { computeFreePercent, metrics, type Device, type DeviceHealthReport } fro
 import type { ReactElement } from 'react';
 import { useCurrentTime } from '../../records/currentTime';
 import { QueryStatus } from '../../records/QueryView';
-import { formatBytes, formatDuration, formatRelativeTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
+import { formatBytes, formatDuration } from '../../ui/format';
 import { Section } from '../../ui/Section';
 import { ValueRow } from '../../ui/ValueRow';
 import { useResponse } from '../../workspace/queries/useResponse';
@@ -11,13 +12,17 @@ import { ReadingMeter } from './ReadingMeter';
 
 const pollIntervalMs = 15_000;
 
-function describeAge({ sampledAt, isCurrent, device }: DeviceHealthReport, nowMs: number): string {
+function describeAge(
+  { sampledAt, isCurrent, device }: DeviceHealthReport,
+  formatAge: (iso: string) => string,
+): string {
   if (!sampledAt) return "This device hasn't given a reading yet.";
-  const age = `Measured ${formatRelativeTime(sampledAt, nowMs)}.`;
+  const age = `Measured ${formatAge(sampledAt)}.`;
   return isCurrent || device.status === 'offline' ? age : `${age} The device isn't answering now.`;
 }
 
 export function DeviceHealth({ device }: { device: Device }): ReactElement {
+  const { formatRelativeTime } = useDateFormatter();
   const nowMs = useCurrentTime();
   const query = useResponse(
     'getDeviceHealth',
@@ -30,7 +35,10 @@ export function DeviceHealth({ device }: { device: Device }): ReactElement {
 
   return (
     <>
-      <Section title="Readings" footer={health && describeAge(health, nowMs)}>
+      <Section
+        title="Readings"
+        footer={health && describeAge(health, (iso) => formatRelativeTime(iso, nowMs))}
+      >
         {query.error && <QueryStatus query={{ ...query, data: device }} compact />}
         <ReadingMeter label="CPU" metric="cpu" percent={cpuPct} thresholds={thresholds} />
         <ReadingMeter label="RAM" metric="ram" percent={ramPct} thresholds={thresholds} />

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { useCurrentTime } from '../../records/currentTime';
 import { DeviceRow } from '../../records/DeviceRow';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { EmptyState } from '../../ui/EmptyState';
-import { formatRelativeTime } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
@@ -18,6 +18,7 @@ import { GuidanceCard } from './GuidanceCard';
 import { useConnectFlow } from './useConnectFlow';
 
 export function RecentConnections(): ReactElement {
+  const { formatRelativeTime } = useDateFormatter();
   const navigation = useAppNavigation();
   const connection = useConnection();
   const nowMs = useCurrentTime();

@@ -3,13 +3,14 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactElement } from 'react';
 import { ticketPriorityLabels, ticketStatusLabels } from '../../records/labels';
 import { Badge } from '../../ui/Badge';
-import { formatDateTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useHasPermission } from '../../workspace/useProfile';
 import { TicketControls } from './TicketControls';
 
 export function TicketSummary({ ticket }: { ticket: Ticket }): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   const canUpdate = useHasPermission('ticket.update');
   const priority = ticketPriorityLabels[ticket.priority];
   return (

@@ -9,7 +9,7 @@ import { useAppNavigation, type ScreenProps } from '../../navigation/routes';
 import { alertStateLabels, jobStatusLabels, severityLabels, ticketStatusLabels } from '../../records/labels';
 import { OwnerCaption } from '../../records/OwnerCaption';
 import { RecordList } from '../../records/RecordList';
-import { formatDateTime } from '../../ui/format';
+import { useDateFormatter } from '../../ui/dateFormatter';
 import type { IconComponent } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -32,6 +32,7 @@ const presentations: Record<TimelineEntry['kind'], EntryPresentation> = {
 };
 
 function TimelineRow({ entry }: { entry: TimelineEntry }): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   const navigation = useAppNavigation();
   const { icon, route, statusLabels } = presentations[entry.kind];
   const status = statusLabels?.[entry.status ?? ''] ?? statusLabels?.unknown;

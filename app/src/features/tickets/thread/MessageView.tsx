@@ -4,7 +4,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge } from '../../../ui/Badge';
-import { formatDateTime } from '../../../ui/format';
+import { useDateFormatter } from '../../../ui/dateFormatter';
 import { Icon } from '../../../ui/Icon';
 import { Stack } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
@@ -19,6 +19,7 @@ const badgesByKind: Partial<Record<TicketMessage['kind'], ComponentProps<typeof 
 };
 
 function MessageHeader({ message }: { message: TicketMessage }): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   const { kind, authorName, email, createdAt } = message;
   const badge = badgesByKind[kind];
   // A sender chooses their own display name, so the address is shown beside it.
@@ -35,6 +36,7 @@ function MessageHeader({ message }: { message: TicketMessage }): ReactElement {
 }
 
 export function MessageView({ ticketId, message }: MessageProps): ReactElement {
+  const { formatDateTime } = useDateFormatter();
   const { colors, tones } = useTheme();
   const { kind, body, quotedText, jobOutput } = message;
   if (kind === 'event') {
