@@ -1,5 +1,5 @@
 import type { Customer } from '@handrail/contract';
-import Building from 'lucide-react-native/icons/building';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import { memo, type ReactElement } from 'react';
 import { useAppNavigation } from '../navigation/routes';
 import { Row, type RowProps } from '../ui/Row';
@@ -14,7 +14,7 @@ export const CustomerRow = memo(function CustomerRow({
   const worstStatus = (['critical', 'warning'] as const).find((status) => customer.deviceCounts[status] > 0);
   return (
     <Row
-      icon={Building}
+      icon={Briefcase}
       title={customer.name}
       subtitle={formatCount(customer.deviceCount, 'device')}
       trailing={

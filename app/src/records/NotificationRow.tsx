@@ -1,6 +1,6 @@
 import { targetSchema, type Notification } from '@handrail/contract';
 import Bell from 'lucide-react-native/icons/bell';
-import Building from 'lucide-react-native/icons/building';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Layers from 'lucide-react-native/icons/layers';
 import Monitor from 'lucide-react-native/icons/monitor';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
@@ -22,7 +22,7 @@ const iconsByTargetType: Record<Notification['targetType'], IconComponent> = {
   ticket: Ticket,
   job: SquareTerminal,
   batch: Layers,
-  customer: Building,
+  customer: Briefcase,
   workspace: Bell,
   unknown: Bell,
 };

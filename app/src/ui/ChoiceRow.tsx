@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
-import { RowContent, type RowContentProps } from './RowContent';
-import { spacing, useTheme } from './theme';
+import { RowContent, rowStyle, type RowContentProps } from './RowContent';
+import { useTheme } from './theme';
 
 interface ChoiceRowProps extends Pick<
   RowContentProps,
@@ -25,18 +25,14 @@ export function ChoiceRow({ checked, onPress, disabled, ...contentProps }: Choic
       aria-checked={checked}
       disabled={disabled}
       onPress={onPress}
-      style={({ pressed }) => [styles.row, { backgroundColor: pressed ? colors.fill : colors.surface }]}
+      style={({ pressed }) => [rowStyle, { backgroundColor: pressed ? colors.fill : colors.surface }]}
     >
-      <View style={styles.content}>
-        <RowContent {...contentProps} disabled={disabled} maxLines={0} />
-      </View>
+      <RowContent {...contentProps} disabled={disabled} maxLines={0} />
       <View style={styles.check}>{checked && <Icon icon={Check} tone="accent" size={checkSize} />}</View>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  content: { flex: 1 },
-  check: { width: checkSize, marginEnd: spacing.lg },
+  check: { width: checkSize },
 });

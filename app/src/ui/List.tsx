@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
-import { ContentColumn } from './ContentColumn';
+import { ActivityIndicator, View } from 'react-native';
 import { ListCell } from './ListCell';
 import { Separator } from './Separator';
 import { Stack } from './Stack';
@@ -29,7 +28,13 @@ export interface ListProps<Item> {
 // FlashList's default anchors the first visible row, which hides rows inserted at the top of the list.
 const scrollAnchoring = { disabled: true };
 
-/** A virtualized list that fills its parent, usually `<Screen scroll={false}>`. */
+// About a screenful. By default FlashList mounts the first rows two at a time, with a layout pass for each pair.
+const initialBatch = { initialDrawBatchSize: 16 };
+
+/** FlashList's default on phones, which it would double in a browser. */
+const drawDistance = 250;
+
+/** A virtualized list that fills a `<Screen scroll={false}>`. */
 export function List<Item>({
   items,
   getKey,
@@ -49,15 +54,15 @@ export function List<Item>({
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (
-        <ContentColumn>
+        <>
           <Separator inset={index > 0} />
           {renderRow(item, index)}
-        </ContentColumn>
+        </>
       )}
       CellRendererComponent={ListCell}
-      ListHeaderComponent={<ContentColumn>{header}</ContentColumn>}
+      ListHeaderComponent={<>{header}</>}
       ListFooterComponent={
-        <ContentColumn style={{ paddingBottom: bottomInset + spacing.xl }}>
+        <View style={{ paddingBottom: bottomInset + spacing.xl }}>
           {items.length > 0 ? <Separator /> : empty}
           {loadingMore && (
             <Stack padding="lg">
@@ -65,12 +70,14 @@ export function List<Item>({
             </Stack>
           )}
           {footer}
-        </ContentColumn>
+        </View>
       }
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={scrollAnchoring}
+      overrideProps={initialBatch}
+      drawDistance={drawDistance}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

@@ -1,6 +1,6 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { RowContent, type RowContentProps } from './RowContent';
+import { RowContent, rowStyle, type RowContentProps } from './RowContent';
 import { SwipeActionContext } from './SwipeActionContext';
 import { spacing, useTheme } from './theme';
 
@@ -15,35 +15,41 @@ export function Row({ onPress, onLongPress, disabled, control, ...contentProps }
   const { colors, tones } = useTheme();
   const swipeAction = use(SwipeActionContext);
   const { selected } = contentProps;
+  const backgroundColor = selected ? tones.accent.tint : colors.surface;
+  const bodyStyle = [rowStyle, control ? styles.besideControl : { backgroundColor }];
+
+  const body =
+    onPress || onLongPress ? (
+      <Pressable
+        role={selected === undefined ? 'button' : 'checkbox'}
+        aria-checked={selected}
+        accessibilityActions={
+          swipeAction ? [{ name: swipeAction.label, label: swipeAction.label }] : undefined
+        }
+        onAccessibilityAction={() => swipeAction?.onAction()}
+        disabled={disabled || swipeAction?.isSwiping}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={({ pressed }) => [bodyStyle, pressed && { backgroundColor: colors.fill }]}
+      >
+        <RowContent {...contentProps} disabled={disabled} />
+      </Pressable>
+    ) : (
+      <View accessible style={bodyStyle}>
+        <RowContent {...contentProps} />
+      </View>
+    );
+
+  if (!control) return body;
   return (
-    <View style={[styles.row, { backgroundColor: selected ? tones.accent.tint : colors.surface }]}>
-      {onPress || onLongPress ? (
-        <Pressable
-          role={selected === undefined ? 'button' : 'checkbox'}
-          aria-checked={selected}
-          accessibilityActions={
-            swipeAction ? [{ name: swipeAction.label, label: swipeAction.label }] : undefined
-          }
-          onAccessibilityAction={() => swipeAction?.onAction()}
-          disabled={disabled || swipeAction?.isSwiping}
-          onPress={onPress}
-          onLongPress={onLongPress}
-          style={({ pressed }) => [styles.body, pressed && { backgroundColor: colors.fill }]}
-        >
-          <RowContent {...contentProps} disabled={disabled} />
-        </Pressable>
-      ) : (
-        <View accessible style={styles.body}>
-          <RowContent {...contentProps} />
-        </View>
-      )}
-      {control ? <View style={styles.control}>{control}</View> : null}
+    <View style={[styles.withControl, { backgroundColor }]}>
+      {body}
+      {control}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  body: { flex: 1 },
-  control: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
+  withControl: { flexDirection: 'row', alignItems: 'center', paddingEnd: spacing.sm },
+  besideControl: { flex: 1 },
 });

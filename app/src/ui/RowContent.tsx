@@ -29,6 +29,18 @@ export interface RowContentProps {
   maxLines?: number;
 }
 
+export const { rowStyle } = StyleSheet.create({
+  rowStyle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+});
+
+/** The children of a view that has `rowStyle`. */
 export function RowContent({
   title,
   subtitle,
@@ -56,7 +68,7 @@ export function RowContent({
     );
 
   return (
-    <View style={styles.content}>
+    <>
       {unread !== undefined && (
         <View style={styles.unread}>{unread && <Dot tone="accent" label="Unread" />}</View>
       )}
@@ -96,19 +108,11 @@ export function RowContent({
           <Icon icon={ChevronRight} color={colors.outline} size={18} />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.row,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 10,
-  },
   unread: { width: spacing.sm, marginHorizontal: -spacing.xs },
   text: { flex: 1 },
   disabled: { opacity: opacities.disabled },

@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, useTheme } from './theme';
 
 interface SeparatorProps {
-  /** Starts at the screen margin, as between two rows. */
+  /** Starts at the screen margin, as between two rows. The parent has the surface colour. */
   inset?: boolean;
 }
 
 export function Separator({ inset }: SeparatorProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <View style={{ backgroundColor: colors.surface, paddingStart: inset ? spacing.lg : 0 }}>
-      <View style={{ backgroundColor: colors.separator, height: StyleSheet.hairlineWidth }} />
-    </View>
-  );
+  return <View style={[styles.line, inset && styles.inset, { backgroundColor: colors.separator }]} />;
 }
+
+const styles = StyleSheet.create({
+  line: { height: StyleSheet.hairlineWidth },
+  inset: { marginStart: spacing.lg },
+});

@@ -1,4 +1,4 @@
-import Building from 'lucide-react-native/icons/building';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactElement } from 'react';
 import { CustomerRow } from '../../records/CustomerRow';
 import { RecordList } from '../../records/RecordList';
@@ -10,7 +10,7 @@ export function CustomersScreen(): ReactElement {
     <Screen scroll={false}>
       <RecordList
         query={useRecords('customer', {})}
-        empty={{ icon: Building, title: 'No customers', text: 'Ask an admin for access to a device group.' }}
+        empty={{ icon: Briefcase, title: 'No customers', text: 'Ask an admin for access to a device group.' }}
         renderRow={(customer) => <CustomerRow customer={customer} />}
       />
     </Screen>

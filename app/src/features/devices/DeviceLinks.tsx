@@ -1,6 +1,6 @@
 import type { Device } from '@handrail/contract';
 import Activity from 'lucide-react-native/icons/activity';
-import Building from 'lucide-react-native/icons/building';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Clock from 'lucide-react-native/icons/clock';
 import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactElement } from 'react';
@@ -29,7 +29,7 @@ export function DeviceLinks({ device }: { device: Device }): ReactElement {
       <Row chevron icon={Clock} title="Timeline" onPress={() => push('Timeline', { deviceId })} />
       <Row
         chevron
-        icon={Building}
+        icon={Briefcase}
         title={device.customerName}
         onPress={() => push('Customer', { id: customerId })}
       />

@@ -1,4 +1,4 @@
-import Building from 'lucide-react-native/icons/building';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import type { ReactElement } from 'react';
 import { CustomerRow } from '../../records/CustomerRow';
 import { RecordList } from '../../records/RecordList';
@@ -10,7 +10,7 @@ export function CustomerRankingScreen(): ReactElement {
     <Screen scroll={false}>
       <RecordList
         query={usePagedResponse('listRankedCustomers', {})}
-        empty={{ icon: Building, title: 'No customer has devices' }}
+        empty={{ icon: Briefcase, title: 'No customer has devices' }}
         renderRow={(customer) => <CustomerRow customer={customer} />}
       />
     </Screen>

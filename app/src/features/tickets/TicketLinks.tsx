@@ -1,6 +1,6 @@
 import type { Ticket } from '@handrail/contract';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import Building from 'lucide-react-native/icons/building';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Monitor from 'lucide-react-native/icons/monitor';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -49,7 +49,7 @@ export function TicketLinks({ ticket }: { ticket: Ticket }): ReactElement {
       />
       <Row
         chevron={!canMove}
-        icon={Building}
+        icon={Briefcase}
         title={ticket.customerName}
         onPress={() => push('Customer', { id: customerId })}
         control={

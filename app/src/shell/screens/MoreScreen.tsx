@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Building from 'lucide-react-native/icons/building';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import FileCode from 'lucide-react-native/icons/file-code';
 import Lock from 'lucide-react-native/icons/lock';
@@ -34,7 +34,7 @@ export function MoreScreen(): ReactElement {
       </Section>
       <Section title="Fleet">
         <Row chevron icon={Monitor} title="Devices" onPress={() => navigate('Devices', {})} />
-        <Row chevron icon={Building} title="Customers" onPress={() => navigate('Customers')} />
+        <Row chevron icon={Briefcase} title="Customers" onPress={() => navigate('Customers')} />
         {(canRunScripts || isDemo) && (
           <Row chevron icon={FileCode} title="Scripts" onPress={() => navigate('Scripts')} />
         )}
