@@ -27,7 +27,12 @@ export function ConfirmBatchSheet({
 }: ConfirmBatchSheetProps): ReactElement {
   const { callEndpoint } = useWorkspace();
   const isOnline = useIsOnline();
-  const write = useWrite('createBatch', { showsErrorInline: true, onSuccess: onStarted });
+  const write = useWrite('createBatch', {
+    // After an unanswered run, the preview of the same selection skips the devices that are still busy with it.
+    intent: { ...action.input, deviceIds: [...deviceIds].sort() },
+    showsErrorInline: true,
+    onSuccess: onStarted,
+  });
   const previewInput = { ...action.input, deviceIds: [...deviceIds] };
   const preview = useQuery({
     queryKey: ['server', 'previewBatch', previewInput],

@@ -4,17 +4,17 @@ import { useEffect, useRef } from 'react';
 import { usePorts } from '../../ports/PortsContext';
 import { SessionClosedError } from '../../session/errors';
 import { describeError } from '../describeError';
-import { registerDraftAttempt, type CreateAttempt } from '../drafts';
+import { sendCreateRequest, type CreateOptions, type CreateResult } from '../sendCreateRequest';
 import { useIsOnline } from '../useWorkspaceStatus';
 import { useWorkspace } from '../Workspace';
 
-export interface WriteOptions<Name extends EndpointName> {
+const repeatMessage = 'Counted as one with your earlier try';
+
+export interface WriteOptions<Name extends EndpointName> extends CreateOptions {
   /** Shown as a toast. */
   successMessage?: string;
   /** Set when the screen shows `errorMessage` itself. Otherwise, or once unmounted, a failure is a toast. */
   showsErrorInline?: boolean;
-  /** The draft that the input comes from. The idempotency key is stored with it, and lasts as long. */
-  draftKey?: string;
   onSuccess?: (response: EndpointResponse<Name>, input: EndpointInput<Name>) => unknown;
   onError?: (error: Error) => void;
 }
@@ -35,35 +35,24 @@ export function useWrite<Name extends EndpointName>(
   options: WriteOptions<Name> = {},
 ): Write<Name> {
   const { callEndpoint, queryClient, store } = useWorkspace();
-  const { cryptography, toasts } = usePorts();
+  const { clock, cryptography, toasts } = usePorts();
   const inputsInFlight = useRef(new Set<string>());
-  const lastAttempt = useRef<CreateAttempt>(null);
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
     return () => void (isMounted.current = false);
   }, []);
 
-  /** The server may have acted on any earlier attempt with this input, so its key is reused until one succeeds. */
-  async function getIdempotencyKey(inputJson: string): Promise<string> {
-    const attempt =
-      lastAttempt.current?.inputJson === inputJson
-        ? lastAttempt.current
-        : { inputJson, idempotencyKey: await cryptography.generateRandomHex(16) };
-    lastAttempt.current = options.draftKey
-      ? await registerDraftAttempt(store, options.draftKey, attempt).catch(() => attempt)
-      : attempt;
-    return lastAttempt.current.idempotencyKey;
-  }
-
   const mutation = useMutation({
-    async mutationFn(input: EndpointInput<Name>) {
-      if (!('creates' in endpoints[name])) return callEndpoint(name, input);
-      return callEndpoint(name, input, { idempotencyKey: await getIdempotencyKey(JSON.stringify(input)) });
+    async mutationFn(input: EndpointInput<Name>): Promise<CreateResult<Name>> {
+      return 'creates' in endpoints[name]
+        ? sendCreateRequest({ store, callEndpoint, clock, cryptography }, name, input, options)
+        : { response: await callEndpoint(name, input), isRepeat: false };
     },
-    async onSuccess(response, input) {
-      lastAttempt.current = null;
-      if (options.successMessage) toasts.showSuccess(options.successMessage);
+    async onSuccess({ response, isRepeat }, input) {
+      // A person who meant to run something a second time must learn that it ran once.
+      const message = isRepeat && !options.draftKey ? repeatMessage : options.successMessage;
+      if (message) toasts.showSuccess(message);
       await options.onSuccess?.(response, input);
     },
     onError(error) {

@@ -1,4 +1,5 @@
 import { isSortedByName, recordKinds, type RecordKind, type RecordsByKind } from '@handrail/contract';
+import { createStore } from 'zustand/vanilla';
 import type { Database, SqlStatement } from '../../ports/database';
 import {
   buildPruneStatements,
@@ -30,6 +31,8 @@ interface StoreListener {
 
 /** The phone's copy of the server's records and responses, and the values that only the phone has. */
 export class RecordStore {
+  /** Every local value read or written so far. A write shows here at once, and also when the disk is full. */
+  readonly localValues = createStore<Record<string, unknown>>(() => ({}));
   private removalSequence = 0;
   private pruneSequence: number;
 
@@ -108,6 +111,12 @@ export class RecordStore {
   async deleteRecords(references: readonly RecordReference[]): Promise<void> {
     if (references.length === 0) return;
     this.removalSequence = this.takeSequence();
+    for (const key of Object.keys(this.localValues.getState())) {
+      const owner = parseDraftOwner(key);
+      if (owner && references.some(({ kind, id }) => kind === owner.kind && id === owner.id)) {
+        this.localValues.setState({ [key]: null });
+      }
+    }
     await this.database.executeBatch(buildRecordDeletions(references));
     await this.notifyRemoval();
   }
@@ -172,12 +181,18 @@ export class RecordStore {
     await this.listener.onChange('response', path);
   }
 
-  getLocalValue(key: string): Promise<unknown> {
-    return this.selectValue({ sql: 'select json from local_values where key = ?', parameters: [key] });
+  async getLocalValue(key: string): Promise<unknown> {
+    const value = await this.selectValue({
+      sql: 'select json from local_values where key = ?',
+      parameters: [key],
+    });
+    this.localValues.setState((values) => ({ [key]: value, ...values }));
+    return this.localValues.getState()[key];
   }
 
   /** Null deletes the value. */
   async saveLocalValue(key: string, value: unknown): Promise<void> {
+    this.localValues.setState({ [key]: value });
     await this.database.executeBatch([
       value === null
         ? { sql: 'delete from local_values where key = ?', parameters: [key] }
@@ -194,7 +209,7 @@ export class RecordStore {
     return rows.flatMap(({ key }) => parseDraftOwner(key) ?? []);
   }
 
-  /** Deletes the oldest history and responses, but no record that was saved since the previous call. */
+  /** Deletes the oldest history, responses and attempts, but no record that was saved since the previous call. */
   async pruneOldData(): Promise<void> {
     const maxSequence = this.pruneSequence;
     this.pruneSequence = this.lastSequence;

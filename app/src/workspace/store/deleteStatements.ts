@@ -63,5 +63,9 @@ export function buildPruneStatements(maxSequence: number): SqlStatement[] {
       ) where row_count > ? or byte_count > ?)`,
     parameters: [maxResponseCount, maxResponseBytes],
   };
-  return [...historyDeletions, responseDeletion];
+  // These are written by `sendCreateRequest`, which ignores them long before this.
+  const attemptDeletion = {
+    sql: `delete from local_values where key like 'attempt:%' and json ->> 'sentAt' < unixepoch('now', '-1 day') * 1000`,
+  };
+  return [...historyDeletions, responseDeletion, attemptDeletion];
 }
