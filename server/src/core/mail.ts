@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError } from '@handrail/contract';
 import type { Mailer, Services } from './services';
 
@@ -18,6 +19,15 @@ function reportMailFailure({ logger }: MailServices, cause: unknown): never {
   throw Object.assign(error, { cause });
 }
 
+export function buildMailId(localPart: string, fromAddress: string): string {
+  return `<${localPart}${fromAddress.slice(fromAddress.lastIndexOf('@'))}>`;
+}
+
+/** Whether `mailId` has the form that `sendAutomaticMail` gives a Message-ID. */
+export function isAutomaticMailId(mailId: string): boolean {
+  return mailId.startsWith('<handrail.automatic.');
+}
+
 /** Mails a code or a notification to an account. It bypasses the queue, so that no code is stored. */
 export async function sendAutomaticMail(
   services: MailServices,
@@ -28,6 +38,7 @@ export async function sendAutomaticMail(
     .sendMail({
       ...message,
       from: { name: 'Handrail', address: fromAddress },
+      messageId: buildMailId(`handrail.automatic.${randomUUID()}`, fromAddress),
       // A reply to the support mailbox would quote the message into a ticket.
       replyTo: message.to,
       headers: { 'Auto-Submitted': 'auto-generated', 'X-Auto-Response-Suppress': 'All' },

@@ -73,6 +73,11 @@ export async function sendCode(
   };
 }
 
+/** Removes the code from each message of `sendCode` that `text` quotes, because it could open the account. */
+export function redactCodes(text: string): string {
+  return text.replace(/\w{4}-\w{4}(?=[\s>]{1,50}The code works once)/g, '[removed]');
+}
+
 /** Replaces the account's earlier code of the same purpose. */
 export async function saveCode(database: Database, row: CodeRow): Promise<void> {
   await database

@@ -1,6 +1,8 @@
 import type { ParsedMail } from 'mailparser';
+import { isAutomaticMailId } from '../../../core/mail';
 import { cleanLine } from '../cleanText';
 import { maxDeliveryErrorLength, maxSourceTextLength } from './limits';
+import { isReplyMailId } from './replyMailIds';
 
 export type MailOrigin =
   /** `program`: sent unprompted by software, such as a backup report. `receipt`: a read or delay notice. */
@@ -31,7 +33,7 @@ function classifyReport(mail: ParsedMail): MailOrigin {
 }
 
 /** Reads the headers of RFC 3834 and RFC 3464, and the older ones that mail servers still send. */
-export function classifyMail(mail: ParsedMail): MailOrigin {
+export function classifyMail(mail: ParsedMail, references: string[]): MailOrigin {
   const contentType = getHeader(mail, 'content-type');
   if (contentType.includes('disposition-notification')) return { type: 'receipt' };
   const isFromMailServer = /(^|<)mailer-daemon\b/.test(getHeader(mail, 'from'));
@@ -45,12 +47,18 @@ export function classifyMail(mail: ParsedMail): MailOrigin {
   if (autoSubmitted.startsWith('auto-replied') || precedence === 'auto_reply' || hasAutoReplyHeader) {
     return { type: 'autoReply' };
   }
-  if (
-    autoSubmitted.startsWith('auto-') ||
-    getHeader(mail, 'return-path') === '<>' ||
-    /^(bulk|junk)/.test(precedence)
-  ) {
-    return { type: mail.inReplyTo || mail.references ? 'autoReply' : 'program' };
+  // Exchange marks a person's mail as auto-generated when a mailbox rule redirects it.
+  const isGenerated = autoSubmitted.startsWith('auto-') && !getHeader(mail, 'resent-from');
+  if (isGenerated || getHeader(mail, 'return-path') === '<>' || /^(bulk|junk)/.test(precedence)) {
+    const answersOwnMail = references.some((id) => isReplyMailId(id) || isAutomaticMailId(id));
+    return { type: answersOwnMail ? 'autoReply' : 'program' };
   }
   return { type: 'person' };
+}
+
+/** Reads the mail server's verdict (RFC 8601). A sender can add this header too, so only a failure counts. */
+export function hasFailedDmarc({ headerLines }: ParsedMail): boolean {
+  return headerLines.some(
+    ({ key, line }) => key === 'authentication-results' && /\bdmarc=fail\b/i.test(line),
+  );
 }

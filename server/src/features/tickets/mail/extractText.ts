@@ -1,5 +1,6 @@
 import { compile } from 'html-to-text';
 import type { ParsedMail } from 'mailparser';
+import stripAnsi from 'strip-ansi';
 import { maxSourceTextLength } from './limits';
 
 /** Parsing time grows with the square of the number of unclosed tags. */
@@ -9,6 +10,8 @@ const singleSpacing = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
 
 const convertHtml = compile({
   wordwrap: false,
+  // By default only <body> is converted, and mailparser puts a mail's plain parts outside it.
+  baseElements: { selectors: [] },
   limits: { maxDepth: 80 },
   selectors: [
     { selector: 'a', options: { hideLinkHrefIfSameAsText: true } },
@@ -42,7 +45,7 @@ export function extractText({ html, text = '' }: ParsedMail): { text: string; is
   const boundedMarkup = markup.slice(0, maxSourceTextLength).split('<', maxTagCount).join('<');
   const convertedText = convertHtml(boundedMarkup).trim();
   return {
-    text: normalizeLines((convertedText || text).slice(0, maxSourceTextLength)),
+    text: normalizeLines(stripAnsi((convertedText || text).slice(0, maxSourceTextLength))),
     isTruncated: markup.length > boundedMarkup.length || text.length > maxSourceTextLength,
   };
 }

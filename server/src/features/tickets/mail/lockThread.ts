@@ -1,23 +1,9 @@
+import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../../core/database/database';
 import { findSenderCustomerId } from '../../customers/senders';
-import { lockTicketById, type TicketRow } from '../ticketRows';
+import type { TicketRow } from '../ticketRows';
 import type { IncomingMail } from './parseMail';
 import { findCitedReply } from './replyMailIds';
-
-/** Finds the ticket of someone who follows up on their own mail before anyone has replied. */
-function findOwnMail(
-  transaction: DatabaseTransaction,
-  email: string,
-  references: string[],
-): Promise<{ ticketId: string } | undefined> {
-  return transaction
-    .selectFrom('ticketMessages')
-    .select('ticketId')
-    .where('mailId', 'in', references)
-    .where('email', '=', email)
-    .orderBy('id', 'desc')
-    .executeTakeFirst();
-}
 
 /**
  * The ticket that `mail` may join. Ticket numbers can be guessed and From can be forged, so the mail must cite a
@@ -26,16 +12,22 @@ function findOwnMail(
 export async function lockThread(
   transaction: DatabaseTransaction,
   secretKey: string,
-  { references, message: { email } }: IncomingMail,
+  { references, mayBeForged, message: { email } }: IncomingMail,
 ): Promise<TicketRow | undefined> {
   if (!email || references.length === 0) return undefined;
   const citedReply = await findCitedReply(transaction, secretKey, references.join(' '));
-  const ownMail = await findOwnMail(transaction, email, references);
   const customerId = await findSenderCustomerId(transaction, email);
+  // Unlike a reply's Message-ID, that of a mail that came in is not signed.
+  const incomingMailIds = mayBeForged ? [] : references;
 
-  for (const { ticketId } of [citedReply, ownMail].filter((message) => message !== undefined)) {
-    const ticket = await lockTicketById(transaction, ticketId);
-    if (ticket.requesterEmail === email || ticket.customerId === customerId) return ticket;
-  }
-  return undefined;
+  return transaction
+    .selectFrom('tickets')
+    .innerJoin('ticketMessages as cited', 'cited.ticketId', 'tickets.id')
+    .selectAll('tickets')
+    .where(sql<boolean>`(cited.id = ${citedReply?.id ?? null} or cited.mail_id = any(${incomingMailIds}))`)
+    .where(sql<boolean>`(requester_email = ${email} or customer_id = ${customerId ?? null})`)
+    .orderBy('cited.id', 'desc')
+    .limit(1)
+    .forNoKeyUpdate('tickets')
+    .executeTakeFirst();
 }

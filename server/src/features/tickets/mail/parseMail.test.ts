@@ -24,6 +24,32 @@ test('HTML-only mail reads as text, with its quotation folded', async () => {
   });
 });
 
+test('a plain part beside an HTML part is kept, as when a phone puts a photo between them', async () => {
+  const { message } = await parseLines(
+    'Content-Type: multipart/mixed; boundary=b',
+    '',
+    '--b\r\nContent-Type: text/plain\r\n\r\nIt shows <E13>',
+    '--b\r\nContent-Type: image/jpeg\r\n\r\nphoto',
+    '--b\r\nContent-Type: text/html\r\n\r\n<html><body>Sent from my phone</body></html>',
+    '--b--',
+  );
+
+  expect(message.body).toMatch(/^It shows <E13>\s+Sent from my phone$/);
+});
+
+test.for([
+  ['UTF-8', 'Gr\xc3\xbc\xc3\x9fe'],
+  ['Windows-1252', 'Gr\xfc\xdfe'],
+] as const)('a body in %s that names no charset is decoded', async ([, body]) => {
+  expect((await parseLines('Subject: Scan', '', body)).message.body).toBe('Grüße');
+});
+
+test("a script's colour codes leave no fragments", async () => {
+  expect(await parseMessage({ text: 'Backup \x1b[31mfailed\x1b[0m' })).toMatchObject({
+    body: 'Backup failed',
+  });
+});
+
 test('text after a large embedded image is kept', async () => {
   const html = `<img src="data:image/png;base64,${'A'.repeat(1_000_000)}"><p>See above</p>`;
   expect(await parseMessage({ html })).toMatchObject({ body: 'See above', isTruncated: false });

@@ -1,9 +1,11 @@
+import { isUtf8 } from 'node:buffer';
 import { createHash } from 'node:crypto';
 import { domainToASCII } from 'node:url';
 import { maxTicketMessageLength, maxTicketSubjectLength } from '@handrail/contract';
 import { simpleParser, type ParsedMail } from 'mailparser';
+import { redactCodes } from '../../auth/codes';
 import { cleanLine, cleanText } from '../cleanText';
-import { classifyMail, type MailOrigin } from './classifyMail';
+import { classifyMail, hasFailedDmarc, type MailOrigin } from './classifyMail';
 import { extractText } from './extractText';
 import { maxAttachmentCount, maxMailBytes, maxReferenceCount } from './limits';
 import { splitQuotedText } from './splitQuotedText';
@@ -13,6 +15,9 @@ export interface IncomingMail {
   /** Equal for two copies of one mail. */
   fingerprint: string;
   origin: MailOrigin;
+  /** The mail server found that the domain in From did not send the mail. */
+  mayBeForged: boolean;
+  replyToEmail: string | null;
   subject: string;
   /** The Message-IDs in the References and In-Reply-To headers. */
   references: string[];
@@ -66,6 +71,8 @@ export function buildUnreadableMail(fingerprint: string, description: string): I
   return {
     fingerprint,
     origin: { type: 'person' },
+    mayBeForged: false,
+    replyToEmail: null,
     subject: 'Unreadable e-mail',
     references: [],
     message: {
@@ -83,12 +90,15 @@ export function buildUnreadableMail(fingerprint: string, description: string): I
 function convertMail(rawMessage: Buffer, mail: ParsedMail, isTextTruncated: boolean): IncomingMail {
   const sender = mail.from?.value[0];
   const { text, isTruncated } = extractText(mail);
-  const { body, quotedText } = splitQuotedText(text);
+  const { body, quotedText } = splitQuotedText(redactCodes(text));
+  const references = listMailIds(mail.references, mail.inReplyTo).slice(-maxReferenceCount);
   return {
     fingerprint: computeFingerprint(rawMessage, mail),
-    origin: classifyMail(mail),
+    origin: classifyMail(mail, references),
+    mayBeForged: hasFailedDmarc(mail),
+    replyToEmail: normalizeAddress(mail.replyTo?.value[0]?.address),
     subject: cleanLine(mail.subject ?? '', maxTicketSubjectLength) || '(No subject)',
-    references: listMailIds(mail.references, mail.inReplyTo).slice(-maxReferenceCount),
+    references,
     message: {
       mailId: listMailIds(mail.messageId)[0] ?? null,
       email: normalizeAddress(sender?.address),
@@ -112,9 +122,15 @@ function convertMail(rawMessage: Buffer, mail: ParsedMail, isTextTruncated: bool
 export async function parseMail(wholeMessage: Buffer): Promise<IncomingMail> {
   const rawMessage = wholeMessage.subarray(0, maxMailBytes);
   try {
-    const options = { skipHtmlToText: true, skipImageLinks: true, skipTextToHtml: true, keepCidLinks: true };
     const { source, isTextTruncated } = await truncateParts(rawMessage);
-    return convertMail(rawMessage, await simpleParser(source, options), isTextTruncated);
+    const mail = await simpleParser(source, {
+      skipHtmlToText: true,
+      skipImageLinks: true,
+      skipTextLinks: true,
+      keepCidLinks: true,
+      defaultTextCharset: isUtf8(source) ? 'utf-8' : 'windows-1252',
+    });
+    return convertMail(rawMessage, mail, isTextTruncated);
   } catch (error) {
     const description = `${String(error)}\n\nIt begins:\n${rawMessage.toString('utf8', 0, 2000)}`;
     return buildUnreadableMail(computeFingerprint(rawMessage), cleanText(description, 2500));

@@ -11,6 +11,8 @@ import {
 } from '../../../../test/support/features/tickets';
 import type { TestAccount } from '../../../../test/support/testAccount';
 import type { Workspace } from '../../../../test/support/workspace';
+import { getLatestCode } from '../../../../test/support/features/signIn';
+import { sendCode } from '../../auth/codes';
 import { receiveMail } from './receiveMail';
 
 const test = createWorkspaceTest({ fleetSize: 11 });
@@ -97,6 +99,59 @@ describe('new mail', () => {
   test('is answered at its From address, never at Reply-To', async ({ workspace }) => {
     expect(await deliverMail(workspace, { replyTo: 'other@example.com' })).toMatchObject({ requesterEmail });
   });
+
+  test('from a web form that sends as the support address is answered at Reply-To', async ({ workspace }) => {
+    const from = workspace.mailSink.mailer.fromAddress;
+
+    expect(await deliverMail(workspace, { from, replyTo: requesterEmail })).toMatchObject({ requesterEmail });
+  });
+
+  test('that forwards an invitation does not show its code', async ({ workspace }) => {
+    const { services, admin, mailSink } = workspace;
+    await sendCode(services, admin, 'invitation');
+    const quotation = mailSink.messages[0]!.text.replace(/^/gm, '> ');
+
+    const ticket = await deliverMail(workspace, { text: `Where do I enter this?\n\n${quotation}` });
+
+    const thread = JSON.stringify(await listThread(workspace, ticket));
+    expect(thread).toContain('invited you to Handrail');
+    expect(thread).not.toContain(getLatestCode(mailSink));
+  });
+});
+
+describe('mail that failed DMARC', () => {
+  const headers = {
+    'Authentication-Results': 'mx.handrail.example; spf=pass; dmarc=fail header.from=northwind.example',
+  };
+
+  test('waits under Unknown senders, with the reason', async ({ workspace }) => {
+    await addNorthwindDomain(workspace);
+
+    const ticket = await deliverMail(workspace, { headers });
+
+    expect(ticket.customerName).toBe('Unknown senders');
+    expect(await listThread(workspace, ticket)).toMatchObject([
+      { kind: 'event', authorName: 'Handrail', body: expect.stringContaining('may be forged') },
+      { kind: 'incoming' },
+    ]);
+  });
+
+  test("does not join a thread by citing the requester's mail", async ({ workspace }) => {
+    await deliverMail(workspace, { messageId: '<first@northwind.example>' });
+
+    expect(await deliverMail(workspace, { headers, inReplyTo: '<first@northwind.example>' })).toMatchObject({
+      number: 1002,
+    });
+  });
+
+  test("joins a thread by citing a reply's signed Message-ID", async ({ workspace }) => {
+    const { ticket, inReplyTo } = await createAnsweredTicket(workspace);
+
+    expect(await deliverMail(workspace, { headers, inReplyTo })).toMatchObject({
+      id: ticket.id,
+      status: 'open',
+    });
+  });
 });
 
 describe('an answer', () => {
@@ -122,6 +177,31 @@ describe('an answer', () => {
       id: ticket.id,
       status: 'open',
       requesterEmail,
+    });
+  });
+
+  test.for([
+    { from: 'omar@northwind.example', number: 1001 },
+    { from: 'stranger@example.com', number: 1002 },
+  ])(
+    'from $from, who was copied on the first mail, is in ticket $number',
+    async ({ from, number }, { workspace }) => {
+      await addNorthwindDomain(workspace);
+      await deliverMail(workspace, { messageId: '<first@northwind.example>', cc: from });
+
+      expect(await deliverMail(workspace, { from, inReplyTo: '<first@northwind.example>' })).toMatchObject({
+        number,
+      });
+    },
+  );
+
+  test('that a mailbox rule redirected and marked as automatic reopens its thread', async ({ workspace }) => {
+    const { ticket, inReplyTo } = await createAnsweredTicket(workspace);
+    const headers = { 'Auto-Submitted': 'auto-generated', 'Resent-From': 'help@handrail.example' };
+
+    expect(await deliverMail(workspace, { inReplyTo, headers })).toMatchObject({
+      id: ticket.id,
+      status: 'open',
     });
   });
 
@@ -163,6 +243,33 @@ describe('automatic mail', () => {
       number: 1001,
     });
     expect(await listNotificationTitles(workspace.admin)).toEqual([]);
+  });
+
+  test.for([
+    {
+      description: 'cites a mail that Handrail did not send',
+      fields: { references: '<case.7@vendor.example>' },
+    },
+    { description: 'is sent from the support address', fields: { from: 'support@handrail.example' } },
+  ])("a program's report that $description opens a ticket", async ({ fields }, { workspace }) => {
+    const headers = { 'Auto-Submitted': 'auto-generated' };
+
+    expect(await deliverMail(workspace, { ...fields, headers })).toMatchObject({ number: 1001 });
+  });
+
+  test("the workspace's own automatic mail is ignored when it reaches the mailbox", async ({ workspace }) => {
+    await sendCode(workspace.services, workspace.admin, 'signIn');
+
+    await receiveMail(workspace.services, workspace.mailSink.messages[0]!.raw);
+
+    expect((await workspace.admin.listTickets({})).items).toEqual([]);
+  });
+
+  test("an auto-reply to the workspace's automatic mail opens no ticket", async ({ workspace }) => {
+    await sendCode(workspace.services, workspace.admin, 'signIn');
+    const inReplyTo = workspace.mailSink.messages[0]!.parsed.messageId;
+
+    expect(await deliverMail(workspace, { inReplyTo, headers: { Precedence: 'bulk' } })).toBeUndefined();
   });
 
   test('a responder that marks nothing stops causing notifications after ten mails', async ({

@@ -2,6 +2,7 @@ import { subHours } from 'date-fns/subHours';
 import { recordAudit } from '../../../core/audit';
 import type { DatabaseTransaction } from '../../../core/database/database';
 import { matchesFilter } from '../../../core/database/matchesFilter';
+import { isAutomaticMailId } from '../../../core/mail';
 import type { Services } from '../../../core/services';
 import { ensureReservedCustomer, findContactName, findSenderCustomerId } from '../../customers/senders';
 import { insertMessage } from '../messageRows';
@@ -33,9 +34,9 @@ async function shouldNotify(
 
 async function openTicket(transaction: DatabaseTransaction, mail: IncomingMail, now: Date): Promise<string> {
   const { email, senderName } = mail.message;
-  const customerId =
-    (email && (await findSenderCustomerId(transaction, email))) ??
-    (await ensureReservedCustomer(transaction));
+  const senderCustomerId =
+    email && !mail.mayBeForged ? await findSenderCustomerId(transaction, email) : undefined;
+  const customerId = senderCustomerId ?? (await ensureReservedCustomer(transaction));
   const ticket = await insertTicket(transaction, {
     customerId,
     subject: mail.subject,
@@ -43,12 +44,12 @@ async function openTicket(transaction: DatabaseTransaction, mail: IncomingMail, 
     requesterName: (await findContactName(transaction, customerId, email)) ?? senderName,
     createdAt: now,
   });
-  await insertMessage(transaction, {
-    ...mail.message,
-    ticketId: ticket.id,
-    kind: 'incoming',
-    createdAt: now,
-  });
+  const position = { ticketId: ticket.id, createdAt: now };
+  await insertMessage(transaction, { ...mail.message, ...position, kind: 'incoming' });
+  if (mail.mayBeForged) {
+    const body = "warns that this sender may be forged: the mail failed its domain's DMARC check";
+    await insertMessage(transaction, { ...position, kind: 'event', senderName: 'Handrail', body });
+  }
   if (await shouldNotify(transaction, mail, now)) await notifyOfMailedTicket(transaction, ticket);
   return ticket.id;
 }
@@ -71,14 +72,21 @@ async function joinThread(
   return id;
 }
 
-/** The address alone does not decide, because a web form may also send from the support address. */
+/** The address does not decide, because web forms and devices also send from the support address. */
 async function isOwnMail(
-  { mailer, settings }: Services,
   transaction: DatabaseTransaction,
-  { origin, message }: IncomingMail,
+  secretKey: string,
+  { message }: IncomingMail,
 ): Promise<boolean> {
-  if (origin.type !== 'person' && message.email === mailer?.fromAddress.toLowerCase()) return true;
-  return (await findCitedReply(transaction, settings.secretKey, message.mailId ?? '')) !== undefined;
+  const mailId = message.mailId ?? '';
+  return isAutomaticMailId(mailId) || (await findCitedReply(transaction, secretKey, mailId)) !== undefined;
+}
+
+/** A reply to the support address would reach nobody. A web form that sends from it names its user in Reply-To. */
+function resolveSender({ mailer }: Services, mail: IncomingMail): IncomingMail {
+  if (mail.message.email !== mailer?.fromAddress) return mail;
+  const email = mail.replyToEmail === mailer.fromAddress ? null : mail.replyToEmail;
+  return { ...mail, message: { ...mail.message, email } };
 }
 
 /** Returns the id of the ticket that the mail changed, or null when it is ignored. */
@@ -95,7 +103,7 @@ async function routeMail(
     if (reply) await markReplyFailed(transaction, reply, origin.reason, now);
     return reply?.ticketId ?? null;
   }
-  if (origin.type === 'receipt' || (await isOwnMail(services, transaction, mail))) return null;
+  if (origin.type === 'receipt' || (await isOwnMail(transaction, secretKey, mail))) return null;
 
   const ticket = await lockThread(transaction, secretKey, mail);
   if (ticket) return joinThread(transaction, ticket, mail, now);
@@ -126,5 +134,5 @@ export async function storeMail(services: Services, mail: IncomingMail): Promise
 
 /** Takes one RFC 5322 message. It rejects only when the database fails, and may then be called again. */
 export async function receiveMail(services: Services, rawMessage: Buffer): Promise<void> {
-  await storeMail(services, await parseMail(rawMessage));
+  await storeMail(services, resolveSender(services, await parseMail(rawMessage)));
 }

@@ -1,6 +1,7 @@
 import { isAnyOf } from '../../../core/access/predicates';
 import type { Database } from '../../../core/database/database';
 import { computeKeyedHash } from '../../../core/hashing';
+import { buildMailId } from '../../../core/mail';
 
 export interface ReplyReference {
   id: string;
@@ -19,7 +20,12 @@ function buildLocalPart(secretKey: string, { id, createdAt }: ReplyReference): s
 
 /** A reply's Message-ID. It cannot be guessed, so a mail that cites it comes from someone who saw the reply. */
 export function buildReplyMailId(secretKey: string, reply: ReplyReference, fromAddress: string): string {
-  return `<${buildLocalPart(secretKey, reply)}${fromAddress.slice(fromAddress.lastIndexOf('@'))}>`;
+  return buildMailId(buildLocalPart(secretKey, reply), fromAddress);
+}
+
+/** Checks only the form of `mailId`, not its signature. */
+export function isReplyMailId(mailId: string): boolean {
+  return mailId.search(replyIdPattern) >= 0;
 }
 
 /** The newest reply whose genuine Message-ID occurs in `text`. */

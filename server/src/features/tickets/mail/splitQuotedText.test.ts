@@ -26,7 +26,17 @@ test.for([
   expect(splitQuotedText(body!)).toEqual({ body, quotedText: '' });
 });
 
+test('history is folded although a mail server has added a disclaimer below it', () => {
+  const quotedText = 'On 4 May 2026, Alex wrote:\n> Try now';
+
+  expect(splitQuotedText(`It works.\n\n${quotedText}\n\nThis mail is confidential.`)).toEqual({
+    body: 'It works.\n\nThis mail is confidential.',
+    quotedText,
+  });
+});
+
 test('splitting loses nothing but white space', () => {
+  const listCharacters = (text: string) => [...text.replace(/\s/g, '')].sort();
   const line = fc.oneof(
     fc.string(),
     fc.constantFrom('', '> a', 'From: a', 'To: b', '--', '2026 wrote:', '________'),
@@ -34,7 +44,7 @@ test('splitting loses nothing but white space', () => {
   fc.assert(
     fc.property(fc.array(line), (lines) => {
       const { body, quotedText } = splitQuotedText(lines.join('\n'));
-      expect((body + quotedText).replace(/\s/g, '')).toBe(lines.join('').replace(/\s/g, ''));
+      expect(listCharacters(body + quotedText)).toEqual(listCharacters(lines.join('')));
     }),
     { seed: 1, numRuns: 1000 },
   );

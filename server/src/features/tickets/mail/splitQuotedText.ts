@@ -40,21 +40,32 @@ function findAttribution(lines: string[], quoteIndex: number): number {
   return dateOrAddress.test(lastLine) ? index : quoteIndex;
 }
 
-/** Where the run of ">" lines starts that only a signature follows. Quotes between answers stay in the body. */
-function findTrailingQuote(lines: string[]): number {
+/** The last run of ">" lines, with its attribution and a signature below it. Quotes between answers are not one. */
+function findQuote(lines: string[]): [startIndex: number, endIndex: number] | undefined {
   const lastIndex = lines.findLastIndex(isQuoted);
+  if (lastIndex < 0) return undefined;
+  const runIndex = lines.slice(0, lastIndex).findLastIndex((line) => line && !isQuoted(line)) + 1;
+  const startIndex = findAttribution(lines, runIndex);
   const textBelow = lines.slice(lastIndex + 1).find(Boolean);
-  if (lastIndex < 0 || (textBelow && textBelow !== '--')) return lines.length;
-  const textAboveIndex = lines.slice(0, lastIndex).findLastIndex((line) => line && !isQuoted(line));
-  return findAttribution(lines, textAboveIndex + 1);
+  if (!textBelow || textBelow === '--') return [startIndex, lines.length];
+  // The text below is a disclaimer or an answer, so it stays. Only a whole quotation has an attribution.
+  return startIndex < runIndex ? [startIndex, lastIndex + 1] : undefined;
 }
 
-/** Separates what the sender wrote from the history below it. A mail that is all quotation stays whole. */
+function joinBlocks(...blocks: string[][]): string {
+  return blocks
+    .map((lines) => lines.join('\n').trim())
+    .filter(Boolean)
+    .join('\n\n');
+}
+
+/** Separates what the sender wrote from the history that it quotes. A mail that is all quotation stays whole. */
 export function splitQuotedText(text: string): { body: string; quotedText: string } {
   const lines = text.split('\n');
   const markers = lines.map((line) => line.slice(0, maxMarkerLength).trim());
-  const index = findTrailingQuote(markers.slice(0, findHeaderBlock(markers)));
-  const body = lines.slice(0, index).join('\n').trim();
-  const quotedText = lines.slice(index).join('\n').trim();
+  const headerIndex = findHeaderBlock(markers);
+  const [startIndex, endIndex] = findQuote(markers.slice(0, headerIndex)) ?? [headerIndex, headerIndex];
+  const body = joinBlocks(lines.slice(0, startIndex), lines.slice(endIndex, headerIndex));
+  const quotedText = joinBlocks(lines.slice(startIndex, endIndex), lines.slice(headerIndex));
   return body ? { body, quotedText } : { body: quotedText, quotedText: '' };
 }
