@@ -1,4 +1,4 @@
-import { encodeColumns, type ParsedInput, type SyncPage } from '@handrail/contract';
+import { encodeColumns, type ParsedInput, type RecordKind, type SyncPage } from '@handrail/contract';
 import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import type { Actor } from '../../core/access/Actor';
@@ -8,11 +8,16 @@ import { loadSyncContext } from './loadSyncContext';
 import { selectRecordsOfKind } from './selectRecordsOfKind';
 import { isWrittenBetween, parseSnapshot } from './snapshots';
 import { decryptCursor, encryptCursor, type Checkpoint, type SyncCursor } from './syncCursor';
-import { listChangeSteps, listFullSyncSteps, type SyncStep } from './syncSteps';
+import { planChanges, planFullSync, type SyncPlan } from './syncSteps';
 import { listRemovedRecords, tombstoneRetentionDays } from './tombstones';
 
 /** The one-day margin covers a transaction that was long in progress at the cursor's snapshot. */
 const maxCursorAgeMs = (tombstoneRetentionDays - 1) * millisecondsInDay;
+
+interface StepPosition {
+  stepIndex: number;
+  lastId: string;
+}
 
 function canContinue({ since, round }: SyncCursor, now: Checkpoint): boolean {
   const start = since ?? round?.until;
@@ -21,7 +26,7 @@ function canContinue({ since, round }: SyncCursor, now: Checkpoint): boolean {
   return BigInt(parseSnapshot(start.snapshot).nextTxid) <= BigInt(parseSnapshot(now.snapshot).nextTxid);
 }
 
-async function countRecords(database: Database, steps: SyncStep[]): Promise<number> {
+async function countRecords(database: Database, { steps }: SyncPlan): Promise<number> {
   const counts = steps.map(({ ids }) => sql`(select count(*) from ${ids} as step)`);
   const { total } = await database
     .selectNoFrom(sql<number>`(${sql.join(counts, sql` + `)})::int`.as('total'))
@@ -29,16 +34,36 @@ async function countRecords(database: Database, steps: SyncStep[]): Promise<numb
   return total;
 }
 
-async function listIdsAfter(
+/** The ids of the next page, from all remaining steps in one statement. */
+async function listPageIds(
   database: Database,
-  step: SyncStep,
-  lastId: string,
+  { withClause, steps }: SyncPlan,
+  start: StepPosition,
   limit: number,
-): Promise<string[]> {
-  const query = sql<{
-    id: string;
-  }>`select id from ${step.ids} as step where id > ${lastId} order by id limit ${limit}`;
-  return (await query.execute(database)).rows.map(({ id }) => id);
+): Promise<{ stepIndex: number; id: string }[]> {
+  const stepQueries = steps.map(({ ids }, stepIndex) => {
+    const lastId = stepIndex === start.stepIndex ? start.lastId : '0';
+    return sql`(select ${sql.lit(stepIndex)} as step_index, id from ${ids} as step
+      where id > ${lastId} order by id limit ${limit})`;
+  });
+  const { rows } = await sql<{ stepIndex: number; id: string }>`${withClause}
+    select * from (${sql.join(stepQueries.slice(start.stepIndex), sql` union all `)}) as steps
+    order by step_index, id limit ${limit}`.execute(database);
+  return rows;
+}
+
+async function loadChangedRecords(
+  database: Database,
+  actor: Actor,
+  kind: RecordKind,
+  ids: string[],
+): Promise<SyncPage['changed'][number]> {
+  const records = await selectRecordsOfKind(database, actor, kind)
+    .where(sql<boolean>`id = any(${ids})`)
+    // Records with similar names have similar fields, which improves compression.
+    .orderBy(sql`search_text`)
+    .execute();
+  return { kind, columns: encodeColumns(kind, records) };
 }
 
 /**
@@ -56,40 +81,24 @@ export async function readChanges(
   const cursor = received && canContinue(received, now) ? received : null;
   const since = cursor?.since ?? null;
   const { until, ...start } = cursor?.round ?? { until: now, stepIndex: 0, lastId: '0' };
-  const steps = since
-    ? listChangeSteps(database, actor, isWrittenBetween(since.snapshot, until.snapshot))
-    : listFullSyncSteps(database, actor);
+  const plan = since
+    ? planChanges(database, actor, isWrittenBetween(since.snapshot, until.snapshot))
+    : planFullSync(database, actor);
 
-  const fullSync = cursor ? null : { recordCount: await countRecords(database, steps) };
+  const fullSync = cursor ? null : { recordCount: await countRecords(database, plan) };
+  const rows = await listPageIds(database, plan, start, input.limit);
   const removed: SyncPage['removed'] = [];
   const changed: SyncPage['changed'] = [];
-  let next: SyncCursor = { since: until, round: null };
-  let remainingCount = input.limit;
-
-  for (const [stepIndex, step] of [...steps.entries()].slice(start.stepIndex)) {
-    const ids = await listIdsAfter(
-      database,
-      step,
-      stepIndex === start.stepIndex ? start.lastId : '0',
-      remainingCount,
-    );
-    const lastId = ids.at(-1);
-    if (!lastId) continue;
-    if (step.kind === 'tombstone') {
-      removed.push(...(await listRemovedRecords(database, actor, ids)));
-    } else {
-      const records = await selectRecordsOfKind(database, actor, step.kind)
-        .where(sql<boolean>`id = any(${ids})`)
-        // Records with similar names have similar fields, which improves compression.
-        .orderBy(sql`search_text`)
-        .execute();
-      changed.push({ kind: step.kind, columns: encodeColumns(step.kind, records) });
-    }
-    remainingCount -= ids.length;
-    if (remainingCount === 0) {
-      next = { since, round: { until, stepIndex, lastId } };
-      break;
-    }
+  for (const [stepIndex, { kind }] of plan.steps.entries()) {
+    const ids = rows.filter((row) => row.stepIndex === stepIndex).map(({ id }) => id);
+    if (ids.length === 0) continue;
+    if (kind === 'tombstone') removed.push(...(await listRemovedRecords(database, actor, ids)));
+    else changed.push(await loadChangedRecords(database, actor, kind, ids));
   }
+
+  const lastRow = rows[input.limit - 1];
+  const next: SyncCursor = lastRow
+    ? { since, round: { until, stepIndex: lastRow.stepIndex, lastId: lastRow.id } }
+    : { since: until, round: null };
   return { fullSync, removed, changed, cursor: encryptCursor(cursorKey, next), hasMore: next.round !== null };
 }
