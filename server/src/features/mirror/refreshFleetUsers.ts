@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../../core/database/database';
+import { hashText } from '../../core/hashing';
 import type { FleetUser } from '../../fleet/records';
 import { detectFleetFailure } from './fleetStatus';
 import { copyExclusively } from './locks';
@@ -32,7 +33,7 @@ async function writeGrants(transaction: DatabaseTransaction, user: FleetUser): P
   }
 }
 
-/** Writes only differences, because every write invalidates the cached access of all accounts. */
+/** Writes only differences, because every write of a grant invalidates the cached access of all accounts. */
 async function writeUsers(transaction: DatabaseTransaction, users: FleetUser[]): Promise<void> {
   await transaction
     .deleteFrom('fleetUsers')
@@ -40,16 +41,25 @@ async function writeUsers(transaction: DatabaseTransaction, users: FleetUser[]):
     .execute();
   const storedUsers = await transaction.selectFrom('fleetUsers').selectAll().execute();
   const storedById = new Map(storedUsers.map((user) => [user.id, user]));
+  // A right becomes a grant only once its target is stored. Targets are committed in id order, and never deleted.
+  const { lastGroupId, lastDeviceId } = await transaction
+    .selectNoFrom([
+      sql`(select max(id) from device_groups)`.as('lastGroupId'),
+      sql`(select max(id) from devices)`.as('lastDeviceId'),
+    ])
+    .executeTakeFirstOrThrow();
 
   for (const user of users) {
-    const { groupRights, deviceRights, ...row } = user;
-    if (!isEqual(row, storedById.get(user.id))) {
-      await transaction
-        .insertInto('fleetUsers')
-        .values(row)
-        .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
-        .execute();
-    }
+    const { groupRights, deviceRights, ...profile } = user;
+    const hasDeviceRights = Object.keys(deviceRights).length > 0;
+    const grantInputs = [groupRights, lastGroupId, deviceRights, hasDeviceRights && lastDeviceId];
+    const row = { ...profile, grantsHash: hashText(JSON.stringify(grantInputs)) };
+    if (isEqual(row, storedById.get(user.id))) continue;
+    await transaction
+      .insertInto('fleetUsers')
+      .values(row)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+      .execute();
     await writeGrants(transaction, user);
   }
 }

@@ -43,7 +43,9 @@ create table fleet_users (
   display_name text,
   email text,
   locked boolean not null,
-  has_second_factor boolean not null
+  has_second_factor boolean not null,
+  -- Of everything that the user's grants were computed from.
+  grants_hash text not null
 );
 
 create table accounts (

@@ -1,7 +1,6 @@
 const accessInputs = [
   'insert or update of role, has_all_customers, fleet_user_id, disabled_at on accounts',
   'insert or update or delete on account_customers',
-  'update of locked on fleet_users',
   'insert or update or delete on group_grants',
   'insert or update or delete on device_grants',
   'insert or update or delete on device_groups',
@@ -90,6 +89,8 @@ ${accessInputs
   initially deferred for each row execute function advance_access_epoch();`,
   )
   .join('\n')}
+create constraint trigger advance_access_epoch after update of locked on fleet_users
+  initially deferred for each row when (old.locked <> new.locked) execute function advance_access_epoch();
 create constraint trigger advance_access_epoch after update of group_id on devices
   initially deferred for each row when (old.group_id <> new.group_id) execute function advance_access_epoch();
 `;

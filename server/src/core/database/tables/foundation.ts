@@ -21,6 +21,7 @@ export interface FoundationTables {
     email: string | null;
     locked: boolean;
     hasSecondFactor: boolean;
+    grantsHash: string;
   };
   accounts: {
     id: Id;
