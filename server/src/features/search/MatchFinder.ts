@@ -83,7 +83,9 @@ export class MatchFinder {
     const found: Match[] = [];
     for (const [rank, { rule }] of [...this.query.ranks.entries()].slice(after?.rank)) {
       const isAfterCursor = after?.rank === rank ? this.isAfter(after) : sql<boolean>`true`;
-      const matches = this.matches.where(computeRank(this.query), '=', rank).where(isAfterCursor);
+      // The planner expects a bare equality to reject nearly every row, and would sort rather than read in order.
+      const hasRank = sql<boolean>`coalesce(${computeRank(this.query)} = ${rank}, false)`;
+      const matches = this.matches.where(hasRank).where(isAfterCursor);
       const search = { rule, matches, isAfterCursor, limit: limit - found.length };
       // The index condition of `isAnywhere` also finds the matches of every other rank.
       const isCommon = rule === 'isAnywhere' || commonRanks.includes(rank);

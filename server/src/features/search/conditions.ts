@@ -1,5 +1,5 @@
 import type { ParsedQuery, RankRule } from '@handrail/contract';
-import { range, uniq } from 'es-toolkit';
+import { partition, range, uniq } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 
 const trigramLength = 3;
@@ -38,7 +38,9 @@ function listQueryTerms(word: string): string[] {
 
 /** One condition for each term: within a single tsquery, the index would look for a match beyond the given week. */
 function hasTrigrams(text: RawBuilder<string>, words: string[]): RawBuilder<boolean> {
-  const terms = uniq(words.flatMap(listQueryTerms)).slice(0, maxTermCount);
+  // The index skips ahead by its first terms, and those with a digit tend to be the rarest.
+  const [rareTerms, otherTerms] = partition(uniq(words.flatMap(listQueryTerms)), (term) => /\d/.test(term));
+  const terms = [...rareTerms, ...otherTerms].slice(0, maxTermCount);
   return joinWithAnd(terms.map((term) => sql`extract_trigrams(${text}) @@ ${term}::tsquery`));
 }
 
