@@ -6,6 +6,7 @@ import {
   runWithSimulatedFleet,
 } from '../../../test/support/commandLine';
 import { test } from '../../../test/support/fixtures';
+import { insertTicket } from '../../../test/support/records';
 import { getFleetStatus } from '../../features/mirror/fleetStatus';
 import { runLink } from './accounts';
 
@@ -64,6 +65,24 @@ test('a new role and customers, typed in any case, apply to the next request', a
     { name: 'Northwind' },
   ]);
 });
+
+test.for([
+  { option: '--role=viewer', keptSubjects: [] },
+  { option: '--customers=Northwind', keptSubjects: ['SRV-DC-01'] },
+])(
+  'set $option unassigns the tickets that the person can no longer work on',
+  async ({ option, keptSubjects }, { workspace }) => {
+    const { id: assigneeId, email } = workspace.technician;
+    for (const subject of ['SRV-DC-01', 'RECEPTION-01']) {
+      await insertTicket(workspace, await workspace.findDevice(subject), { subject, assigneeId });
+    }
+
+    await runAdmin(getDatabaseEnvironment(workspace), ['set', email, option]);
+
+    const { items } = await workspace.admin.listTickets({ assigneeId });
+    expect(items.map(({ subject }) => subject)).toEqual(keptSubjects);
+  },
+);
 
 test('--all-customers removes the limit', async ({ workspace }) => {
   const { helpdesk, technician } = workspace;

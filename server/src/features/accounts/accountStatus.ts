@@ -1,6 +1,7 @@
 import { recordAudit } from '../../core/audit';
 import type { Database } from '../../core/database/database';
 import { endSessions } from '../auth/endSessions';
+import { unassignLostTickets } from '../tickets/assignees';
 
 interface DisableResult {
   endedSessionCount: number;
@@ -14,21 +15,15 @@ export function disableAccount(database: Database, accountId: string, now: Date)
     const { endedCount } = await endSessions(transaction, 'accountDisabled', (where) =>
       where('accountId', '=', accountId),
     );
-    // Finished tickets too, because a customer's reply reopens them.
-    const tickets = await transaction
-      .updateTable('tickets')
-      .set({ assigneeId: null })
-      .where('assigneeId', '=', accountId)
-      .returning('id')
-      .execute();
+    const unassignedTicketIds = await unassignLostTickets(transaction, accountId);
     await recordAudit(transaction, {
       actorId: null,
       action: 'account.disable',
       targetType: 'account',
       targetId: accountId,
-      details: { unassignedTicketIds: tickets.map(({ id }) => id) },
+      details: { unassignedTicketIds },
     });
-    return { endedSessionCount: endedCount, unassignedTicketCount: tickets.length };
+    return { endedSessionCount: endedCount, unassignedTicketCount: unassignedTicketIds.length };
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Role } from '@handrail/contract';
 import { recordAudit } from '../../core/audit';
 import type { Database, DatabaseTransaction } from '../../core/database/database';
+import { unassignLostTickets } from '../tickets/assignees';
 
 /** Customer ids, or every customer, future ones included. */
 export type CustomerScope = string[] | 'all';
@@ -65,12 +66,14 @@ export function updateAccount(
       .where('id', '=', accountId)
       .execute();
     if (customers) await replaceCustomers(transaction, accountId, customers);
+    const changesAccess = [changes.role, customers, changes.fleetUserId].some((value) => value !== undefined);
+    const unassignedTicketIds = changesAccess ? await unassignLostTickets(transaction, accountId) : undefined;
     await recordAudit(transaction, {
       actorId,
       action: 'account.update',
       targetType: 'account',
       targetId: accountId,
-      details: changes,
+      details: { ...changes, unassignedTicketIds },
     });
   });
 }

@@ -20,13 +20,16 @@ export function selectAssignees(
     .where('id', 'in', viewerIds);
 }
 
+/** Locks the account, so that a concurrent `disableAccount` either is seen here or sees the assignment. */
 export async function assertAssignable(
-  database: Database,
+  transaction: DatabaseTransaction,
   customerId: string,
   assigneeId: string,
 ): Promise<void> {
-  await selectAssignees(database, customerId)
+  await selectAssignees(transaction, customerId)
     .where('id', '=', assigneeId)
+    .where('disabledAt', 'is', null)
+    .forShare()
     .executeTakeFirstOrThrow(() =>
       createValidationError({
         field: 'assigneeId',
@@ -47,4 +50,25 @@ export async function unassignHiddenTickets(
     .where('assigneeId', 'is not', null)
     .where('assigneeId', 'not in', selectAssignees(transaction, customerId).clearSelect().select('id'))
     .execute();
+}
+
+/** Unassigns the tickets that an account can no longer work on, finished ones too, and returns their ids. */
+export async function unassignLostTickets(
+  transaction: DatabaseTransaction,
+  accountId: string,
+): Promise<string[]> {
+  const customerIds = transaction
+    .selectFrom('customerAccess')
+    .innerJoin('accounts', 'accounts.id', 'customerAccess.accountId')
+    .select('customerId')
+    .where('accountId', '=', accountId)
+    .where('role', 'in', assignableRoles);
+  const tickets = await transaction
+    .updateTable('tickets')
+    .set({ assigneeId: null })
+    .where('assigneeId', '=', accountId)
+    .where('customerId', 'not in', customerIds)
+    .returning('id')
+    .execute();
+  return tickets.map(({ id }) => id);
 }

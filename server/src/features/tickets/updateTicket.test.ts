@@ -1,4 +1,5 @@
 import { ticketStatuses, ticketTransitions, type EndpointInput } from '@handrail/contract';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '../../../test/support/fixtures';
 import { insertTicket } from '../../../test/support/records';
@@ -64,6 +65,27 @@ test('people who cannot see or change a ticket are not assignable', async ({ wor
       errors: [{ field: 'assigneeId' }],
     });
   }
+});
+
+test('a person who is being disabled at that moment is not assigned', async ({ workspace }) => {
+  const { admin, technician, database, clock } = workspace;
+  const { id } = await createTestTicket(workspace);
+
+  const { assignment } = await database.transaction().execute(async (transaction) => {
+    await transaction
+      .updateTable('accounts')
+      .set({ disabledAt: clock.getTime() })
+      .where('id', '=', technician.id)
+      .execute();
+    const pendingAssignment = admin
+      .updateTicket({ id, assigneeId: technician.id })
+      .catch((error: unknown) => error);
+    const waiters = sql`select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))`;
+    await expect.poll(async () => (await waiters.execute(transaction)).rows).toHaveLength(1);
+    return { assignment: pendingAssignment };
+  });
+
+  expect(await assignment).toMatchObject({ errors: [{ field: 'assigneeId' }] });
 });
 
 test('the list filters by assignee, status and priority', async ({ workspace }) => {
