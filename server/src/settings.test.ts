@@ -52,11 +52,15 @@ test.for([
   ['SMTP_URL', 'smtp://user:hunter2@mail.example.com?ignoreTLS=true'],
   ['SMTP_URL', 'smtp://user:100%@mail.example.com'],
   ['SMTP_URL', 'smtp://user:25#hunter2@mail.example.com'],
+  ['SMTP_URL', 'smtp://user:25/hunter2@mail.example.com'],
   ['MAIL_FROM', 'Support <support@example.com>'],
   ['IMAP_URL', 'imaps://mail.example.com'],
+  ['IMAP_URL', 'imaps://user:hunter2@mail.example.com/100%'],
   ['NTFY_URL', 'https://user:hunter2@ntfy.example.com'],
   ['NTFY_TOKEN', 'Bearer tk_hunter2'],
   ['RUSTDESK_SERVER', 'https://rustdesk.example.com'],
+  ['RUSTDESK_SERVER', '[2001:db8::1]:21116'],
+  ['RUSTDESK_SERVER', 'rust_desk.example.com'],
   ['RUSTDESK_KEY', 'key&password=hunter2'],
   ['SAMPLE_INTERVAL_SECONDS', '1.5'],
   ['LOG_LEVEL', 'loud'],
@@ -135,4 +139,9 @@ test('a variable that follows a line of spaces in .env is read', () => {
   loadEnvironmentFile(path);
 
   expect(process.env.HANDRAIL_TEST_SECOND).toBe('2');
+});
+
+test('a .env that cannot be read is an error, and a missing one is not', () => {
+  expect(() => loadEnvironmentFile(tmpdir())).toThrow(`Cannot read ${tmpdir()}`);
+  expect(() => loadEnvironmentFile('missing.env')).not.toThrow();
 });

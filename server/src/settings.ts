@@ -1,5 +1,6 @@
 import { X509Certificate } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
+import { rustDeskServerPattern } from '@handrail/contract';
 import dotenv from 'dotenv';
 import { z } from 'zod';
 import { isRemoteDatabase } from './core/database/isRemoteDatabase';
@@ -34,7 +35,9 @@ function defineMailUrl(scheme: 'smtp' | 'imap'): z.ZodType<string> {
     (url) => {
       const isLoginSufficient = getCredentials(url) !== undefined || scheme === 'smtp';
       const hasScheme = [`${scheme}:`, `${scheme}s:`].includes(url.protocol);
-      return hasScheme && isLoginSufficient && url.hostname !== '' && !url.search && !url.hash;
+      // Only IMAP has a path. In an SMTP URL it is the rest of a password with an unencoded "/".
+      const isPathValid = decodeURIComponent(url.pathname).length <= 1 || scheme === 'imap';
+      return hasScheme && isLoginSufficient && isPathValid && url.hostname !== '' && !url.search && !url.hash;
     },
   );
 }
@@ -174,7 +177,10 @@ const sections = {
       RUSTDESK_SERVER: z
         .string()
         .trim()
-        .regex(/^([\w.-]+|\[[\da-f:]+\])(:\d{1,5})?$/i, 'must be a host, or host:port.')
+        .regex(
+          new RegExp(`^${rustDeskServerPattern}$`),
+          'must be a host name or an IPv4 address, with an optional port.',
+        )
         .optional(),
       RUSTDESK_KEY: z
         .string()
@@ -211,7 +217,8 @@ export const allSectionNames = Object.keys(sections) as (keyof Settings)[];
 /** Adds the variables of the file at `path`, if it exists, to those that the environment does not set. */
 export function loadEnvironmentFile(path = '.env'): void {
   // Node 20's process.loadEnvFile drops the variable that follows a line of spaces.
-  dotenv.config({ path, quiet: true });
+  const { error } = dotenv.config({ path, quiet: true });
+  if (error && existsSync(path)) throw new Error(`Cannot read ${path}`, { cause: error });
 }
 
 /** An empty variable counts as unset. Throws one error that names every wrong variable. */

@@ -13,9 +13,11 @@ export const viewerSchemes: Record<Viewer, string> = {
 
 // Neither form can be an IP address or a host name, which RustDesk would connect to directly.
 const remoteIdPattern = String.raw`(?:\d{6,16}|[A-Za-z][\w-]{5,15})`;
+/** A host name or IPv4 address, and a port. RustDesk does not read an IPv6 address from a link. */
+export const rustDeskServerPattern = String.raw`[A-Za-z\d.-]+(?::\d{1,5})?`;
 const rustDeskParameterPattern = String.raw`(?:key|password)=[\w%.~-]+`;
 const rustDeskLinkPattern = new RegExp(
-  String.raw`^rustdesk://connect/${remoteIdPattern}(?:/r)?(?:@[A-Za-z\d.-]+(?::\d{1,5})?)?` +
+  String.raw`^rustdesk://connect/${remoteIdPattern}(?:/r)?(?:@${rustDeskServerPattern})?` +
     String.raw`(?:\?${rustDeskParameterPattern}(?:&${rustDeskParameterPattern})?)?$`,
 );
 const companionLinkPrefix = `${viewerSchemes.companion}://connect?url=`;
