@@ -10,6 +10,21 @@ async function startPagedPeer(deviceCount: number, pageSize = 10) {
   return { peer, fleet };
 }
 
+const branchId = 'mesh//branch';
+const tillId = 'node//till';
+
+/** The branch, which holds only the till, is the second group to be read. */
+async function startPeerWithBranch() {
+  const { peer, fleet } = await startPeer();
+  peer.records.meshes.push({ _id: branchId, name: 'Branch', mtype: 2 });
+  peer.records.nodes.push(createNode(tillId, { meshid: branchId }));
+  peer.records.lastConnects[tillId] = 1_700_000_000_000;
+  const runBeforeBranchIsRead = (change: () => void) => {
+    peer.interceptRequest = ({ meshid }) => void (meshid === branchId && change());
+  };
+  return { peer, fleet, runBeforeBranchIsRead };
+}
+
 test('maps a Windows node', async () => {
   const { fleet } = await startPeer();
   expect((await fleet.listDevices()).devices[0]).toEqual({
@@ -59,6 +74,50 @@ test('reports a malformed device without dropping the others', async () => {
     devices: { length: 2 },
     malformedDeviceIds: [deviceIds.macos],
   });
+});
+
+test('requests one group at a time where MeshCentral does not page', async () => {
+  const { peer, fleet } = await startPeerWithBranch();
+  await fleet.listDevices();
+  const nodeRequests = peer.requests.filter(({ action }) => action === 'nodes');
+  expect(nodeRequests).toMatchObject([{ meshid: groupId }, { meshid: branchId }]);
+});
+
+test('lists a device that moves to a group that was already read', async () => {
+  const { peer, fleet, runBeforeBranchIsRead } = await startPeerWithBranch();
+  runBeforeBranchIsRead(() => peer.updateNode(tillId, { meshid: groupId }));
+  expect((await fleet.listDevices()).devices).toContainEqual(
+    expect.objectContaining({ id: tillId, groupId }),
+  );
+});
+
+test('lists a device once when it moves to a group that is read later', async () => {
+  const { peer, fleet, runBeforeBranchIsRead } = await startPeerWithBranch();
+  runBeforeBranchIsRead(() => peer.updateNode(deviceIds.linux, { meshid: branchId }));
+  const { devices } = await fleet.listDevices();
+  expect(devices.filter(({ id }) => id === deviceIds.linux)).toMatchObject([{ groupId: branchId }]);
+});
+
+test('lists a device whose group is replaced by a new one during the listing', async () => {
+  const { peer, fleet, runBeforeBranchIsRead } = await startPeerWithBranch();
+  runBeforeBranchIsRead(() => {
+    peer.records.meshes[1] = { _id: 'mesh//new', name: 'New branch', mtype: 2 };
+    peer.updateNode(tillId, { meshid: 'mesh//new' });
+  });
+  const { devices } = await fleet.listDevices();
+  expect(devices).toContainEqual(expect.objectContaining({ id: tillId, groupId: 'mesh//new' }));
+});
+
+test('lists the devices of a group whose database query fails once', async () => {
+  const { peer, fleet } = await startPeerWithBranch();
+  peer.interceptRequest = ({ meshid }) => (meshid === branchId ? { nodes: {} } : undefined);
+  expect((await fleet.listDevices()).devices.map(({ id }) => id)).toContain(tillId);
+});
+
+test("rejects a listing when every query for one group's devices fails", async () => {
+  const { peer, fleet } = await startPeerWithBranch();
+  peer.interceptRequest = ({ meshid }) => (meshid === groupId ? undefined : { nodes: {} });
+  await expect(fleet.listDevices()).rejects.toThrow('incomplete');
 });
 
 test.each([

@@ -136,8 +136,12 @@ export class ScriptedPeer {
     return replies[request.action] ?? { responseid, result: 'OK' };
   }
 
-  private selectNodes({ id, skip = 0 }: ControlMessage): Fields {
-    const matches = this.records.nodes.filter(({ _id }) => id === undefined || _id === id);
+  private selectNodes({ id, meshid, skip = 0 }: ControlMessage): Fields {
+    if (meshid && !this.records.meshes.some(({ _id }) => _id === meshid))
+      return { result: 'Invalid group id' };
+    const matches = this.records.nodes.filter(
+      (node) => (id === undefined || node._id === id) && (meshid === undefined || node.meshid === meshid),
+    );
     const page = matches.slice(Number(skip)).slice(0, this.pageSize);
     const paging = this.pageSize ? { limit: this.pageSize, totalcount: matches.length } : {};
     return { nodes: groupBy(page, ({ meshid }) => String(meshid)), ...paging };

@@ -3,7 +3,7 @@ import type { MeshCentralSettings } from '../MeshCentralSettings';
 
 const handshakeTimeoutMs = 15_000;
 const heartbeatIntervalMs = 20_000;
-/** An unpaged listing of 100,000 Windows devices is about 150 MB. */
+/** One device group of 100,000 Windows devices is about 150 MB. */
 const maxMessageBytes = 256 * 1024 * 1024;
 
 interface SocketRequest {
