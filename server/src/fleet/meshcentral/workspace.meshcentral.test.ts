@@ -1,4 +1,5 @@
 import { hostname } from 'node:os';
+import { defaultThresholds } from '@handrail/contract';
 import { pino } from 'pino';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { startMeshCentral, type MeshCentral } from '../../../../dev/meshcentral/startMeshCentral';
@@ -56,6 +57,24 @@ test('opening a device reads its CPU, RAM and disk', async () => {
   const reading = expect.any(Number);
   const openDevice = () => technician.getDeviceHealth({ id }).then(() => technician.getDevice({ id }));
   await expect.poll(openDevice).toMatchObject({ cpuPct: reading, ramPct: reading, diskFreePct: reading });
+});
+
+test("the agent's readings raise alerts at thresholds that every machine reaches", async () => {
+  const thresholds = {
+    ...defaultThresholds,
+    ram: { warning: 1, critical: 1 },
+    disk: { warning: 100, critical: 100 },
+    sustainedMinutes: 0,
+  };
+  await workspace.admin.updateThresholds({ thresholds });
+  onTestFinished(async () => void (await workspace.admin.updateThresholds({ thresholds: null })));
+  const listAlertTitles = async () => {
+    await technician.getDeviceHealth({ id });
+    return (await technician.listAlerts({ deviceId: id })).items.map(({ title }) => title);
+  };
+  await expect
+    .poll(listAlertTitles, { timeout: 120_000, interval: 1000 })
+    .toEqual(expect.arrayContaining(['High RAM usage', 'Low disk space on /']));
 });
 
 test("a job has the device's output and exit code", async () => {
