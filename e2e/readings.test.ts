@@ -1,4 +1,5 @@
 import { seedReadings } from '../dev/seed/seedReadings';
+import { checkDevice } from '../server/src/features/readings/checkDevice';
 import { buildDiskHealth } from '../server/test/support/features/raiseAlert';
 import { expect, test } from './support/fixtures';
 
@@ -51,4 +52,20 @@ test('the last readings stay readable offline after a relaunch', async ({ app, w
   await expect(app.getTab('Overview')).toBeVisible();
   await app.openRecord('device', id);
   await expect(app.getText('69 GB free of 100 GB')).toBeVisible();
+});
+
+test("an alert about one volume does not chart a fuller one's readings", async ({ app, workspace, page }) => {
+  const { id: deviceId, fleetId } = await workspace.findDevice('SRV-DC-01');
+  const volumes = [
+    { name: 'C:', totalBytes: 100 * 2 ** 30, freeBytes: 9 * 2 ** 30 },
+    { name: 'E:', totalBytes: 100 * 2 ** 30, freeBytes: 1 * 2 ** 30 },
+  ];
+  workspace.fleet.controls.setHealth(fleetId, { volumes });
+  await checkDevice(workspace.services, { deviceId });
+  const { items } = await workspace.admin.listAlerts({ deviceId });
+  await app.signIn(workspace.technician);
+  await app.openRecord('alert', items.find(({ subject }) => subject === 'C:')!.id);
+
+  await expect(app.getText('9 GB free of 100 GB')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Free disk space chart/ })).toHaveCount(0);
 });

@@ -39,6 +39,8 @@ const readingHistorySchema = z.object({
   endAt: timestampSchema,
   /** Between points further apart than this, the device gave no readings. */
   maxGapSeconds: z.number(),
+  /** As last read. Each point has the free space of the volume that was then fullest. */
+  volumes: z.array(volumeSchema),
   /** Averages over equal intervals, oldest first. */
   points: z.array(
     deviceSchema

@@ -1,14 +1,15 @@
-import { computeFreePercent, metrics, type Device, type DeviceHealthReport } from '@handrail/contract';
-import type { ReactElement } from 'react';
+import { metrics, type Device, type DeviceHealthReport } from '@handrail/contract';
+import type { ReactElement, ReactNode } from 'react';
 import { useCurrentTime } from '../../records/currentTime';
 import { QueryStatus } from '../../records/QueryView';
 import { useDateFormatter } from '../../ui/dateFormatter';
-import { formatBytes, formatDuration } from '../../ui/format';
+import { formatDuration } from '../../ui/format';
 import { Section } from '../../ui/Section';
 import { ValueRow } from '../../ui/ValueRow';
 import { useResponse } from '../../workspace/queries/useResponse';
 import { ReadingCharts } from './ReadingCharts';
 import { ReadingMeter } from './ReadingMeter';
+import { VolumesSection } from './VolumesSection';
 
 const pollIntervalMs = 15_000;
 
@@ -21,7 +22,8 @@ function describeAge(
   return isCurrent || device.status === 'offline' ? age : `${age} The device isn't answering now.`;
 }
 
-export function DeviceHealth({ device }: { device: Device }): ReactElement {
+/** `children` go between the current readings and the charts. */
+export function DeviceHealth({ device, children }: { device: Device; children: ReactNode }): ReactElement {
   const { formatRelativeTime } = useDateFormatter();
   const nowMs = useCurrentTime();
   const query = useResponse(
@@ -31,7 +33,7 @@ export function DeviceHealth({ device }: { device: Device }): ReactElement {
   );
   const health = query.data;
   const { cpuPct, ramPct, diskFreePct } = health?.device ?? device;
-  const { thresholds, volumes = [], uptimeSeconds = null } = health ?? {};
+  const { thresholds, uptimeSeconds = null } = health ?? {};
 
   return (
     <>
@@ -44,21 +46,9 @@ export function DeviceHealth({ device }: { device: Device }): ReactElement {
         <ReadingMeter label="RAM" metric="ram" percent={ramPct} thresholds={thresholds} />
         <ReadingMeter label="Disk" metric="disk" percent={diskFreePct} thresholds={thresholds} />
       </Section>
+      {children}
       <ReadingCharts deviceId={device.id} metrics={metrics} initialRange="24h" />
-      {volumes.length > 0 && (
-        <Section title="Volumes">
-          {volumes.map((volume, index) => (
-            <ReadingMeter
-              key={index}
-              label={volume.name}
-              metric="disk"
-              percent={computeFreePercent(volume)}
-              thresholds={thresholds}
-              detail={`${formatBytes(volume.freeBytes)} free of ${formatBytes(volume.totalBytes)}`}
-            />
-          ))}
-        </Section>
-      )}
+      {health && <VolumesSection volumes={health.volumes} thresholds={health.thresholds} />}
       <Section title="System">
         {device.status !== 'offline' && (
           <ValueRow

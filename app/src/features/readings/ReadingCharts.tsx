@@ -6,9 +6,7 @@ import { FilterChips } from '../../ui/FilterChips';
 import { LineChart } from '../../ui/LineChart';
 import { Section } from '../../ui/Section';
 import { Stack } from '../../ui/Stack';
-import { useResponse } from '../../workspace/queries/useResponse';
-
-const pollIntervalMs = 60_000;
+import { useReadingHistory } from './useReadingHistory';
 
 const chartLabels: Record<Metric, string> = { cpu: 'CPU', ram: 'RAM', disk: 'Free disk space' };
 
@@ -46,13 +44,13 @@ interface ReadingChartsProps {
 
 export function ReadingCharts({ deviceId, metrics, initialRange }: ReadingChartsProps): ReactElement {
   const [range, setRange] = useState(initialRange);
-  const query = useResponse(
-    'getReadingHistory',
-    { id: deviceId, range },
-    { getPollIntervalMs: () => pollIntervalMs },
-  );
+  const query = useReadingHistory(deviceId, range);
+  const hasSeveralVolumes = metrics.includes('disk') && (query.data?.volumes.length ?? 0) > 1;
   return (
-    <Section title="History">
+    <Section
+      title="History"
+      footer={hasSeveralVolumes ? 'Free disk space is that of the fullest volume.' : undefined}
+    >
       <Stack paddingVertical="xs">
         <FilterChips label="Time range" options={rangeOptions} value={range} onChange={setRange} />
       </Stack>

@@ -23,8 +23,9 @@ function HealthSegment({ device, header }: SegmentProps): ReactElement {
     <Screen onRefresh={useWorkspace().refresh}>
       {header}
       <DeviceAlerts deviceId={device.id} />
-      <DeviceHealth device={device} />
-      <DeviceLinks device={device} />
+      <DeviceHealth device={device}>
+        <DeviceLinks device={device} />
+      </DeviceHealth>
       <DeviceMonitoring device={device} />
       <RemoteIdSection device={device} />
     </Screen>

@@ -35,7 +35,12 @@ export async function loadHistory(
     .groupBy(sql`date_bin(make_interval(secs => ${bucketSeconds}), sampled_at, 'epoch')`)
     .orderBy('sampledAt')
     .execute();
+  const latest = await database
+    .selectFrom('latestReadings')
+    .select('volumes')
+    .where('deviceId', '=', id)
+    .executeTakeFirst();
   const { thresholds } = await loadThresholdSettings(database, customerId);
   const maxGapSeconds = Math.max(1.5 * bucketSeconds, 3 * settings.sampleIntervalSeconds);
-  return { startAt, endAt, maxGapSeconds, points, thresholds };
+  return { startAt, endAt, maxGapSeconds, points, volumes: latest?.volumes ?? [], thresholds };
 }
