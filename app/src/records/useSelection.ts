@@ -1,4 +1,6 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import type { RowProps } from '../ui/Row';
 
 export interface Selection {
@@ -13,6 +15,20 @@ export function useSelection(isEnabled: boolean): Selection {
   const [selectedIds, setSelectedIds] = useState<readonly string[] | null>(null);
   // A new handler in each render would render every row again.
   const [longPressHandlers] = useState(() => new Map<string, () => void>());
+
+  const isSelecting = isEnabled && selectedIds !== null;
+
+  // Android's Back ends a selection before it leaves the screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setSelectedIds(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting]),
+  );
 
   function getLongPressHandler(id: string): () => void {
     const handler = longPressHandlers.get(id) ?? (() => setSelectedIds([id]));
