@@ -1,7 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { ApiError } from '@handrail/contract';
-import { add } from 'date-fns/add';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { formatDuration } from 'date-fns/formatDuration';
+import { milliseconds } from 'date-fns/milliseconds';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
 import type { Database, Tables } from '../../core/database/database';
 import type { CodePurpose } from '../../core/database/tables/auth';
@@ -69,7 +70,7 @@ export async function sendCode(
     purpose,
     codeHash: hashCode(secretKey, { email, purpose, code }),
     attemptCount: 0,
-    expiresAt: add(services.clock.getTime(), lifetime),
+    expiresAt: addMilliseconds(services.clock.getTime(), milliseconds(lifetime)),
   };
 }
 

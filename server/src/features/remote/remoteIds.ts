@@ -1,5 +1,5 @@
 import { remoteIdSchema } from '@handrail/contract';
-import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import pMap from 'p-map';
 import type { DatabaseTransaction } from '../../core/database/database';
 import type { Services } from '../../core/services';
@@ -57,7 +57,7 @@ export async function discoverRemoteId(
 
 /** Asks each online device once a day. */
 export async function discoverRemoteIds(services: Services, signal?: AbortSignal): Promise<void> {
-  const dueBefore = subDays(services.clock.getTime(), 1).toISOString();
+  const dueBefore = subHours(services.clock.getTime(), 24).toISOString();
   const devices = await services.database
     .selectFrom('devices')
     .leftJoin('remoteIdSources', 'deviceId', 'id')

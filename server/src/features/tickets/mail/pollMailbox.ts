@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import type { ImapFlow, MailboxObject } from 'imapflow';
 import { sql, type Selectable } from 'kysely';
 import type { Tables } from '../../../core/database/database';
@@ -24,7 +24,7 @@ async function loadCursor(
   const start = { uidValidity: String(uidValidity), lastUid: '0', failureCount: 0 };
   await database
     .insertInto('mailboxCursors')
-    .values({ ...start, mailbox, cutoffAt: subDays(clock.getTime(), 1) })
+    .values({ ...start, mailbox, cutoffAt: subHours(clock.getTime(), 24) })
     .onConflict((conflict) =>
       conflict
         .column('mailbox')
@@ -43,7 +43,7 @@ async function listNewUids(client: ImapFlow, cursor: MailboxCursor): Promise<num
   const lastUid = Number(cursor.lastUid);
   // SINCE compares whole days in the mail server's time zone, so `importMessage` applies the exact cutoff.
   const uids = await client.search(
-    { uid: `${lastUid + 1}:*`, since: subDays(cursor.cutoffAt, 1) },
+    { uid: `${lastUid + 1}:*`, since: subHours(cursor.cutoffAt, 24) },
     { uid: true },
   );
   if (!uids) throw new Error('IMAP SEARCH failed');
