@@ -8,6 +8,9 @@ import { pollOptions, requesterEmail } from './support/startDeployment';
 
 type InvariantName = keyof typeof invariants;
 
+const copiedDeviceColumns =
+  'group_id, customer_id, os, platform, is_server, has_desktop, online, online_changed_at, search_text';
+
 test('each invariant holds, and then fails once it is violated', async ({ deployment, workload }) => {
   const { database, fleet, mailSink, servers } = deployment;
   const runSql = (statement: string) => sql.raw(statement).execute(database);
@@ -25,8 +28,10 @@ test('each invariant holds, and then fails once it is violated', async ({ deploy
     'each real problem has one alert, and nothing else has any': () =>
       runSql(`insert into alerts (device_id, group_id, cause, severity, title, search_text, created_at)
         select id, group_id, 'offline', 'critical', '', '', now() from devices where name = 'web-03'`),
+    // A reconcile would repair a changed row, but leaves a removed one.
     'the stored devices equal the fleet': () =>
-      runSql(`update devices set online = false where name = 'web-03'`),
+      runSql(`insert into devices (fleet_id, name, removed_at, ${copiedDeviceColumns})
+        select 'extra', 'extra', now(), ${copiedDeviceColumns} from devices where name = 'web-03'`),
     'each reply is mailed with one Message-ID, or shown as failed': () =>
       remove(mailSink.messages, ({ to }) => to === requesterEmail),
     'each notification is mailed': () =>

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { buildSearchText } from '@handrail/contract';
 import type { Insertable } from 'kysely';
 import type { Tables } from '../../src/core/database/database';
@@ -7,6 +6,9 @@ import type { TestDevice, Workspace } from './workspace';
 // For tests that need a record with given values, and not the behaviour of the feature that creates it.
 
 type Fields<Table extends keyof Tables> = Partial<Insertable<Tables[Table]>>;
+
+/** Far above the numbers that the server hands out. */
+let lastTicketNumber = 9_000_000;
 
 export function insertAlert(
   { database, clock }: Workspace,
@@ -58,7 +60,7 @@ export function insertTicket(
   device: TestDevice,
   fields: Fields<'tickets'> = {},
 ) {
-  const { subject = 'Cannot print', number = randomInt(1_000_000, 2 ** 31) } = fields;
+  const { subject = 'Cannot print', number = ++lastTicketNumber } = fields;
   return database
     .insertInto('tickets')
     .values({

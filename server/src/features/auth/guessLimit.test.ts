@@ -1,5 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { countBy, range } from 'es-toolkit';
+import pMap from 'p-map';
 import { expect } from 'vitest';
 import { createWorkspaceTest, test } from '../../../test/support/fixtures';
 import { forwardSignIn } from '../../../test/support/features/signIn';
@@ -15,11 +16,14 @@ async function sendGuesses(
   guessCount: number,
   getSource: (index: number) => { email?: string; address?: string } = () => ({}),
 ) {
-  const responses = await Promise.all(
-    range(guessCount).map((index) => {
+  const responses = await pMap(
+    range(guessCount),
+    (index) => {
       const { email = technician.email, address = strangerAddress } = getSource(index);
       return forwardSignIn(apiUrl, address, { email, password: `wrong ${index}` });
-    }),
+    },
+    // On a slow machine, more would wait past the connection pool's timeout.
+    { concurrency: 15 },
   );
   return countBy(responses, ({ status }) => status);
 }

@@ -17,6 +17,7 @@ async function listOnlineIds({ database }: Workspace, count: number) {
     .selectFrom('devices')
     .select('id')
     .where('online', '=', true)
+    .orderBy('id')
     .limit(count)
     .execute();
   return devices.map(({ id }) => id);

@@ -45,7 +45,8 @@ test('output is live, and an escape sequence split between polls leaves no fragm
   workspace.fleet.controls.overrideOperations({ output: generateOutput() });
   const { id } = await runCommand(workspace, 'install');
 
-  const running = await waitForJob(workspace.technician, { id }, (job) => job.output);
+  const running = await waitForJob(workspace.technician, { id }, (job) => job.startedAt && job.output);
+
   expect(running).toMatchObject({ status: 'running', output: 'first\n', currentLine: '55%' });
   latch.open();
   await waitForJob(workspace.technician, { id });

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import type { EndpointName } from '@handrail/contract';
 import type { Records } from './insertRecords';
 import {
@@ -35,10 +34,12 @@ export function findKnownValue(name: EndpointName, keys: string[], { ids, owner 
   return valuesByKey[keys.findLast((key) => key !== '0')!];
 }
 
+let textCount = 0;
+
 function buildScalar({ type, enum: options, minimum = 1 }: JsonSchema): unknown {
   if (options) return options[0];
   if (type === 'boolean') return true;
-  return type === 'string' ? `text_${randomInt(2 ** 40)}` : Math.max(1, minimum);
+  return type === 'string' ? `text_${++textCount}` : Math.max(1, minimum);
 }
 
 /** A valid input with the required fields, every id field, and `valuesByPath`. */

@@ -1,4 +1,5 @@
-import { afterAll } from 'vitest';
+import { afterAll, beforeEach } from 'vitest';
+import { reportFleetStatus } from '../../../src/features/mirror/fleetStatus';
 import { startNtfySink } from '../../support/services/ntfySink';
 import { startWorkspace, type WorkspaceOptions } from '../../support/workspace';
 
@@ -8,6 +9,8 @@ export async function startSharedWorkspace(options: WorkspaceOptions = {}) {
   const ntfySink = await startNtfySink(token);
   const settings = { ntfy: { url: ntfySink.url, token } };
   const workspace = await startWorkspace({ hasBackgroundWork: false, settings, ...options });
+  // Without a leader the report expires, which would change answers in the middle of a slow file.
+  beforeEach(() => reportFleetStatus(workspace.services, true));
   afterAll(async () => {
     await workspace.stop();
     await ntfySink.stop();

@@ -117,7 +117,7 @@ export async function startDovecot() {
     },
     async stop() {
       proxy.close();
-      await client.logout();
+      client.close();
       await stopProcess();
     },
   };

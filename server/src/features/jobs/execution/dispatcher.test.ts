@@ -33,7 +33,7 @@ async function queueJob(workspace: Workspace, command = 'echo started') {
 
 async function startBlockedJob(workspace: Workspace, ending: 'hang' | Promise<void> = 'hang') {
   workspace.fleet.controls.overrideOperations({ ending });
-  return waitForJob(workspace.technician, await queueJob(workspace), (job) => job.output);
+  return waitForJob(workspace.technician, await queueJob(workspace), (job) => job.startedAt && job.output);
 }
 
 test('with three dispatchers, every job runs exactly once', async ({ workspace, addDispatcher }) => {

@@ -8,11 +8,12 @@ import {
 } from '../../../../test/support/commandLine';
 import { startDovecot, type Dovecot } from '../../../../test/support/services/dovecot';
 import { createWorkspaceTest } from '../../../../test/support/fixtures';
-import { composeRequesterMail, listThread, replyAndWait } from '../../../../test/support/features/tickets';
+import { composeRequesterMail, listThread } from '../../../../test/support/features/tickets';
 import type { Workspace } from '../../../../test/support/workspace';
 import { maxMailBytes } from './limits';
+import { sendReply } from './sendReply';
 
-const test = createWorkspaceTest({ fleetSize: 11 }).extend<{ dovecot: Dovecot }>({
+const test = createWorkspaceTest({ fleetSize: 11, hasBackgroundWork: false }).extend<{ dovecot: Dovecot }>({
   async dovecot({ workspace }, use) {
     const dovecot = await startDovecot();
     workspace.services.settings.imapUrl = dovecot.url;
@@ -59,7 +60,13 @@ test("the requester's answer to a reply reopens the ticket", async ({ workspace,
   await appendMails(dovecot, 'First');
   await workspace.runPeriodicTask('pollMailbox');
   const { id } = (await workspace.admin.listTickets({})).items[0]!;
-  const { parsed } = await replyAndWait(workspace, { id });
+  const { message } = await workspace.admin.createTicketMessage({
+    ticketId: id,
+    kind: 'reply',
+    body: 'Try now',
+  });
+  await sendReply(workspace.services, { messageId: message.id });
+  const { parsed } = workspace.mailSink.messages[0]!;
   await workspace.admin.updateTicket({ id, status: 'resolved' });
 
   await dovecot.appendMessage(await composeRequesterMail({ inReplyTo: parsed.messageId }));
@@ -114,9 +121,9 @@ test('a message that can never be fetched is reported, and later mail gets in', 
 }) => {
   await appendMails(dovecot, 'Corrupt', 'Later');
   dovecot.dropConnectionsAt('Subject: Corrupt');
-  await expect
-    .poll(() => pollSubjects(workspace), { timeout: 60_000 })
-    .toEqual(['Unreadable e-mail', 'Later']);
+  for (let attempt = 1; attempt <= 5; attempt += 1) await expect(pollSubjects(workspace)).rejects.toThrow();
+
+  expect(await pollSubjects(workspace)).toEqual(['Unreadable e-mail', 'Later']);
 });
 
 test('an oversized message is taken in part, and later mail gets in', async ({ workspace, dovecot }) => {
