@@ -99,7 +99,15 @@ export async function startWorkspace<TestFleet extends Fleet = SimulatedFleet>(
   const connection = { connectionString: await createDatabase(databaseName, templateName) };
   const mailSink = await startMailSink();
   const mailer = hasMail ? mailSink.mailer : null;
-  const server = await startServer({ connection, fleet, mailer, clock, logger, settings });
+  // Test files run in parallel, and share PostgreSQL's `max_connections`.
+  const server = await startServer({
+    connection: { ...connection, max: 10 },
+    fleet,
+    mailer,
+    clock,
+    logger,
+    settings,
+  });
   const { apiUrl, services } = server;
   const { database } = services;
 

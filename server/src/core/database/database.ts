@@ -35,6 +35,9 @@ const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPT
 const types = new pg.TypeOverrides();
 types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString());
 
+/** A connection stays busy until the event loop reads its result, so background work exhausts the default 10. */
+const poolSize = 20;
+
 const sessionSettings = `
   -- JIT compilation takes longer than any query here runs.
   set jit = off;
@@ -63,7 +66,7 @@ export function createPool(connection: pg.PoolConfig, logger: Logger): pg.Pool {
 
 export function connectDatabase(connection: pg.PoolConfig, logger: Logger): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPool({ ...connection, types }, logger) }),
+    dialect: new PostgresDialect({ pool: createPool({ max: poolSize, ...connection, types }, logger) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
