@@ -102,3 +102,24 @@ test('a 403 refreshes the permissions, which the next launch starts with', async
   const { profile } = await app.relaunch().waitForSession();
   expect(profile.getState().permissions).toContainEqual({ key: 'workspace.update', allowed: false });
 });
+
+test('a late profile does not replace the answer to a later request', async () => {
+  const app = await launchSession();
+  const session = await app.signIn();
+  let releaseResponse!: () => void;
+  app.gateway.addFault({
+    request: /^GET \/me$/,
+    count: 1,
+    holdUntil: new Promise<void>((resolve) => (releaseResponse = resolve)),
+    transformBody: (body) => body.replace('"requireLock":true', '"requireLock":false'),
+  });
+  const slowRefresh = session.refreshProfile();
+  await app.waitForRequest('GET /me');
+  await app.workspace.admin.updateWorkspacePolicy({ requireLock: true });
+  await session.refreshProfile();
+
+  releaseResponse();
+  await slowRefresh;
+
+  expect(session.profile.getState().policy.requireLock).toBe(true);
+});

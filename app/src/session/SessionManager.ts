@@ -187,9 +187,17 @@ export class SessionManager {
     this.dispatchLockEvent(appState);
     if (appState !== 'active') return;
     const { phase } = this.lock.getState();
+    const { status } = this.state.getState();
+    if (status === 'active') this.checkPollItem().catch(() => undefined);
     if (phase === 'unlocked') this.checkPasscode().catch(() => undefined);
     // With the lock on a retry would loop, because it prompts, and closing a prompt makes the app active.
-    if (phase === 'disabled' && this.state.getState().status === 'storageFailed') void this.restoreSession();
+    if (phase === 'disabled' && status === 'storageFailed') void this.restoreSession();
+  }
+
+  /** A refused background poll wipes what is stored, while the open database would stay readable. */
+  private async checkPollItem(): Promise<void> {
+    const hasPollItem = await this.scope.run(() => this.ports.secureStore.hasItem('poll'));
+    if (!hasPollItem) await this.signOut('revoked');
   }
 
   /** Removing the passcode destroys the stored keys, while those in memory would keep working. */

@@ -61,8 +61,15 @@ function connectSession(
     onRefreshRefused,
   });
 
+  let profileRequestCount = 0;
+  let appliedRequestNumber = 0;
+
+  /** Answers can arrive out of order, and an older one must not restore a permission or lift the lock policy. */
   async function refreshProfile(): Promise<void> {
+    const requestNumber = ++profileRequestCount;
     const latestProfile = await callWithRefresh('getProfile', {});
+    if (requestNumber < appliedRequestNumber) return;
+    appliedRequestNumber = requestNumber;
     profile.setState((current) => replaceEqualDeep(current, latestProfile), true);
   }
 

@@ -39,6 +39,18 @@ test('wipes the phone when the server refuses the token', async () => {
   await app.expectWiped();
 });
 
+test('a wipe also closes the session that is open in the same process', async () => {
+  const { app, sendRequest, sendPoll } = await launchSignedIn();
+  sendRequest.mockResolvedValue({ status: 401, body: JSON.stringify(refusal) });
+  app.phone.controls.moveToBackground();
+  await sendPoll();
+
+  app.phone.controls.setNetworkConnected(false);
+  app.phone.controls.moveToForeground();
+
+  expect(await app.waitForStatus('signedOut')).toMatchObject({ reason: 'revoked' });
+});
+
 test('keeps the session after a network failure', async () => {
   const { app, sendRequest, sendPoll } = await launchSignedIn();
   sendRequest.mockRejectedValue(new Error('fetch failed'));
