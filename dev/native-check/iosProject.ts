@@ -13,6 +13,7 @@ interface InfoPlist {
   NSAppTransportSecurity?: { NSAllowsArbitraryLoads?: boolean };
   NSFaceIDUsageDescription?: string;
   NSLocalNetworkUsageDescription?: string;
+  NSLocationWhenInUseUsageDescription?: string;
   UIApplicationSceneManifest?: {
     UISceneConfigurations?: { UIWindowSceneSessionRoleApplication?: { UISceneDelegateClassName?: string }[] };
   };
@@ -32,6 +33,9 @@ function checkInfoPlist(info: InfoPlist): Requirements {
     ),
     'NSFaceIDUsageDescription must be set': Boolean(info.NSFaceIDUsageDescription),
     'NSLocalNetworkUsageDescription must be set': Boolean(info.NSLocalNetworkUsageDescription),
+    'NSLocationWhenInUseUsageDescription must be set, because jail-monkey links Core Location': Boolean(
+      info.NSLocationWhenInUseUsageDescription,
+    ),
     'NSAllowsArbitraryLoads must be false': info.NSAppTransportSecurity?.NSAllowsArbitraryLoads === false,
     'UIBackgroundModes must include processing': info.UIBackgroundModes?.includes('processing'),
     'BGTaskSchedulerPermittedIdentifiers must include the Expo background task':

@@ -18,6 +18,7 @@ test.each([
   ['<string>rustdesk</string>', '', 'LSApplicationQueriesSchemes'],
   ['<string>processing</string>', '', 'UIBackgroundModes'],
   ['<key>NSFaceIDUsageDescription', '<key>Other', 'NSFaceIDUsageDescription'],
+  ['<key>NSLocationWhenInUseUsageDescription', '<key>Other', 'NSLocationWhenInUseUsageDescription'],
   ['<key>UIApplicationSceneManifest', '<key>Other', 'UIApplicationSceneManifest'],
   ['diskCapacity: 0', 'diskCapacity: 1024', 'AppDelegate'],
   ['android:scheme="handrail-remote"', 'android:scheme="other"', 'viewer scheme'],

@@ -11,11 +11,11 @@ const request = {
 } as const;
 const { signal } = new AbortController();
 
-test('a request follows no redirect, sends no cookie and is not cached', async () => {
+test('a request follows no redirect and sends no cookie', async () => {
   await http.sendRequest(request, signal);
   expect(fetch).toHaveBeenCalledWith(request.url, {
     method: 'POST',
-    headers: { accept: '*/*', 'cache-control': 'no-store' },
+    headers: { accept: '*/*' },
     body: '{}',
     signal,
     redirect: 'manual',
@@ -25,6 +25,23 @@ test('a request follows no redirect, sends no cookie and is not cached', async (
 
 test('an error status resolves with its body', async () => {
   expect(await http.sendRequest(request, signal)).toEqual({ status: 409, body: 'conflict' });
+});
+
+describe('an abort rejects although the body never settles', () => {
+  test('before the body is read', async () => {
+    const controller = new AbortController();
+    jest.mocked(fetch).mockImplementationOnce(async () => {
+      controller.abort();
+      return { text: () => new Promise(() => {}) } as never;
+    });
+    await expect(http.sendRequest(request, controller.signal)).rejects.toThrow('aborted');
+  });
+
+  test('while the body is read', async () => {
+    const controller = new AbortController();
+    jest.mocked(fetch).mockResolvedValueOnce({ text: () => new Promise(() => controller.abort()) } as never);
+    await expect(http.sendRequest(request, controller.signal)).rejects.toThrow('aborted');
+  });
 });
 
 test('a cleartext request is never sent', async () => {

@@ -1,9 +1,11 @@
 import { toast } from 'burnt';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Platform, ToastAndroid } from 'react-native';
 import type { Toasts } from '../ports/interaction';
 
+// On Android, burnt multiplies the seconds by 1000 and passes the result where SHORT or LONG belongs.
+const errorDuration = Platform.OS === 'android' ? ToastAndroid.LONG / 1000 : 4;
 const successOptions = { preset: 'done', haptic: 'success', duration: 2 } as const;
-const errorOptions = { preset: 'error', haptic: 'error', duration: 4 } as const;
+const errorOptions = { preset: 'error', haptic: 'error', duration: errorDuration } as const;
 
 function showToast(message: string, options: typeof successOptions | typeof errorOptions): void {
   // Android shows only `title`.

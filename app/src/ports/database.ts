@@ -5,7 +5,7 @@ export interface SqlStatement {
   parameters?: readonly SqlValue[];
 }
 
-/** A SQLite connection with JSON functions and FTS5. Calls complete in the order that they were made. */
+/** A SQLite connection with JSON functions. Calls complete in the order that they were made. */
 export interface Database {
   selectRows<Row>(statement: SqlStatement): Promise<Row[]>;
   /** Executes the statements in one transaction. */

@@ -18,6 +18,12 @@ function createProblem(status: number, code: string) {
 
 afterEach(() => jest.useRealTimers());
 
+test('a request forbids caching', async () => {
+  const transport = jest.fn().mockRejectedValue(new Error('fetch failed'));
+  await sendThrough(transport).settled;
+  expect(transport.mock.calls[0][0].headers).toMatchObject({ 'Cache-Control': 'no-store' });
+});
+
 test('a stalled request fails after exactly 15 seconds', async () => {
   jest.useFakeTimers();
   const { phone, onError } = sendThrough(
@@ -29,6 +35,13 @@ test('a stalled request fails after exactly 15 seconds', async () => {
   await jest.advanceTimersByTimeAsync(1);
   expect(onError).toHaveBeenCalledWith(expect.any(UnreachableError));
   expect(phone.getState().crashReports).toMatchObject([{ code: 'timeout' }]);
+});
+
+test.each(['{"user":{"id":', ''])('a body that is cut off at %j counts as no response', async (body) => {
+  const { phone, onError, settled } = sendThrough(async () => ({ status: 200, body }));
+  await settled;
+  expect(onError).toHaveBeenCalledWith(expect.any(UnreachableError));
+  expect(phone.getState().crashReports).toEqual([]);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import {
   ApiError,
   buildRequest,
+  MalformedResponseError,
   parseResponse,
   type EndpointInput,
   type EndpointName,
@@ -16,6 +17,12 @@ const requestTimeoutMs = 15_000;
 /** True only for the workspace server's own refusal. A proxy's 401 page is a MalformedResponseError. */
 export function isUnauthenticated(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
+}
+
+/** When a connection breaks during the body, Expo's fetch on Android resolves with the part that arrived. */
+function isTruncated({ status, body }: HttpResponse, error: unknown): boolean {
+  const isInvalidJson = error instanceof MalformedResponseError && error.cause instanceof SyntaxError;
+  return isInvalidJson && (status === 200 || status === 201) && (body === '' || body.startsWith('{'));
 }
 
 /** Sends one request. Rejects with ApiError, MalformedResponseError or UnreachableError. */
@@ -42,6 +49,7 @@ export async function sendRequest<Name extends EndpointName>(
   try {
     return parseResponse(endpointName, response);
   } catch (error) {
+    if (isTruncated(response, error)) throw new UnreachableError();
     // Access tokens expire routinely, so a 401 is not a failure.
     if (!isUnauthenticated(error)) {
       const code = error instanceof ApiError ? error.code : 'malformedResponse';
