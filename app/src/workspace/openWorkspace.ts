@@ -39,6 +39,7 @@ export async function openWorkspace(
   );
   const synchronize = createSynchronizer(
     { store, clock, callEndpoint: callAndStore, onReset: () => void refreshProfile() },
+    session.profile.getState().user.id,
     (sync) => status.setState({ sync }),
   );
 
@@ -71,6 +72,8 @@ export async function openWorkspace(
     const cleanups = [
       repeatWhile('online', syncIntervalMs, synchronize),
       repeatWhile('unreachable', reconnectIntervalMs, refreshProfile),
+      // iOS does not report a network that returned while the app was suspended.
+      repeatWhile('noNetwork', reconnectIntervalMs, refreshProfile),
       status.subscribe(({ connection }, previous) => {
         if (connection === 'online' && previous.connection === 'unreachable') void synchronize();
       }),

@@ -27,12 +27,13 @@ export async function storeResponse<Data>(
   path: string,
   request: Promise<Data>,
 ): Promise<Data> {
+  const sequence = store.takeSequence();
   try {
     const response = await request;
-    store.saveResponse(path, response).catch(ignoreStoreFailure);
+    store.saveResponse(path, response, sequence).catch(ignoreStoreFailure);
     return response;
   } catch (error) {
-    if (isAccessLost(error)) store.saveResponse(path, null).catch(ignoreStoreFailure);
+    if (isAccessLost(error)) store.saveResponse(path, null, sequence).catch(ignoreStoreFailure);
     throw error;
   }
 }

@@ -2,8 +2,8 @@ import { ApiError, type EndpointInput, type EndpointName, type EndpointResponse 
 import { hashKey } from '@tanstack/react-query';
 import { millisecondsInHour } from 'date-fns/constants';
 import type { Ports } from '../ports/Ports';
-import { getDraftStoreKeys } from './drafts';
 import { ignoreStoreFailure } from './store/monitorWrites';
+import { getDraftStoreKeys } from './store/references';
 import type { Workspace } from './Workspace';
 
 /** Longer than a reboot takes. A repeat after this long is deliberate. */
@@ -59,22 +59,26 @@ export async function sendCreateRequest<Name extends EndpointName>(
     stored?.intentHash === intentHash &&
     (Boolean(draftKey) || Math.abs(sentAt - stored.sentAt) < attemptLifetimeMs);
   const idempotencyKey = isRepeat ? stored.idempotencyKey : await cryptography.generateRandomHex(16);
-  const inputs = [...new Set([JSON.stringify(input), ...(isRepeat ? stored.inputs : [])])];
-  await saveAttempt({ intentHash, idempotencyKey, inputs, sentAt });
+  const inputJson = JSON.stringify(input);
+  const earlierInputs = isRepeat ? stored.inputs.filter((json) => json !== inputJson) : [];
+  await saveAttempt({ intentHash, idempotencyKey, inputs: [inputJson, ...earlierInputs], sentAt });
 
   /** The server returns the result of a used key only for the input that it acted on. */
-  async function sendInput(index: number): Promise<EndpointResponse<Name>> {
+  async function sendInput(
+    json: string,
+    [nextJson, ...otherInputs]: string[],
+  ): Promise<EndpointResponse<Name>> {
     try {
-      return await callEndpoint(name, JSON.parse(inputs[index]!), { idempotencyKey });
+      return await callEndpoint(name, JSON.parse(json), { idempotencyKey });
     } catch (error) {
       const isOtherInput = error instanceof ApiError && error.code === 'idempotencyKeyReused';
-      if (isOtherInput && index + 1 < inputs.length) return sendInput(index + 1);
+      if (isOtherInput && nextJson) return sendInput(nextJson, otherInputs);
       throw error;
     }
   }
 
   try {
-    const response = await sendInput(0);
+    const response = await sendInput(inputJson, earlierInputs);
     // A draft's attempt is deleted after its text, so that a kill never leaves the text without the key.
     if (!draftKey) void saveAttempt(null);
     return { response, isRepeat };

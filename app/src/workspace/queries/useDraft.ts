@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
-import { loadDraft, saveDraft } from '../drafts';
+import { useStore } from 'zustand';
 import { ignoreStoreFailure } from '../store/monitorWrites';
+import { getDraftStoreKeys } from '../store/references';
 import { useWorkspace } from '../Workspace';
+import { useIsMountedRef } from './useIsMountedRef';
 
 /**
  * Typed text that survives leaving the screen, the lock and a relaunch. Set it to null once it is sent.
@@ -12,19 +14,22 @@ export function useDraft(
   initialText = '',
 ): [text: string, setText: (text: string | null) => void] {
   const { store } = useWorkspace();
-  const [textByKey, setTextByKey] = useState<Record<string, string | null>>({});
+  const { textKey, attemptKey } = getDraftStoreKeys(key);
+  const savedText = useStore(store.localValues, (values) => values[textKey] as string | null | undefined);
+  /** Empty text is not saved, but must not turn back into `initialText` while the field is on screen. */
+  const [emptiedKey, setEmptiedKey] = useState<string | null>(null);
+  const isMounted = useIsMountedRef();
 
-  useEffect(() => {
-    loadDraft(store, key).then(
-      (stored) => setTextByKey((typed) => (stored === null ? typed : { [key]: stored, ...typed })),
-      ignoreStoreFailure,
-    );
-  }, [store, key]);
+  useEffect(() => void store.getLocalValue(textKey).catch(ignoreStoreFailure), [store, textKey]);
 
   function setText(text: string | null): void {
-    setTextByKey((typed) => ({ ...typed, [key]: text }));
-    saveDraft(store, key, text || null).catch(ignoreStoreFailure);
+    // A write can succeed after its screen was left, by which time another screen may have changed the draft.
+    if (!isMounted.current && store.localValues.getState()[textKey] !== savedText) return;
+    setEmptiedKey(text === '' ? key : null);
+    store.saveLocalValue(textKey, text || null).catch(ignoreStoreFailure);
+    // Without its attempt, the same text, typed anew, creates another record.
+    if (!text) store.saveLocalValue(attemptKey, null).catch(ignoreStoreFailure);
   }
 
-  return [textByKey[key] ?? initialText, setText];
+  return [savedText ?? (emptiedKey === key ? '' : initialText), setText];
 }

@@ -66,6 +66,24 @@ describe('an answer that is lost after the server acted', () => {
   });
 });
 
+test('a reply whose answer stalls until the timeout keeps its text, and is saved once when sent again', async () => {
+  const app = await typeReply();
+  app.holdResponse({ request: createRequest, count: 1 });
+  await app.pressButton('Send');
+  await new Promise((resolve) =>
+    app.phone.subscribe(({ crashReports }) => crashReports.length > 0 && resolve(null)),
+  );
+  expect(app.phone.getState().crashReports).toMatchObject([
+    { endpointName: 'createTicketMessage', code: 'timeout' },
+  ]);
+  await screen.findByText("Can't reach the workspace");
+
+  await app.pressButton('Send');
+  await waitUntilSent();
+
+  expect(await countRows(app, 'ticketMessages')).toBe(1);
+});
+
 test('the same text, typed and sent twice, is saved twice', async () => {
   const app = await typeReply();
   await app.pressButton('Send');
@@ -85,6 +103,16 @@ test("a captive portal's page is not taken for success, and the text stays", asy
   await app.pressButton('Send');
   expect(await screen.findByText(/If this Wi-Fi has a sign-in page/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue(body)).toBeOnTheScreen();
+});
+
+test("a proxy's error page is not blamed on the Wi-Fi", async () => {
+  const app = await typeReply();
+  app.gateway.addFault({
+    request: createRequest,
+    response: { status: 502, body: '<html>Bad Gateway</html>' },
+  });
+  await app.pressButton('Send');
+  expect(await screen.findByText("Can't reach the workspace")).toBeOnTheScreen();
 });
 
 test('a reply is sent and shown although the disk is full', async () => {

@@ -1,12 +1,13 @@
 import { endpoints, type EndpointInput, type EndpointName, type EndpointResponse } from '@handrail/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { usePorts } from '../../ports/PortsContext';
 import { SessionClosedError } from '../../session/errors';
 import { describeError } from '../describeError';
 import { sendCreateRequest, type CreateOptions, type CreateResult } from '../sendCreateRequest';
 import { useIsOnline } from '../useWorkspaceStatus';
 import { useWorkspace } from '../Workspace';
+import { useIsMountedRef } from './useIsMountedRef';
 
 const repeatMessage = 'Counted as one with your earlier try';
 
@@ -37,11 +38,7 @@ export function useWrite<Name extends EndpointName>(
   const { callEndpoint, queryClient, store } = useWorkspace();
   const { clock, cryptography, toasts } = usePorts();
   const inputsInFlight = useRef(new Set<string>());
-  const isMounted = useRef(false);
-  useEffect(() => {
-    isMounted.current = true;
-    return () => void (isMounted.current = false);
-  }, []);
+  const isMounted = useIsMountedRef();
 
   const mutation = useMutation({
     async mutationFn(input: EndpointInput<Name>): Promise<CreateResult<Name>> {

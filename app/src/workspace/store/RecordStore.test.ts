@@ -1,4 +1,5 @@
 import { deviceSchema, type Device } from '@handrail/contract';
+import { millisecondsInWeek } from 'date-fns/constants';
 import { createSimulatedPhone } from '../../../../dev/phone/simulatedPhone';
 import { openStore } from '../openStore';
 import { buildListQuery, buildNamePrefixQuery, buildSearchQuery } from './recordStatements';
@@ -71,7 +72,7 @@ test('deleting a record deletes the responses that may name it, and no others', 
   await store.saveResponse('/devices/70/notes', { items: [{ deviceId: '70', authorId: '7' }] });
   await store.deleteRecord('device', '7');
 
-  expect(await store.listRecentResponsePaths(3600)).toEqual(['/devices/70/notes']);
+  expect(await store.listRecentResponsePaths(3600)).toEqual(new Set(['/devices/70/notes']));
 });
 
 test('deleting a record deletes its drafts, and no others', async () => {
@@ -148,4 +149,16 @@ test.each([
   });
 
   expect(plan.map(({ detail }) => detail).join('\n')).toContain(expectedStep);
+});
+
+test('pruning deletes an attempt of last week and keeps a current one', async () => {
+  const { store, database } = await openEmptyStore();
+  await store.saveLocalValue('attempt:old', { sentAt: Date.now() - millisecondsInWeek });
+  await store.saveLocalValue('attempt:current', { sentAt: Date.now() });
+
+  await store.pruneOldData();
+
+  expect(await database.selectRows({ sql: 'select key from local_values' })).toEqual([
+    { key: 'attempt:current' },
+  ]);
 });

@@ -33,6 +33,7 @@ interface StoreListener {
 export class RecordStore {
   /** Every local value read or written so far. A write shows here at once, and also when the disk is full. */
   readonly localValues = createStore<Record<string, unknown>>(() => ({}));
+  private readonly responseSequencesByPath = new Map<string, number>();
   private removalSequence = 0;
   private pruneSequence: number;
 
@@ -159,16 +160,18 @@ export class RecordStore {
     return this.selectValue({ sql: 'select json from responses where path = ?', parameters: [path] });
   }
 
-  async listRecentResponsePaths(maxAgeSeconds: number): Promise<string[]> {
+  async listRecentResponsePaths(maxAgeSeconds: number): Promise<Set<string>> {
     const rows = await this.database.selectRows<{ path: string }>({
       sql: 'select path from responses where abs(unixepoch() - saved_at) < ?',
       parameters: [maxAgeSeconds],
     });
-    return rows.map(({ path }) => path);
+    return new Set(rows.map(({ path }) => path));
   }
 
-  /** Null deletes the response. */
-  async saveResponse(path: string, response: unknown): Promise<void> {
+  /** Null deletes the response. The answer to a request older than the stored one's is ignored. */
+  async saveResponse(path: string, response: unknown, sequence = this.takeSequence()): Promise<void> {
+    if (sequence < (this.responseSequencesByPath.get(path) ?? 0)) return;
+    this.responseSequencesByPath.set(path, sequence);
     const json = JSON.stringify(response);
     await this.database.executeBatch([
       response === null

@@ -21,6 +21,10 @@ export function listRecordKeys({ kind, id }: RecordReference): string[] {
   return kind === 'notification' ? [`${kind}:${id}`] : [`${kind}:${id}`, `${anyKind}:${id}`];
 }
 
+export function getDraftStoreKeys(draftKey: string): { textKey: string; attemptKey: string } {
+  return { textKey: `draft:${draftKey}`, attemptKey: `draft:${draftKey}:attempt` };
+}
+
 export function parseDraftOwner(localKey: string): RecordReference | undefined {
   const [, kind, id] = draftOwner.exec(localKey) ?? [];
   return id ? { kind: kind as RecordKind, id } : undefined;

@@ -12,10 +12,11 @@ function ignoreFailure(): undefined {
 /** Returns a function that brings the store up to date. It never rejects. */
 export function createSynchronizer(
   dependencies: SyncDependencies,
+  userId: string,
   onStateChange: (state: SyncState) => void,
 ): () => Promise<void> {
   const { clock } = dependencies;
-  const prefetchDetails = createDetailPrefetcher(dependencies);
+  const prefetchDetails = createDetailPrefetcher(dependencies, userId);
   let nextCleaningTime = 0;
   let isLaunch = true;
 
