@@ -10,9 +10,10 @@ import { FormField } from '../../ui/FormField';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { AccountFields } from './AccountFields';
 import { AuthErrorNotice } from './AuthErrorNotice';
 import type { AuthScreenProps } from './authRoutes';
-import { addressFieldProps, codeFieldProps, emailFieldProps, nextFieldProps } from './fieldProps';
+import { codeFieldProps, nextFieldProps } from './fieldProps';
 import { useAuthRequest } from './useAuthRequest';
 
 /** Finishes an invitation or a password reset. */
@@ -48,18 +49,7 @@ export function SetPasswordScreen({ navigation, route }: AuthScreenProps<'SetPas
     >
       <Stack padding="lg" gap="lg">
         <Text>Enter the details from your invitation or password reset e-mail.</Text>
-        <FormField
-          {...addressFieldProps}
-          control={control}
-          name="workspaceHost"
-          onSubmitEditing={() => setFocus('email')}
-        />
-        <FormField
-          {...emailFieldProps}
-          control={control}
-          name="email"
-          onSubmitEditing={() => setFocus('code')}
-        />
+        <AccountFields control={control} setFocus={setFocus} nextName="code" />
         <FormField
           {...codeFieldProps}
           {...nextFieldProps}

@@ -15,10 +15,10 @@ import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { AccountFields } from './AccountFields';
 import { attemptSignIn } from './attemptSignIn';
 import { AuthErrorNotice } from './AuthErrorNotice';
 import type { AuthScreenProps } from './authRoutes';
-import { addressFieldProps, emailFieldProps } from './fieldProps';
 import { JailbreakSheet } from './JailbreakSheet';
 import { SignOutNotice } from './SignOutNotice';
 import { useAuthRequest } from './useAuthRequest';
@@ -91,18 +91,7 @@ export function SignInScreen({ navigation, route }: AuthScreenProps<'SignIn'>): 
         ) : (
           <SignOutNotice />
         )}
-        <FormField
-          {...addressFieldProps}
-          control={control}
-          name="workspaceHost"
-          onSubmitEditing={() => setFocus('email')}
-        />
-        <FormField
-          {...emailFieldProps}
-          control={control}
-          name="email"
-          onSubmitEditing={() => setFocus('password')}
-        />
+        <AccountFields control={control} setFocus={setFocus} nextName="password" />
         <FormField
           control={control}
           name="password"

@@ -3,23 +3,6 @@ import { verbatimInputProps } from '../../ui/TextField';
 /** Return moves to the next field and keeps the keyboard open. */
 export const nextFieldProps = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
 
-export const addressFieldProps = {
-  ...verbatimInputProps,
-  ...nextFieldProps,
-  label: 'Workspace address',
-  placeholder: 'rmm.example.com',
-  inputMode: 'url',
-  textContentType: 'URL',
-} as const;
-
-export const emailFieldProps = {
-  ...verbatimInputProps,
-  ...nextFieldProps,
-  label: 'E-mail',
-  inputMode: 'email',
-  autoComplete: 'username',
-} as const;
-
 export const codeFieldProps = {
   ...verbatimInputProps,
   label: 'Code',
