@@ -93,3 +93,16 @@ test('on a small screen, a count opens its list with the checked filter in view'
 
   await expect(page.getByRole('radio', { name: 'Online', checked: true })).toBeInViewport({ ratio: 0.9 });
 });
+
+test('the header names the device while its summary is scrolled away', async ({ app, page, workspace }) => {
+  const headings = page.getByRole('heading', { name: 'SRV-DC-01' });
+  await app.openRecord('device', (await workspace.findDevice('SRV-DC-01')).id);
+  await expect(app.getText('Volumes')).toBeVisible();
+  await expect(headings).toHaveCount(1);
+
+  await app.getText('Monitoring').scrollIntoViewIfNeeded();
+  await expect(headings).toHaveCount(2);
+
+  await app.openTab('Inventory');
+  await expect(page.getByRole('heading', { name: 'Device', exact: true })).toBeVisible();
+});

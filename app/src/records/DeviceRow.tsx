@@ -12,16 +12,23 @@ function shortenOsName(os: string): string {
   return /Windows (Server )?[\d.]+( R2)?/.exec(os)?.[0] ?? os;
 }
 
+/** A fault comes first, so that a long customer name cannot truncate it. */
+function describeDevice({ statusReason, customerName, os }: Device, hidesCustomer: boolean): string {
+  if (hidesCustomer) return statusReason ?? shortenOsName(os);
+  return statusReason ? `${statusReason} · ${customerName}` : `${customerName} · ${shortenOsName(os)}`;
+}
+
 export const DeviceRow = memo(function DeviceRow({
   device,
+  hidesCustomer = false,
   ...rowProps
-}: { device: Device } & Partial<RowProps>): ReactElement {
+}: { device: Device; hidesCustomer?: boolean } & Partial<RowProps>): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Row
       icon={device.platform === 'linux' || /server/i.test(device.os) ? Server : Monitor}
       title={device.name}
-      subtitle={`${device.customerName} · ${device.statusReason ?? shortenOsName(device.os)}`}
+      subtitle={describeDevice(device, hidesCustomer)}
       trailing={<StatusLabel {...deviceStatusLabels[device.status]} />}
       onPress={() => navigation.navigate('Device', { id: device.id })}
       {...rowProps}

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { ListCell } from './ListCell';
+import { ScrollListenerContext } from './ScrollListenerContext';
 import { Separator } from './Separator';
 import { Stack } from './Stack';
 import { spacing, useTheme } from './theme';
@@ -49,6 +50,7 @@ export function List<Item>({
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollListener = use(ScrollListenerContext);
   return (
     <FlashList
       data={items}
@@ -73,6 +75,7 @@ export function List<Item>({
         </View>
       }
       refreshControl={refreshControl}
+      onScroll={scrollListener}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={scrollAnchoring}

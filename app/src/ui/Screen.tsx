@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ContentColumn } from './ContentColumn';
 import { KeyboardAvoider } from './KeyboardAvoider';
+import { ScrollListenerContext } from './ScrollListenerContext';
 import { Separator } from './Separator';
 import { spacing, useTheme } from './theme';
 import { useBottomInset } from './useBottomInset';
@@ -36,6 +37,7 @@ export function Screen({
   const bottomInset = useBottomInset();
   const sideInsets = useSideInsets();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollListener = use(ScrollListenerContext);
   return (
     <View
       style={[
@@ -53,6 +55,8 @@ export function Screen({
             contentContainerStyle={[styles.grow, { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) }]}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={scrollListener}
+            scrollEventThrottle={16}
           >
             <ContentColumn style={styles.grow}>{children}</ContentColumn>
           </ScrollView>

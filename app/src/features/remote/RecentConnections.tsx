@@ -50,6 +50,7 @@ export function RecentConnections(): ReactElement {
         iconTone="accent"
         subtitle={`${device.customerName} · ${disabledReason ?? `Connected ${age}`}`}
         trailing={undefined}
+        maxLines={disabledReason ? 0 : undefined}
         disabled={disabledReason !== undefined || flow.isPending}
         onPress={() => flow.connect(deviceId)}
         control={

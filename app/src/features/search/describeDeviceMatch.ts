@@ -13,5 +13,5 @@ export function describeDeviceMatch(device: Device, query: string): { subtitle?:
   const matches = labelledValues
     .filter(([, value]) => words.some((word) => foldText(value ?? '').includes(word)))
     .map((labelAndValue) => labelAndValue.join(' '));
-  return matches.length > 0 ? { subtitle: [device.customerName, ...matches].join(' · ') } : {};
+  return matches.length > 0 ? { subtitle: [...matches, device.customerName].join(' · ') } : {};
 }

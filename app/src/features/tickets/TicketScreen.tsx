@@ -1,6 +1,7 @@
 import type { Page, TicketMessage } from '@handrail/contract';
 import type { ReactElement } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
+import { ScrolledTitle } from '../../navigation/ScrolledTitle';
 import { QueryView } from '../../records/QueryView';
 import { RecordList } from '../../records/RecordList';
 import { Screen } from '../../ui/Screen';
@@ -38,23 +39,25 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
     <Screen key={id} scroll={false} footer={canUpdate && query.data && <Composer ticket={query.data} />}>
       <QueryView query={query}>
         {(ticket) => (
-          <RecordList
-            query={thread}
-            header={
-              <>
-                <TicketSummary ticket={ticket} />
-                <TicketLinks ticket={ticket} />
-                <Stack paddingHorizontal="lg" paddingVertical="md">
-                  <Text variant="label" heading>
-                    Conversation, newest first
-                  </Text>
-                </Stack>
-              </>
-            }
-            empty={{ compact: true, title: 'No messages yet' }}
-            // The key keeps a recycled row from showing another message's quotation unfolded.
-            renderRow={(message) => <MessageView key={message.id} ticketId={id} message={message} />}
-          />
+          <ScrolledTitle title={ticket.subject}>
+            <RecordList
+              query={thread}
+              header={
+                <>
+                  <TicketSummary ticket={ticket} />
+                  <TicketLinks ticket={ticket} />
+                  <Stack paddingHorizontal="lg" paddingVertical="md">
+                    <Text variant="label" heading>
+                      Conversation, newest first
+                    </Text>
+                  </Stack>
+                </>
+              }
+              empty={{ compact: true, title: 'No messages yet' }}
+              // The key keeps a recycled row from showing another message's quotation unfolded.
+              renderRow={(message) => <MessageView key={message.id} ticketId={id} message={message} />}
+            />
+          </ScrolledTitle>
         )}
       </QueryView>
     </Screen>

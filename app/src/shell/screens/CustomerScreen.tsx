@@ -4,7 +4,9 @@ import { ContactsSection } from '../../features/customers/ContactsSection';
 import { CustomerSummary } from '../../features/customers/CustomerSummary';
 import { CustomerMonitoring } from '../../features/monitoring/CustomerMonitoring';
 import type { ScreenProps } from '../../navigation/routes';
+import { ScrolledTitle } from '../../navigation/ScrolledTitle';
 import { DeviceList } from '../../records/DeviceList';
+import { DeviceRow } from '../../records/DeviceRow';
 import { QueryStatus } from '../../records/QueryView';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
@@ -28,30 +30,35 @@ export function CustomerScreen({ route, navigation }: ScreenProps<'Customer'>): 
   }
 
   return (
-    <DeviceList
-      query={devices}
-      empty={{ compact: true, title: 'No devices' }}
-      header={
-        <>
-          <QueryStatus query={query} />
-          <CustomerSummary customer={customer} />
-          <Section>
-            <Row
-              chevron
-              icon={Ticket}
-              title="Tickets"
-              onPress={() => navigation.push('Tickets', { customerId })}
-            />
-          </Section>
-          <ContactsSection contacts={customer.contacts} />
-          {customer.deviceCount > 0 && <CustomerMonitoring customerId={customerId} />}
-          <Stack padding="lg">
-            <Text variant="label" heading>
-              Devices
-            </Text>
-          </Stack>
-        </>
-      }
-    />
+    <ScrolledTitle title={customer.name}>
+      <DeviceList
+        query={devices}
+        renderRow={(device, selectionProps) => (
+          <DeviceRow device={device} hidesCustomer {...selectionProps} />
+        )}
+        empty={{ compact: true, title: 'No devices' }}
+        header={
+          <>
+            <QueryStatus query={query} />
+            <CustomerSummary customer={customer} />
+            <Section>
+              <Row
+                chevron
+                icon={Ticket}
+                title="Tickets"
+                onPress={() => navigation.push('Tickets', { customerId })}
+              />
+            </Section>
+            <ContactsSection contacts={customer.contacts} />
+            {customer.deviceCount > 0 && <CustomerMonitoring customerId={customerId} />}
+            <Stack padding="lg">
+              <Text variant="label" heading>
+                Devices
+              </Text>
+            </Stack>
+          </>
+        }
+      />
+    </ScrolledTitle>
   );
 }

@@ -5,6 +5,7 @@ import { StarButton } from '../../features/favorites/StarButton';
 import { ConnectControls } from '../../features/remote/ConnectControls';
 import { HeaderActions } from '../../navigation/HeaderActions';
 import type { ScreenProps } from '../../navigation/routes';
+import { ScrolledTitle } from '../../navigation/ScrolledTitle';
 import { QueryStatus } from '../../records/QueryView';
 import { Screen } from '../../ui/Screen';
 import { SegmentedTabs } from '../../ui/SegmentedTabs';
@@ -45,7 +46,10 @@ export function DeviceScreen({ route, navigation }: ScreenProps<'Device'>): Reac
   return (
     <>
       <HeaderActions>{!device.removedAt && <StarButton deviceId={id} />}</HeaderActions>
-      <Content device={device} header={header} />
+      {/* Each segment starts scrolled to its top. */}
+      <ScrolledTitle key={segment} title={device.name}>
+        <Content device={device} header={header} />
+      </ScrolledTitle>
     </>
   );
 }
