@@ -105,3 +105,15 @@ test('an admin types a RustDesk id', async ({ app, workspace }) => {
   await app.pressButton('Save');
   await expect(app.getText('123 456 789')).toBeVisible();
 });
+
+test('a cancelled edit of the RustDesk ID is gone when the sheet reopens', async ({ app, workspace }) => {
+  const { id } = await workspace.findDevice('ACCOUNTS-01');
+  await workspace.admin.setRemoteId({ id, remoteId: '123456789' });
+  await app.openRecord('device', id);
+  await app.pressButton(/^RustDesk ID.*123 456 789/);
+  await app.getField('RustDesk ID').fill('987654321');
+  await app.pressButton('Cancel');
+
+  await app.pressButton(/^RustDesk ID/);
+  await expect(app.getField('RustDesk ID')).toHaveValue('123 456 789');
+});

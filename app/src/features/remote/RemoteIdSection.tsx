@@ -26,6 +26,12 @@ function EditableRemoteId({ device }: { device: Device }): ReactElement {
   const write = useWrite('setRemoteId', { showsErrorInline: true, onSuccess: () => setIsEditing(false) });
   const submitForm = (): void =>
     void form.handleSubmit((values) => write.submit({ id: device.id, ...values }))();
+  function openEditor(): void {
+    form.reset();
+    write.clearError();
+    setIsEditing(true);
+  }
+
   return (
     <>
       <ValueRow
@@ -33,7 +39,7 @@ function EditableRemoteId({ device }: { device: Device }): ReactElement {
         value={device.remoteId ?? 'Not found'}
         icon={Pencil}
         disabled={write.isDisabled}
-        onPress={() => setIsEditing(true)}
+        onPress={openEditor}
       />
       <ConfirmSheet
         visible={isEditing}
