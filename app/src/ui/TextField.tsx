@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     fontSize: 16,
   },
-  multiline: { maxHeight: 220, textAlignVertical: 'top' },
-  textArea: { minHeight: 88 },
+  // A composer is pinned above the keyboard, where a small phone has room for five lines.
+  multiline: { maxHeight: 124, textAlignVertical: 'top' },
+  textArea: { minHeight: 88, maxHeight: 220 },
 });
