@@ -81,7 +81,11 @@ export const RootNavigator = memo(function RootNavigator(): ReactElement {
         options={{ title: 'Add to ticket' }}
       />
       <Screen name="Scripts" getComponent={() => ScriptsScreen} />
-      <Screen name="ScriptEditor" getComponent={() => ScriptEditorScreen} options={{ title: 'Script' }} />
+      <Screen
+        name="ScriptEditor"
+        getComponent={() => ScriptEditorScreen}
+        options={({ route }) => ({ title: route.params.id ? 'Script' : 'New script' })}
+      />
       <Screen
         name="NotificationSettings"
         getComponent={() => NotificationSettingsScreen}

@@ -16,7 +16,7 @@ export function ErrorState({ message, onRetry, compact }: ErrorStateProps): Reac
       <EmptyState
         icon={CircleAlert}
         tone="critical"
-        title={message}
+        {...(compact ? { title: message } : { title: "Couldn't load this", text: message })}
         action={{ label: 'Retry', onPress: onRetry }}
         compact={compact}
       />

@@ -46,9 +46,11 @@ export function SnapshotList<Item>({
         header={
           <>
             {header}
-            <Stack paddingHorizontal="lg" paddingVertical="md">
-              <SearchField label={`Filter ${itemsName}`} value={filter} onChangeText={setFilter} />
-            </Stack>
+            {items && (
+              <Stack paddingHorizontal="lg" paddingVertical="md">
+                <SearchField label={`Filter ${itemsName}`} value={filter} onChangeText={setFilter} />
+              </Stack>
+            )}
             <SnapshotNotice snapshot={query.data} />
           </>
         }

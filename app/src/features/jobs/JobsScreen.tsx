@@ -1,4 +1,4 @@
-import { jobStatuses, type JobStatus } from '@handrail/contract';
+import type { JobStatus } from '@handrail/contract';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useState, type ReactElement } from 'react';
 import { JobRow } from '../../records/JobRow';
@@ -9,7 +9,9 @@ import { Screen } from '../../ui/Screen';
 import { Stack } from '../../ui/Stack';
 import { useRecords } from '../../workspace/queries/useRecords';
 
-const statusOptions = [{ value: undefined, label: 'All' }, ...listOptions(jobStatuses, jobStatusLabels)];
+/** A phone shows only the first few without scrolling. */
+const statusOrder: JobStatus[] = ['failed', 'running', 'queued', 'succeeded', 'cancelled'];
+const statusOptions = [{ value: undefined, label: 'All' }, ...listOptions(statusOrder, jobStatusLabels)];
 
 export function JobsScreen(): ReactElement {
   const [status, setStatus] = useState<JobStatus>();
