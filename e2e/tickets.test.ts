@@ -226,3 +226,22 @@ test.describe('without mail settings', () => {
     await expect(app.getField('Reply')).toHaveValue('Please try now.');
   });
 });
+
+test('a ticket that fails to load offers a retry', async ({ app, gateway, workspace }) => {
+  const ticket = await createTestTicket(workspace);
+  const problem = { title: 'Error', status: 500, code: 'internalError', detail: 'The server failed' };
+  // Sync fails too, so that the phone has no stored copy.
+  gateway.addFault({
+    request: /^GET \/(sync|tickets)/,
+    response: { status: 500, body: JSON.stringify(problem) },
+  });
+  await app.signIn(workspace.technician);
+  // The app does not poll in the background, so only Retry can load the ticket.
+  await app.controlPhone('moveToBackground');
+  await app.openRecord('ticket', ticket.id);
+  await expect(app.getText('The server failed')).toBeVisible();
+
+  gateway.clearFaults();
+  await app.pressButton('Retry');
+  await expect(app.getText(ticket.subject)).toBeVisible();
+});
