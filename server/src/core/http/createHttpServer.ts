@@ -7,6 +7,8 @@ import { registerEndpoints, type Routing } from './registerEndpoints';
 import { sendProblem } from './sendProblem';
 
 const maxBodyBytes = 1024 * 1024;
+/** Up to this size, one synchronous call costs the event loop less than a compression stream does. */
+const maxSynchronousCompressionBytes = 64 * 1024;
 
 export async function createHttpServer(
   routing: Routing,
@@ -25,7 +27,11 @@ export async function createHttpServer(
     frameworkErrors: (error, _request, reply) => sendProblem(reply, error),
   });
   http.removeContentTypeParser('text/plain');
-  await http.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+  await http.register(compress, {
+    globalDecompression: false,
+    encodings: ['br', 'gzip'],
+    syncThreshold: maxSynchronousCompressionBytes,
+  });
 
   http.addHook('onRequest', async (_request, reply) => {
     void reply.headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
