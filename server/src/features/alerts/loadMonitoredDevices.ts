@@ -10,6 +10,7 @@ const deviceColumns = [
   'id',
   'customerId',
   'name',
+  'platform',
   'isServer',
   'online',
   'onlineChangedAt',

@@ -29,6 +29,14 @@ test('high CPU that dips before five minutes have passed raises nothing', async 
   expect(await monitor.listAlerts()).toEqual([]);
 });
 
+test('full RAM on a Mac raises nothing', async ({ workspace, monitor }) => {
+  const { id, fleetId } = await workspace.findDevice('MAC-DESIGN-01');
+  await workspace.admin.updateThresholds({ thresholds: { ...defaultThresholds, sustainedMinutes: 0 } });
+  workspace.fleet.controls.setHealth(fleetId, { cpuPct: 99, ramPct: 99 });
+  await checkDevice(workspace.services, { deviceId: id });
+  expect(await monitor.listAlerts()).toMatchObject([{ title: 'High CPU usage' }]);
+});
+
 test('a flapping reading gives one alert and one notification, and ends resolved', async ({
   workspace,
   monitor,

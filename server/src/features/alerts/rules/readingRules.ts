@@ -32,7 +32,8 @@ function classifyMeasurement(
 export function applyUsageRules(device: MonitoredDevice, context: RuleContext): Finding[] {
   return usageMetrics.map((cause) => {
     const label = cause.toUpperCase();
-    const percent = device[fieldsByMetric[cause]];
+    // The macOS agent counts the file cache as used memory, so a healthy Mac reads nearly 100%.
+    const percent = cause === 'ram' && device.platform === 'macos' ? null : device[fieldsByMetric[cause]];
     const finding = {
       ...classifyMeasurement({ cause, subject: '', percent }, device, context),
       delayMs: context.thresholds.sustainedMinutes * millisecondsInMinute,
