@@ -1,12 +1,35 @@
 import type { PlatformScripts } from './PlatformScripts';
 
+/** Prints the label and the path of each installed daemon, loaded or not. A file's name need not be its label. */
+const listLaunchDaemons = String.raw`
+PATH=$PATH:/usr/libexec
+list_daemons() {
+  for file in /Library/LaunchDaemons/*.plist; do
+    [ -f "$file" ] && name=$(PlistBuddy -c 'Print :Label' "$file" 2>/dev/null) && printf '%s\t%s\n' "$name" "$file"
+  done
+}`;
+
+/** Sets `target`, and `plist` if one is installed. SERVICE_NAME is a label, or a file name from the agent's list. */
+const findLaunchDaemon = String.raw`${listLaunchDaemons}
+daemon=$(list_daemons | awk -F '\t' '
+  $1 == ENVIRON["SERVICE_NAME"] || $2 == "/Library/LaunchDaemons/" ENVIRON["SERVICE_NAME"] ".plist" { row = $0 }
+  END { print row }')
+label=$(printf %s "$daemon" | cut -f 1)
+plist=$(printf %s "$daemon" | cut -f 2)
+[ -n "$label" ] || label=$SERVICE_NAME
+target="system/$label"`;
+
 /** Prints name, state, start type and display name, separated by tabs. Fails on Linux without systemd. */
 export const listServicesScripts: PlatformScripts = {
   windows: `
 Get-CimInstance Win32_Service -ErrorAction Stop | ForEach-Object {
   ($_.Name, $_.State, ($_.StartMode -replace '^Auto$', 'Automatic'), $_.DisplayName) -join [char]9
 }`,
-  macos: String.raw`launchctl list | awk -F '\t' 'NR > 1 { print $3 "\t" ($1 == "-" ? "stopped" : "running") "\t\t" }'`,
+  // The first row with a name counts.
+  macos: String.raw`${listLaunchDaemons}
+loaded=$(launchctl list) || exit
+printf '%s\n' "$loaded" | awk -F '\t' 'NR > 1 { print $3 "\t" ($1 == "-" ? "stopped" : "running") "\t\t" }'
+list_daemons | awk -F '\t' '{ print $1 "\tstopped\t\t" }'`,
   linux: String.raw`
 [ -d /run/systemd/system ] || exit 1
 files=$(systemctl list-unit-files --type=service --no-legend --full) || exit 1
@@ -28,10 +51,10 @@ printf '%s\n' "$files" UNITS "$units" | awk '
 
 /** Prints the state of SERVICE_NAME. Windows needs none, because its agent lists every state. */
 export const readServiceStateScripts: Omit<PlatformScripts, 'windows'> = {
-  macos: `
-if details=$(launchctl print "system/$SERVICE_NAME" 2>/dev/null); then
+  macos: `${findLaunchDaemon}
+if details=$(launchctl print "$target" 2>/dev/null); then
   case $details in *'state = running'*) echo running ;; *) echo stopped ;; esac
-elif [ -f "/Library/LaunchDaemons/$SERVICE_NAME.plist" ]; then
+elif [ -f "$plist" ]; then
   echo stopped
 else
   echo unknown
@@ -65,9 +88,7 @@ switch ($env:SERVICE_COMMAND) {
   restart { $service | Restart-Service -Force }
 }`,
   // launchd restarts a KeepAlive daemon that is only killed, so one that can be loaded again is unloaded.
-  macos: `
-target="system/$SERVICE_NAME"
-plist="/Library/LaunchDaemons/$SERVICE_NAME.plist"
+  macos: `${findLaunchDaemon}
 if [ "$SERVICE_COMMAND" = stop ]; then
   if [ -f "$plist" ]; then launchctl bootout "$target"; else launchctl kill TERM "$target"; fi
   exit
