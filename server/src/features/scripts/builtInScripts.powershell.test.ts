@@ -44,3 +44,33 @@ test('clearTempFiles deletes only old files, and follows no link out of a tempor
   expect(await runPowerShell(getSource('clearTempFiles'), env)).toContain('Files deleted: 2');
   expect([...deleted, ...kept].filter(existsSync)).toEqual(kept);
 });
+
+test('clearTempFiles keeps a new file that has old timestamps, as one from an archive does', async ({
+  sandbox,
+}) => {
+  const path = await sandbox.createFile('Windows/Temp/extracted', { ageDays: 9 });
+  // On Linux, .NET derives the creation time from the modification time.
+  const stub =
+    'Update-TypeData -TypeName System.IO.FileInfo -MemberType NoteProperty -MemberName CreationTime -Value (Get-Date)';
+  const env = {
+    SystemDrive: sandbox.directory,
+    SystemRoot: join(sandbox.directory, 'Windows'),
+    MIN_AGE_DAYS: '7',
+  };
+  await runPowerShell(`${stub}\n${getSource('clearTempFiles')}`, env);
+  expect(existsSync(path)).toBe(true);
+});
+
+test('clearPrintQueue starts the running services that were stopped with the spooler', async ({
+  sandbox,
+}) => {
+  await sandbox.createFile('System32/spool/PRINTERS/00001.SPL');
+  const stubs = `
+    function Get-Service { @{ Name = 'LPDSVC'; Status = 'Running' }; @{ Name = 'Fax'; Status = 'Stopped' } }
+    function Stop-Service {}
+    function Start-Service($Name) { "start $Name" }`;
+  const output = await runPowerShell(`${stubs}\n${getSource('clearPrintQueue')}`, {
+    SystemRoot: sandbox.directory,
+  });
+  expect(output.match(/^start .*/gm)).toEqual(['start Spooler', 'start LPDSVC']);
+});

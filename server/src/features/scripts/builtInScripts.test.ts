@@ -5,11 +5,15 @@ import { expect } from 'vitest';
 import { test } from '../../../test/support/features/scriptSandbox';
 import { builtInScripts } from '../../core/database/migrations/0007_builtInScripts';
 
-/** Moves every absolute path that `find` is given below the sandbox, so that it deletes nothing outside it. */
+/**
+ * Moves every absolute path that `find` is given below the sandbox, so that it deletes nothing outside it.
+ * A test cannot set a file's ctime, so CMIN_REPLACEMENT names a predicate to use for `-cmin`.
+ */
 const confineFind = `find() {
   for argument; do
     shift
-    case $argument in /*) set -- "$@" "$SANDBOX$argument" ;; *) set -- "$@" "$argument" ;; esac
+    case $argument in /*) argument=$SANDBOX$argument ;; -cmin) argument=\${CMIN_REPLACEMENT:--cmin} ;; esac
+    set -- "$@" "$argument"
   done
   command find "$@"
 }`;
@@ -38,9 +42,21 @@ test('clearTempFiles deletes only old files in the temporary directories', async
     await sandbox.createFile('tmp/recent', { ageDays: 7 }),
     await sandbox.createFile('home/old', { ageDays: 9 }),
   ];
-  const { stdout, exitCode } = await runScript('clearTempFiles', sandbox.directory, { MIN_AGE_DAYS: '08' });
+  const variables = { MIN_AGE_DAYS: '08', CMIN_REPLACEMENT: '-mmin' };
+  const { stdout, exitCode } = await runScript('clearTempFiles', sandbox.directory, variables);
   expect([exitCode, stdout]).toEqual([0, expect.stringContaining('Files deleted: 2')]);
   expect([...deleted, ...kept].filter(existsSync)).toEqual(kept);
+});
+
+test('clearTempFiles keeps a new file that has old timestamps, as one from an archive does', async ({
+  sandbox,
+}) => {
+  const paths = [
+    await sandbox.createFile('tmp/extracted', { ageDays: 9 }),
+    await sandbox.createFile('var/tmp/moved', { ageDays: 9 }),
+  ];
+  const { exitCode } = await runScript('clearTempFiles', sandbox.directory, { MIN_AGE_DAYS: '08' });
+  expect([exitCode, paths.filter(existsSync)]).toEqual([0, paths]);
 });
 
 test('clearTempFiles deletes nothing when the age is not a number', async ({ sandbox }) => {
@@ -64,4 +80,10 @@ test.for([
   await sandbox.createFile('bin/journalctl', printArguments);
   await sandbox.createFile('bin/log', printArguments);
   expect((await runScript('recentErrors', sandbox.directory, { HOURS: '6' })).stdout).toContain(expected);
+});
+
+test('recentErrors fails when the log of a Mac cannot be read', async ({ sandbox }) => {
+  await sandbox.createFile('bin/uname', { content: '#!/bin/sh\necho Darwin\n' });
+  await sandbox.createFile('bin/log', { content: '#!/bin/sh\nexit 64\n' });
+  expect((await runScript('recentErrors', sandbox.directory, { HOURS: '6' })).exitCode).toBe(64);
 });

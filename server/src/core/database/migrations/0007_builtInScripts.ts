@@ -74,7 +74,8 @@ Write-Output "Deleting temporary files older than $env:MIN_AGE_DAYS days..."
 $fileCount = 0
 $bytes = [long]0
 foreach ($file in $directories | ForEach-Object { Get-FilesBelow $_ }) {
-  if ($file.LastWriteTime -ge $cutoff -or $file.LastAccessTime -ge $cutoff) { continue }
+  # A file that was just copied or extracted keeps an old write time.
+  if (($file.CreationTime, $file.LastWriteTime, $file.LastAccessTime) -ge $cutoff) { continue }
   $length = $file.Length
   Remove-Item -LiteralPath $file.FullName -Force -ErrorAction SilentlyContinue
   if ($?) { $fileCount++; $bytes += $length }
@@ -86,7 +87,8 @@ foreach ($file in $directories | ForEach-Object { Get-FilesBelow $_ }) {
 esac
 minutes=$(expr "$MIN_AGE_DAYS" '*' 1440)
 echo "Deleting temporary files older than $MIN_AGE_DAYS days..."
-find /tmp/ /var/tmp/ -xdev -type f -mmin "+$minutes" -amin "+$minutes" -delete -print |
+# A file that was just moved or extracted keeps its old mtime and atime.
+find /tmp/ /var/tmp/ -xdev -type f -cmin "+$minutes" -mmin "+$minutes" -amin "+$minutes" -delete -print |
   awk 'END { print "Files deleted: " NR }'
 df -h /tmp/ /var/tmp/
 `,
@@ -101,11 +103,14 @@ df -h /tmp/ /var/tmp/
     destructive: true,
     sourceByShell: {
       powershell: String.raw`$ErrorActionPreference = 'Stop'
+# Stopping the spooler also stops these, and starting it does not start them.
+$dependents = Get-Service -Name Spooler -DependentServices | Where-Object { $_.Status -eq 'Running' }
 Stop-Service -Name Spooler -Force
 try {
   Get-ChildItem -LiteralPath "$env:SystemRoot\System32\spool\PRINTERS" -File -Force | Remove-Item -Force
 } finally {
   Start-Service -Name Spooler
+  foreach ($service in $dependents) { Start-Service -Name $service.Name }
 }
 Write-Output 'Cleared the print queue and started the Print Spooler.'
 `,
@@ -138,7 +143,8 @@ try {
   '' | *[!0-9]*) echo 'The hours must be a whole number.' && exit 2 ;;
 esac
 if [ "$(uname)" = Darwin ]; then
-  log show --last "$HOURS"h --style compact --predicate 'messageType == fault' | tail -n 100
+  entries=$(log show --last "$HOURS"h --style compact --predicate 'messageType == fault') || exit
+  printf '%s\\n' "$entries" | tail -n 100
 else
   journalctl --priority err --since "$HOURS hours ago" --reverse --lines 100 --no-pager
 fi
