@@ -1,7 +1,9 @@
 import { extractGuestUrl } from '@handrail/contract';
 import { millisecondsInHour } from 'date-fns/constants';
-import { describe, expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 import { createWorkspaceTest } from '../../../test/support/fixtures';
+import { FleetError } from '../../fleet/FleetError';
+import { discoverRemoteId } from './remoteIds';
 
 const test = createWorkspaceTest({
   fleetSize: 11,
@@ -51,6 +53,18 @@ describe('RustDesk', () => {
     workspace.fleet.controls.updateDevice(device.fleetId, { remoteId: 'host.example:21118' });
     await workspace.runPeriodicTask('discoverRemoteIds');
     expect(await workspace.technician.getDevice({ id: device.id })).toMatchObject({ remoteId: null });
+  });
+
+  test('a failed read keeps an id that was stored after the device was loaded', async ({
+    workspace,
+    device,
+  }) => {
+    await workspace.runPeriodicTask('discoverRemoteIds');
+    vi.spyOn(workspace.fleet, 'readRemoteId').mockRejectedValue(new FleetError('timeout', 'No reply'));
+    await discoverRemoteId(workspace.services, device);
+    expect(await workspace.technician.getDevice({ id: device.id })).toMatchObject({
+      remoteId: '482 115 907',
+    });
   });
 
   test('an id typed by an admin stands until it is cleared', async ({ workspace, device: { id } }) => {

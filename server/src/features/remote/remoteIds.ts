@@ -11,7 +11,8 @@ const maxDevicesPerRun = 2000;
 
 interface RemoteIdChange {
   deviceId: string;
-  remoteId: string | null;
+  /** Undefined keeps the stored id. */
+  remoteId: string | null | undefined;
   checkedAt: Date;
   /** An id from the device never replaces one that an admin typed. */
   source: 'device' | 'admin';
@@ -29,7 +30,7 @@ export async function saveRemoteId(transaction: DatabaseTransaction, change: Rem
     })
     .returning('deviceId')
     .executeTakeFirst();
-  if (!accepted) return;
+  if (!accepted || remoteId === undefined) return;
 
   const { numUpdatedRows } = await transaction
     .updateTable('devices')
@@ -43,13 +44,15 @@ export async function saveRemoteId(transaction: DatabaseTransaction, change: Rem
 /** Reads the id from the device and saves it. A device that cannot be read keeps its stored id. */
 export async function discoverRemoteId(
   { database, fleet, clock }: Services,
-  device: { id: string; fleetId: string; remoteId: string | null },
-): Promise<string | null> {
-  const reportedId = await fleet.readRemoteId(device.fleetId).catch((error: unknown) => {
-    if (error instanceof FleetError && error.code !== 'unreachable') return device.remoteId;
-    throw error;
-  });
-  const remoteId = remoteIdSchema.safeParse(reportedId).data ?? null;
+  device: { id: string; fleetId: string },
+): Promise<RemoteIdChange['remoteId']> {
+  const remoteId = await fleet.readRemoteId(device.fleetId).then(
+    (reportedId) => remoteIdSchema.safeParse(reportedId).data ?? null,
+    (error: unknown) => {
+      if (error instanceof FleetError && error.code !== 'unreachable') return undefined;
+      throw error;
+    },
+  );
   const change = { deviceId: device.id, remoteId, checkedAt: clock.getTime(), source: 'device' } as const;
   await database.transaction().execute((transaction) => saveRemoteId(transaction, change));
   return remoteId;
@@ -61,7 +64,7 @@ export async function discoverRemoteIds(services: Services, signal?: AbortSignal
   const devices = await services.database
     .selectFrom('devices')
     .leftJoin('remoteIdSources', 'deviceId', 'id')
-    .select(['id', 'fleetId', 'remoteId'])
+    .select(['id', 'fleetId'])
     .where('online', '=', true)
     .where('isManual', 'is not', true)
     .where(({ eb }) => eb('checkedAt', 'is', null).or('checkedAt', '<', dueBefore))
