@@ -25,6 +25,8 @@ export interface OperationObserver {
   onStart(): void;
   /** Decoded stdout and stderr, complete and in order. May contain escape sequences and carriage returns. */
   onOutput(text: string): void;
+  /** The device did not answer the abort in time, so the process may still be running. */
+  onAbortTimeout?(): void;
 }
 
 export interface OperationResult {

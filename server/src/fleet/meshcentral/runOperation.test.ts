@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { deviceIds } from '../../../test/support/meshcentral/records';
 import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
 import {
@@ -84,6 +84,19 @@ test('a MeshCentral that stops during a script is unreachable, and the script is
   const operation = observeOperation(fleet, deviceIds.linux, { type: 'reboot' });
   await expect(operation.result).rejects.toMatchObject({ code: 'unreachable' });
   expect(operation.calls).toEqual(['start']);
+});
+
+test('reports an abort that the device does not answer', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const { peer, fleet } = await startPeer();
+  peer.handleTerminal = createScriptedTerminal(() => {
+    operation.abort(new Error('cancelled'));
+    vi.advanceTimersByTime(10_000);
+  });
+  const operation = observeOperation(fleet, deviceIds.windows, { type: 'diagnoseDisk' });
+  await expect(operation.result).rejects.toThrow('cancelled');
+  expect(operation.calls).toEqual(['start', 'abortTimeout']);
 });
 
 test.each([

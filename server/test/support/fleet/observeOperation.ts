@@ -5,7 +5,7 @@ export interface ObservedOperation {
   /** The output so far. */
   output: string;
   /** The observer callbacks so far, in order. */
-  calls: ('consentRequest' | 'start' | 'output')[];
+  calls: ('consentRequest' | 'start' | 'output' | 'abortTimeout')[];
   abort(reason: unknown): void;
   result: Promise<{ exitCode: number | null; output: string }>;
 }
@@ -27,6 +27,7 @@ export function observeOperation(
       signal: controller.signal,
       onConsentRequest: () => observed.calls.push('consentRequest'),
       onStart: () => observed.calls.push('start'),
+      onAbortTimeout: () => observed.calls.push('abortTimeout'),
       onOutput(text) {
         observed.calls.push('output');
         observed.output += text;

@@ -90,6 +90,9 @@ export class JobRun {
           progress.statusDetail = null;
         },
         onOutput: (text) => progress.output.appendOutput(text),
+        onAbortTimeout: () => {
+          this.phase = 'unresponsive';
+        },
       });
       // Windows can report an exit code as unsigned, and the column is a signed 32-bit integer.
       this.exitCode = result.exitCode && result.exitCode | 0;

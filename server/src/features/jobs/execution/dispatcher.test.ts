@@ -1,7 +1,8 @@
+import { once } from 'node:events';
 import { actionTimeoutSeconds } from '@handrail/contract';
 import { millisecondsInHour } from 'date-fns/constants';
 import { sql } from 'kysely';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { createWorkspaceTest } from '../../../../test/support/fixtures';
 import { createLatch, waitForJob } from '../../../../test/support/features/jobs';
 import type { Workspace } from '../../../../test/support/workspace';
@@ -34,6 +35,17 @@ async function queueJob(workspace: Workspace, command = 'echo started') {
 async function startBlockedJob(workspace: Workspace, ending: 'hang' | Promise<void> = 'hang') {
   workspace.fleet.controls.overrideOperations({ ending });
   return waitForJob(workspace.technician, await queueJob(workspace), (job) => job.startedAt && job.output);
+}
+
+async function startUnresponsiveJob(workspace: Workspace) {
+  vi.spyOn(workspace.fleet, 'runOperation').mockImplementation(async (_deviceId, _operation, observer) => {
+    observer.onStart();
+    observer.onOutput('started\n');
+    await once(observer.signal, 'abort');
+    observer.onAbortTimeout?.();
+    throw observer.signal.reason;
+  });
+  return waitForJob(workspace.technician, await queueJob(workspace), (job) => job.output);
 }
 
 test('with three dispatchers, every job runs exactly once', async ({ workspace, addDispatcher }) => {
@@ -167,6 +179,28 @@ test('a job is stopped at its time limit', async ({ workspace, addDispatcher }) 
     status: 'failed',
     statusDetail: 'Stopped at its time limit.',
   });
+});
+
+test('a cancellation that the device does not confirm says so', async ({ workspace, addDispatcher }) => {
+  addDispatcher();
+  const { id } = await startUnresponsiveJob(workspace);
+  await workspace.technician.cancelJob({ id });
+  expect(await waitForJob(workspace.technician, { id })).toMatchObject({
+    status: 'cancelled',
+    statusDetail: expect.stringContaining('may still be running'),
+  });
+});
+
+test('a stop at the time limit that the device does not confirm says so', async ({
+  workspace,
+  addDispatcher,
+}) => {
+  addDispatcher();
+  const job = await startUnresponsiveJob(workspace);
+  workspace.clock.advance(actionTimeoutSeconds * 1000);
+  expect((await waitForJob(workspace.technician, job)).statusDetail).toMatch(
+    /time limit.*may still be running/,
+  );
 });
 
 test('losing the fleet server during a job leaves its outcome unknown', async ({

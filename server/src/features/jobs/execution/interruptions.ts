@@ -2,8 +2,11 @@ import { FleetError, type FleetErrorCode } from '../../../fleet/FleetError';
 import type { JobOutcome } from '../finishJobs';
 import { splitText } from '../output/splitText';
 
-/** Nothing has reached the device while `connecting`. The operation has ended by `confirming`. */
-export type JobPhase = 'connecting' | 'executing' | 'confirming';
+/**
+ * Nothing has reached the device while `connecting`, and the operation has ended by `confirming`.
+ * `unresponsive` follows `executing` when the device does not answer an abort.
+ */
+export type JobPhase = 'connecting' | 'executing' | 'unresponsive' | 'confirming';
 
 /** A reason for the server to end a job early. `message` is a sentence for the app's users. */
 export class JobInterruption extends Error {
@@ -29,9 +32,10 @@ const causesByFleetError: Partial<Record<FleetErrorCode, string>> = {
   malformedResponse: "The device's answer couldn't be read.",
 };
 
-const cancellationEffects: Record<JobPhase, string> = {
+const interruptionEffects: Record<JobPhase, string> = {
   connecting: 'Nothing ran.',
   executing: 'It may have run in part.',
+  unresponsive: "The device didn't confirm that, so it may still be running.",
   confirming: "It had already run, and its effect wasn't confirmed.",
 };
 
@@ -47,8 +51,10 @@ export function describeInterruption(error: unknown, phase: JobPhase): JobOutcom
   const cause = describeCause(error);
   const kind = error instanceof JobInterruption ? error.kind : 'accidental';
   if (kind === 'cancellation') {
-    return { status: 'cancelled', statusDetail: `${cause} ${cancellationEffects[phase]}` };
+    return { status: 'cancelled', statusDetail: `${cause} ${interruptionEffects[phase]}` };
   }
-  if (phase === 'connecting') return { status: 'failed', statusDetail: `${cause} Nothing ran.` };
+  if (phase === 'connecting' || (phase === 'unresponsive' && kind === 'deliberate')) {
+    return { status: 'failed', statusDetail: `${cause} ${interruptionEffects[phase]}` };
+  }
   return { status: 'failed', statusDetail: kind === 'deliberate' ? cause : `Outcome unknown. ${cause}` };
 }

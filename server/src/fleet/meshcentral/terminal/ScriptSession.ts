@@ -136,7 +136,10 @@ export class ScriptSession {
   /** The runner's exit closes the relay. Closing it from here first could discard the last input. */
   private finish(outcome: SessionOutcome): void {
     this.outcome ??= outcome;
-    this.restartTimer(closeTimeoutMs, () => this.socket.terminate());
+    this.restartTimer(closeTimeoutMs, () => {
+      if (outcome.type === 'failed') this.observer.onAbortTimeout?.();
+      this.socket.terminate();
+    });
   }
 
   private restartStartTimer(): void {
