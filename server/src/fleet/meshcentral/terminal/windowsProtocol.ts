@@ -10,12 +10,17 @@ const framePattern = /<(\d+):(ready|part|output|exit):([A-Za-z0-9+/=-]*):(\d+):\
 const maxPendingLength = 16 * 1024;
 const acknowledgement: TerminalEvent = { type: 'reply', input: 'a' };
 
-const powerShellPath = String.raw`%SystemRoot%\System32\WindowsPowerShell\v1.0\powershell.exe`;
+// The terminal is cmd.exe, which keeps no history on disk. An interactive PowerShell would.
+const bootstrapLines = [
+  // For a 32-bit agent on 64-bit Windows, System32 is redirected to the 32-bit programs and Sysnative is not.
+  'if defined PROCESSOR_ARCHITEW6432 (set "HANDRAIL_SYSTEM=Sysnative") else (set "HANDRAIL_SYSTEM=System32")',
+  String.raw`%SystemRoot%\%HANDRAIL_SYSTEM%\WindowsPowerShell\v1.0\powershell.exe` +
+    ` -NoLogo -NoProfile -Command "${windowsBootstrap}" & exit`,
+];
 
 export function createWindowsProtocol(script: Script): TerminalProtocol {
   return {
-    // The terminal is cmd.exe, which keeps no history on disk. An interactive PowerShell would.
-    bootstrapInput: `${powerShellPath} -NoLogo -NoProfile -Command "${windowsBootstrap}" & exit\r`,
+    bootstrapInput: `${bootstrapLines.join('\r')}\r`,
     uploadChunks: encodeUpload(windowsRunner, script, { linesPerChunk: 16, lineEnding: '\r' }),
     cancelInput: 'c',
     decodeOutput: createFrameDecoder(),

@@ -26,6 +26,9 @@ test('keeps stdout and stderr in order and returns the exit code', async () => {
   expect(result).toEqual({ output: 'one\ntwo\nè ç 微\n', exitCode: 7 });
 });
 
+const signature = '# SIG # Begin signature block\n# MIIF\n# SIG # End signature block\n';
+const failedLookup = '$item = Get-Item /no/such/file -ErrorAction SilentlyContinue';
+
 test.each([
   { ending: 'an empty script', source: '', exitCode: 0 },
   { ending: 'a failed program', source: "sh -c 'exit 5' # comment", exitCode: 5 },
@@ -36,9 +39,61 @@ test.each([
   { ending: 'a syntax error', source: 'if (', exitCode: 1 },
   { ending: 'an error that the script continues after', source: "Write-Error 'minor'; 'next'", exitCode: 0 },
   { ending: 'named blocks', source: 'param($Code = 4) begin {} process { exit $Code }', exitCode: 4 },
+  { ending: 'a failed program in a named block', source: "process { sh -c 'exit 5' }", exitCode: 5 },
+  { ending: 'a failed program in a branch', source: "if ($false) {} else { sh -c 'exit 5' }", exitCode: 5 },
+  { ending: 'a failed program with unparsed arguments', source: '/bin/false --% a', exitCode: 1 },
+  {
+    ending: 'a failed program and a cleanup',
+    source: "try { sh -c 'exit 5' } finally { 'cleanup' }",
+    exitCode: 5,
+  },
+  {
+    ending: 'a caught and reported exception',
+    source: "try { throw 'broken' } catch { Write-Error $_ }",
+    exitCode: 1,
+  },
+  { ending: 'a failed program and a signature', source: `'😀'; sh -c 'exit 5'\n${signature}`, exitCode: 5 },
+  {
+    ending: 'an error and a return',
+    source: "if ($true) { Write-Error 'broken'; return }; 'unreached'",
+    exitCode: 1,
+  },
+  {
+    ending: 'a failed lookup and a guard clause',
+    source: `${failedLookup}; if (-not $item) { return }`,
+    exitCode: 0,
+  },
+  {
+    ending: 'a failed lookup and a skipped branch',
+    source: `${failedLookup}; if ($item) { $item }`,
+    exitCode: 0,
+  },
+  {
+    ending: 'a failed lookup and an empty loop',
+    source: `${failedLookup}; foreach ($file in $item) { $file }`,
+    exitCode: 0,
+  },
+  {
+    ending: "the error record that Windows PowerShell makes of a successful program's stderr",
+    source: "sh -c 'exit 0'; Write-Error 'warning' -ErrorId NativeCommandError",
+    exitCode: 0,
+  },
   { ending: 'a prompt', source: 'Read-Host', exitCode: 1 },
 ])('exits with $exitCode after $ending', async ({ source, exitCode }) => {
   expect(await runScript(source)).toMatchObject({ exitCode });
+});
+
+test.each([
+  ['-Version 99', 'requires PowerShell 99'],
+  ['-Modules MissingModule', 'MissingModule'],
+])('does not run a script that requires %s', async (requirement, message) => {
+  const result = await runScript(`#Requires ${requirement}\nexit 7`);
+  expect(result).toEqual({ output: expect.stringContaining(message), exitCode: 1 });
+});
+
+test('runs a script whose requirements are met', async () => {
+  const result = await runScript('#Requires -Version 5.1 -Modules Microsoft.PowerShell.Utility\nexit 7');
+  expect(result).toEqual({ output: '', exitCode: 7 });
 });
 
 test('prints a table that is followed by exit', async () => {

@@ -1,3 +1,5 @@
+import { windowsLoader } from './windowsLoader';
+
 // PowerShell source that must stay compatible with Windows PowerShell 5.1.
 
 /** Reads and runs `windowsRunner`. It is typed into cmd.exe, so it contains no " or %. */
@@ -15,49 +17,19 @@ export const windowsBootstrap = [
   'Invoke-Expression (Read-Block)',
 ].join(' ');
 
-/** Runs in the child process. Stdin holds the source and the assignments as comma-separated base64. */
-const loader = `
-Remove-Item Env:HANDRAIL_LOADER
-[Console]::OutputEncoding = $OutputEncoding = New-Object Text.UTF8Encoding $false
-$ProgressPreference = 'SilentlyContinue'
-$source, $assignments = ([Console]::In.ReadToEnd() -creplace '[^A-Za-z0-9+/=,]').Split(',') |
-  ForEach-Object { [Text.Encoding]::UTF8.GetString([Convert]::FromBase64String($_)) }
-foreach ($assignment in $assignments) {
-  $name, $value = $assignment -split '=', 2
-  [Environment]::SetEnvironmentVariable($name, $value)
-}
-try { $HandrailScript = [scriptblock]::Create($source) } catch { $_.Exception.InnerException.Message; exit 1 }
-# As in sh, a script that does not call exit takes the status of its last command. No statement may follow
-# begin, process and end blocks.
-$epilogue = [Environment]::NewLine * 2 + '$global:HandrailSucceeded = $?'
-if ($HandrailScript.Ast.EndBlock.Unnamed) { $HandrailScript = [scriptblock]::Create($source + $epilogue) }
-$global:HandrailSucceeded = $true
-$source = $epilogue = $assignments = $assignment = $name = $value = $null
-# The formatter buffers tables, and an exit discards its buffer unless it is ended explicitly.
-$HandrailOutput = { Out-Default }.GetSteppablePipeline()
-$HandrailOutput.Begin($true)
-try {
-  & $HandrailScript | & { process { $HandrailOutput.Process($_) } }
-} catch {
-  $HandrailOutput.Process(($_ | Out-String))
-  exit 1
-} finally {
-  $HandrailOutput.End()
-}
-if ($global:HandrailSucceeded) { exit 0 } elseif ($LASTEXITCODE) { exit $LASTEXITCODE } else { exit 1 }
-`;
-
 export const windowsRunner = `
 $blocks = @(Read-Block)
 while (($block = Read-Block) -cne 'run') { $blocks += $block }
 
 $env:HANDRAIL_LOADER = @'
-${loader}
+${windowsLoader}
 '@
+# This process may have been started through Sysnative, which only 32-bit processes can resolve.
+$powerShellPath = Join-Path $PSHOME (Get-Process -Id $PID).Name
 # cmd.exe joins stdout and stderr into one pipe, which keeps their order. The child has its own hidden
 # console, so it can neither paint on this one nor read the acknowledgements.
 $startInfo = New-Object Diagnostics.ProcessStartInfo $env:ComSpec
-$startInfo.Arguments = '/d /c ' + (Get-Process -Id $PID).Path + ' -NoLogo -NoProfile -NonInteractive' +
+$startInfo.Arguments = '/d /c ' + $powerShellPath + ' -NoLogo -NoProfile -NonInteractive' +
   ' -ExecutionPolicy Bypass -InputFormat None -Command Invoke-Expression $env:HANDRAIL_LOADER 2>&1'
 $startInfo.WorkingDirectory = [IO.Path]::GetPathRoot($env:ComSpec)
 $startInfo.UseShellExecute = $false
