@@ -2,6 +2,7 @@ import { endpoints } from '@handrail/contract';
 import { createStore } from 'zustand/vanilla';
 import type { Ports } from '../ports/Ports';
 import type { ActiveSession, CallEndpoint } from '../session/ActiveSession';
+import { SessionClosedError } from '../session/errors';
 import { createConnectionTracker } from './createConnectionTracker';
 import { createStoringCaller } from './createStoringCaller';
 import { openStore } from './openStore';
@@ -33,10 +34,13 @@ export async function openWorkspace(
     await trackRequest(session.refreshProfile()).catch(() => undefined);
   }
 
-  const callAndStore = createStoringCaller(
-    (name, input, options) => trackRequest(session.callEndpoint(name, input, options)),
-    store,
-  );
+  let isStopped = false;
+  const callAndStore = createStoringCaller(async (name, input, options) => {
+    const response = await trackRequest(session.callEndpoint(name, input, options));
+    // The session can outlive this workspace and open another one on the same database.
+    if (isStopped) throw new SessionClosedError();
+    return response;
+  }, store);
   const synchronize = createSynchronizer(
     { store, clock, callEndpoint: callAndStore, onReset: () => void refreshProfile() },
     session.profile.getState().user.id,
@@ -67,6 +71,7 @@ export async function openWorkspace(
   }
 
   function start(): () => void {
+    isStopped = false;
     void refreshProfile();
     void synchronize();
     const cleanups = [
@@ -75,7 +80,7 @@ export async function openWorkspace(
       // iOS does not report a network that returned while the app was suspended.
       repeatWhile('noNetwork', reconnectIntervalMs, refreshProfile),
       status.subscribe(({ connection }, previous) => {
-        if (connection === 'online' && previous.connection === 'unreachable') void synchronize();
+        if (connection === 'online' && previous.connection !== 'online') void synchronize();
       }),
       connectivity.subscribe((isConnected) => {
         if (isConnected) void refresh();
@@ -85,7 +90,10 @@ export async function openWorkspace(
         if (state === 'active') void refresh();
       }),
     ];
-    return () => cleanups.forEach((cleanup) => cleanup());
+    return () => {
+      isStopped = true;
+      cleanups.forEach((cleanup) => cleanup());
+    };
   }
 
   return { profile: session.profile, status, store, queryClient, callEndpoint, refresh, start };

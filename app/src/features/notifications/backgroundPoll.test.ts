@@ -67,3 +67,17 @@ test('wipes the phone and stops polling once its session has been ended', async 
   await app.expectWiped();
   expect(app.countRequests(pollRequest)).toBe(1);
 });
+
+test('a notification that is shown just after sign-out is dismissed', async () => {
+  const { app } = await launchWithNotification();
+  const { ports } = app.phone;
+  // The permission check falls between the fetch and the display.
+  jest.spyOn(ports.notifications, 'hasPermission').mockImplementation(async () => {
+    await app.manager.signOut();
+    return true;
+  });
+
+  await pollInBackground(ports);
+
+  expect(app.phone.getState().notifications).toEqual([]);
+});
