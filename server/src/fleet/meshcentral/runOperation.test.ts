@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import type { WebSocket } from 'ws';
 import { deviceIds } from '../../../test/support/meshcentral/records';
 import { startPeer } from '../../../test/support/meshcentral/ScriptedPeer';
 import {
@@ -9,6 +10,12 @@ import { observeOperation } from '../../../test/support/fleet/observeOperation';
 
 const succeedingTerminal = createScriptedTerminal((process) => process.exit(0));
 const devices = Object.entries(deviceIds);
+
+function refuseConcurrentTerminal(socket: WebSocket) {
+  const msg =
+    'Failed to start remote terminal session, Concurrent terminal sessions are not supported on Windows.';
+  socket.send(JSON.stringify({ ctrlChannel: '102938', type: 'console', msg }));
+}
 
 test.each(devices)('decodes %s output that is split inside characters', async (_platform, deviceId) => {
   const { peer, fleet } = await startPeer();
@@ -59,6 +66,29 @@ test('does not start when consent is denied', async () => {
   };
   const operation = observeOperation(fleet, deviceIds.windows, { type: 'reboot' });
   await expect(operation.result).rejects.toMatchObject({ code: 'consentDenied' });
+  expect(operation.calls).toEqual(['consentRequest']);
+});
+
+test('waits for the only terminal of an older Windows', async () => {
+  const { peer, fleet } = await startPeer();
+  peer.handleTerminal = (socket) => {
+    peer.handleTerminal = succeedingTerminal;
+    refuseConcurrentTerminal(socket);
+  };
+  const operation = observeOperation(fleet, deviceIds.windows, { type: 'flushDns' });
+  await operation.result;
+  expect(operation.calls).toEqual(['start']);
+});
+
+test('does not ask for consent again when the only terminal is in use', async () => {
+  const { peer, fleet } = await startPeer();
+  peer.handleTerminal = (socket) => {
+    sendConsentStatus(socket, 1);
+    sendConsentStatus(socket, 0);
+    refuseConcurrentTerminal(socket);
+  };
+  const operation = observeOperation(fleet, deviceIds.windows, { type: 'flushDns' });
+  await expect(operation.result).rejects.toMatchObject({ code: 'unsupported' });
   expect(operation.calls).toEqual(['consentRequest']);
 });
 

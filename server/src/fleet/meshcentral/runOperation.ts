@@ -10,7 +10,7 @@ import { diagnoseDiskScripts, diagnoseNetworkScripts } from './scripts/diagnosti
 import { flushDnsScripts, rebootScripts, shutdownScripts } from './scripts/maintenance';
 import { endProcessScripts } from './scripts/processes';
 import { controlServiceScripts } from './scripts/services';
-import { runScript } from './terminal/runScript';
+import { runScriptWhenAvailable } from './terminal/runScript';
 
 const scriptsByOperation = {
   reboot: rebootScripts,
@@ -49,7 +49,7 @@ export async function runOperation(
           source: scriptsByOperation[operation.type][platform],
           parameters: getBuiltInParameters(operation),
         };
-  return { exitCode: await runScript(client, { deviceId, platform }, script, observer) };
+  return { exitCode: await runScriptWhenAvailable(client, { deviceId, platform }, script, observer) };
 }
 
 function getBuiltInParameters(operation: FleetOperation): Record<string, string> {

@@ -1,4 +1,5 @@
 import { shellsByPlatform, type Platform } from '@handrail/contract';
+import { retry } from 'es-toolkit';
 import { FleetError } from '../../FleetError';
 import type { OperationObserver } from '../../operations';
 import type { ControlClient } from '../control/ControlClient';
@@ -12,10 +13,15 @@ import { createWindowsProtocol } from './windowsProtocol';
 
 const environmentVariableName = /^[A-Za-z_]\w*$/;
 
+interface Target {
+  deviceId: string;
+  platform: Platform;
+}
+
 /** Runs `script` over the terminal relay and resolves to its exit code. */
 export async function runScript(
   client: ControlClient,
-  { deviceId, platform }: { deviceId: string; platform: Platform },
+  { deviceId, platform }: Target,
   script: Script,
   observer: OperationObserver,
 ): Promise<number> {
@@ -48,6 +54,32 @@ export async function runScript(
   throw outcome.hasStarted
     ? new FleetError('deviceOffline', 'The terminal closed before the script exited')
     : new FleetError('unsupported', 'The terminal closed before the script started');
+}
+
+/**
+ * Before Windows 10 1809 and Server 2019, the agent opens one terminal at a time. This retries `runScript` while
+ * that terminal is in use, unless each attempt would prompt the device's user.
+ */
+export function runScriptWhenAvailable(
+  client: ControlClient,
+  target: Target,
+  script: Script,
+  observer: OperationObserver,
+): Promise<number> {
+  let hasPrompted = false;
+  const onConsentRequest = (): void => {
+    hasPrompted = true;
+    observer.onConsentRequest();
+  };
+  return retry(() => runScript(client, target, script, { ...observer, onConsentRequest }), {
+    delay: (attemptIndex) => Math.min(250 * 2 ** attemptIndex, 5000),
+    shouldRetry: (error) => !hasPrompted && isTerminalInUseError(error),
+  });
+}
+
+/** The agent refuses before its shell exists, so nothing has run. */
+function isTerminalInUseError(error: unknown): boolean {
+  return error instanceof FleetError && error.message.includes('Concurrent terminal sessions');
 }
 
 function assertRunnable(script: Script, platform: Platform): void {
