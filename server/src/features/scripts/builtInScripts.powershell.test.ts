@@ -15,6 +15,27 @@ async function runPowerShell(command: string, env: Record<string, string>) {
   return (await execa('pwsh', ['-NoProfile', '-NonInteractive', '-Command', command], { env })).stdout;
 }
 
+/** Compiles the script's C# as written, and again with Linux equivalents in place of its kernel32.dll imports. */
+const addTypeStub = String.raw`function Add-Type($Namespace, $Name, $UsingNamespace, $MemberDefinition) {
+  Microsoft.PowerShell.Utility\Add-Type @PSBoundParameters -Name Original -ErrorAction Stop
+  $linuxDefinition = ($MemberDefinition -replace '\[DllImport[^;]+;') + '
+    static SafeFileHandle CreateFileW(string path, params object[] options) => System.IO.File.OpenHandle(path[4..]);
+    static string ResolvePath(SafeFileHandle file) =>
+      new System.IO.FileInfo("/proc/self/fd/" + file.DangerousGetHandle()).LinkTarget;
+    static int GetFinalPathNameByHandleW(SafeFileHandle file, StringBuilder path, int capacity, uint flags) =>
+      path.Append(@"\\?\" + ResolvePath(file)).Length;
+    static bool SetFileInformationByHandle(SafeFileHandle file, int informationClass, ref byte value, int size) {
+      System.IO.File.Delete(ResolvePath(file));
+      return true;
+    }'
+  Microsoft.PowerShell.Utility\Add-Type @PSBoundParameters -MemberDefinition $linuxDefinition -ErrorAction Stop
+}`;
+
+function clearTempFiles(systemDrive: string, stubs = '') {
+  const env = { SystemDrive: systemDrive, SystemRoot: join(systemDrive, 'Windows'), MIN_AGE_DAYS: '7' };
+  return runPowerShell([addTypeStub, stubs, getSource('clearTempFiles')].join('\n'), env);
+}
+
 test.for(builtInScripts)('$key parses', async ({ key }) => {
   const command = `$errors = $null
     [void][Management.Automation.Language.Parser]::ParseInput($env:SOURCE, [ref]$null, [ref]$errors)
@@ -40,9 +61,22 @@ test('clearTempFiles deletes only old files, and follows no link out of a tempor
   const kept = [await createFile('Windows/Temp/recent'), await createFile('Data/old', { ageDays: 9 })];
   await symlink(join(directory, 'Data'), join(directory, 'Windows/Temp/link'));
 
-  const env = { SystemDrive: directory, SystemRoot: join(directory, 'Windows'), MIN_AGE_DAYS: '7' };
-  expect(await runPowerShell(getSource('clearTempFiles'), env)).toContain('Files deleted: 2');
+  expect(await clearTempFiles(directory)).toContain('Files deleted: 2');
   expect([...deleted, ...kept].filter(existsSync)).toEqual(kept);
+});
+
+test('clearTempFiles deletes nothing through a directory that becomes a link after it was listed', async ({
+  sandbox,
+}) => {
+  await sandbox.createFile('Windows/Temp/swapped/old', { ageDays: 9 });
+  const protectedPath = await sandbox.createFile('Data/old', { ageDays: 9 });
+  const stub = String.raw`function Get-ChildItem($LiteralPath) {
+    $items = Microsoft.PowerShell.Management\Get-ChildItem -LiteralPath $LiteralPath
+    if ($LiteralPath -like '*swapped') { rm -r $LiteralPath; ln -s "$env:SystemDrive/Data" $LiteralPath }
+    $items
+  }`;
+  await clearTempFiles(sandbox.directory, stub);
+  expect(existsSync(protectedPath)).toBe(true);
 });
 
 test('clearTempFiles keeps a new file that has old timestamps, as one from an archive does', async ({
@@ -52,12 +86,7 @@ test('clearTempFiles keeps a new file that has old timestamps, as one from an ar
   // On Linux, .NET derives the creation time from the modification time.
   const stub =
     'Update-TypeData -TypeName System.IO.FileInfo -MemberType NoteProperty -MemberName CreationTime -Value (Get-Date)';
-  const env = {
-    SystemDrive: sandbox.directory,
-    SystemRoot: join(sandbox.directory, 'Windows'),
-    MIN_AGE_DAYS: '7',
-  };
-  await runPowerShell(`${stub}\n${getSource('clearTempFiles')}`, env);
+  await clearTempFiles(sandbox.directory, stub);
   expect(existsSync(path)).toBe(true);
 });
 

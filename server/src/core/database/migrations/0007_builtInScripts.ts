@@ -57,7 +57,33 @@ du -xk -d 2 "$(pwd -P)" 2>/dev/null | sort -rn | head -n 25 |
     timeoutSeconds: 1800,
     destructive: true,
     sourceByShell: {
-      powershell: String.raw`# Get-ChildItem -Recurse would follow junctions out of the directory.
+      powershell: String.raw`# A user can turn a directory into a junction at any time, so one handle both checks and deletes a file.
+Add-Type -Namespace Handrail -Name TempFile -UsingNamespace System.Text, Microsoft.Win32.SafeHandles -MemberDefinition @"
+const uint DeleteAccess = 0x10000, NoSharing = 0, OpenExisting = 3, OpenReparsePoint = 0x200000;
+const int FileDispositionInfo = 4;
+[DllImport("kernel32.dll", CharSet = CharSet.Unicode)]
+static extern SafeFileHandle CreateFileW(
+  string path, uint access, uint sharing, IntPtr security, uint disposition, uint flags, IntPtr template);
+[DllImport("kernel32.dll", CharSet = CharSet.Unicode)]
+static extern int GetFinalPathNameByHandleW(SafeFileHandle file, StringBuilder path, int capacity, uint flags);
+[DllImport("kernel32.dll")]
+static extern bool SetFileInformationByHandle(SafeFileHandle file, int informationClass, ref byte value, int size);
+
+public static bool DeleteUnlessRedirected(string path) {
+  string expectedPath = @"\\?\" + path;
+  var finalPath = new StringBuilder(expectedPath.Length + 1);
+  byte shouldDelete = 1;
+  using (var file = CreateFileW(
+    expectedPath, DeleteAccess, NoSharing, IntPtr.Zero, OpenExisting, OpenReparsePoint, IntPtr.Zero)) {
+    return !file.IsInvalid
+      && GetFinalPathNameByHandleW(file, finalPath, finalPath.Capacity, 0) == expectedPath.Length
+      && expectedPath.Equals(finalPath.ToString(), StringComparison.OrdinalIgnoreCase)
+      && SetFileInformationByHandle(file, FileDispositionInfo, ref shouldDelete, 1);
+  }
+}
+"@
+
+# Get-ChildItem -Recurse would follow junctions out of the directory.
 function Get-FilesBelow($item) {
   if (-not $item -or ($item.Attributes -band [IO.FileAttributes]::ReparsePoint)) { return }
   if (-not $item.PSIsContainer) { return $item }
@@ -77,8 +103,7 @@ foreach ($file in $directories | ForEach-Object { Get-FilesBelow $_ }) {
   # A file that was just copied or extracted keeps an old write time.
   if (($file.CreationTime, $file.LastWriteTime, $file.LastAccessTime) -ge $cutoff) { continue }
   $length = $file.Length
-  Remove-Item -LiteralPath $file.FullName -Force -ErrorAction SilentlyContinue
-  if ($?) { $fileCount++; $bytes += $length }
+  if ([Handrail.TempFile]::DeleteUnlessRedirected($file.FullName)) { $fileCount++; $bytes += $length }
 }
 'Files deleted: {0} ({1:F0} MB)' -f $fileCount, ($bytes / 1MB)
 `,
