@@ -972,7 +972,8 @@ CREATE TABLE public.fleet_users (
     display_name text,
     email text,
     locked boolean NOT NULL,
-    has_second_factor boolean NOT NULL
+    has_second_factor boolean NOT NULL,
+    grants_hash text NOT NULL
 );
 
 
@@ -2027,25 +2028,25 @@ ALTER TABLE ONLY public.readings ATTACH PARTITION public.readings_20270108 FOR V
 --
 
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-08 12:58:43.964605+00', true),
-	(2, '2027-01-08 12:58:43.975648+00', false),
-	(3, '2027-01-08 12:58:43.980156+00', true),
-	(4, '2027-01-08 12:58:43.982916+00', false),
-	(5, '2027-01-08 12:58:43.98508+00', false),
-	(6, '2027-01-08 12:58:43.987558+00', false),
-	(7, '2027-01-08 12:58:43.990255+00', false),
-	(8, '2027-01-08 12:58:43.992382+00', false),
-	(9, '2027-01-08 12:58:43.995236+00', false),
-	(10, '2027-01-08 12:58:43.996805+00', false),
-	(11, '2027-01-08 12:58:43.997632+00', true),
-	(12, '2027-01-08 12:58:44.021271+00', false),
-	(13, '2027-01-08 12:58:44.023005+00', true),
-	(14, '2027-01-08 12:58:44.025611+00', true),
-	(15, '2027-01-08 12:58:44.027257+00', false),
-	(16, '2027-01-08 12:58:44.02834+00', true),
-	(17, '2027-01-08 12:58:44.031153+00', false),
-	(18, '2027-01-08 12:58:44.033635+00', false),
-	(19, '2027-01-08 12:58:44.035797+00', true);
+	(1, '2027-01-08 15:05:36.465367+00', true),
+	(2, '2027-01-08 15:05:36.480137+00', false),
+	(3, '2027-01-08 15:05:36.487637+00', true),
+	(4, '2027-01-08 15:05:36.491988+00', false),
+	(5, '2027-01-08 15:05:36.495078+00', false),
+	(6, '2027-01-08 15:05:36.499111+00', false),
+	(7, '2027-01-08 15:05:36.50275+00', false),
+	(8, '2027-01-08 15:05:36.506546+00', false),
+	(9, '2027-01-08 15:05:36.510761+00', false),
+	(10, '2027-01-08 15:05:36.513111+00', false),
+	(11, '2027-01-08 15:05:36.514457+00', true),
+	(12, '2027-01-08 15:05:36.543178+00', false),
+	(13, '2027-01-08 15:05:36.546031+00', true),
+	(14, '2027-01-08 15:05:36.551329+00', true),
+	(15, '2027-01-08 15:05:36.556118+00', false),
+	(16, '2027-01-08 15:05:36.559688+00', true),
+	(17, '2027-01-08 15:05:36.568714+00', false),
+	(18, '2027-01-08 15:05:36.576891+00', false),
+	(19, '2027-01-08 15:05:36.58263+00', true);
 
 
 --
@@ -2053,7 +2054,7 @@ INSERT INTO graphile_worker.migrations VALUES
 --
 
 INSERT INTO public.access_epoch VALUES
-	('136137');
+	('38581');
 
 
 --
@@ -2077,10 +2078,10 @@ INSERT INTO public.account_customers VALUES
 --
 
 INSERT INTO public.accounts OVERRIDING SYSTEM VALUE VALUES
-	(1, 'admin@handrail.example', 'Alex Admin', 'admin', '$argon2id$v=19$m=19456,t=2,p=1$KSFQgm33bvWWqHRDG5lqgw$9uKTunaqpNqkAHNgps784rlVyuBlzoRAgQ2H0VHDUIk', true, false, 'user//admin', NULL, '2027-01-08 12:58:44.376+00'),
-	(2, 'technician@handrail.example', 'Taylor Technician', 'technician', '$argon2id$v=19$m=19456,t=2,p=1$KSFQgm33bvWWqHRDG5lqgw$9uKTunaqpNqkAHNgps784rlVyuBlzoRAgQ2H0VHDUIk', true, false, 'user//technician', NULL, '2027-01-08 12:58:44.381+00'),
-	(3, 'helpdesk@handrail.example', 'Harper Helpdesk', 'helpdesk', '$argon2id$v=19$m=19456,t=2,p=1$KSFQgm33bvWWqHRDG5lqgw$9uKTunaqpNqkAHNgps784rlVyuBlzoRAgQ2H0VHDUIk', false, false, 'user//helpdesk', NULL, '2027-01-08 12:58:44.383+00'),
-	(4, 'viewer@handrail.example', 'Val Viewer', 'viewer', '$argon2id$v=19$m=19456,t=2,p=1$KSFQgm33bvWWqHRDG5lqgw$9uKTunaqpNqkAHNgps784rlVyuBlzoRAgQ2H0VHDUIk', true, false, 'user//viewer', NULL, '2027-01-08 12:58:44.386+00');
+	(1, 'admin@handrail.example', 'Alex Admin', 'admin', '$argon2id$v=19$m=19456,t=2,p=1$uJVQWNud/QulKZeSw6AtEQ$2+xpm/lhLuRXucBT4KwZu1UzbOswv1LSN0dxh//iOa4', true, false, 'user//admin', NULL, '2027-01-08 15:05:36.974+00'),
+	(2, 'technician@handrail.example', 'Taylor Technician', 'technician', '$argon2id$v=19$m=19456,t=2,p=1$uJVQWNud/QulKZeSw6AtEQ$2+xpm/lhLuRXucBT4KwZu1UzbOswv1LSN0dxh//iOa4', true, false, 'user//technician', NULL, '2027-01-08 15:05:36.985+00'),
+	(3, 'helpdesk@handrail.example', 'Harper Helpdesk', 'helpdesk', '$argon2id$v=19$m=19456,t=2,p=1$uJVQWNud/QulKZeSw6AtEQ$2+xpm/lhLuRXucBT4KwZu1UzbOswv1LSN0dxh//iOa4', false, false, 'user//helpdesk', NULL, '2027-01-08 15:05:36.992+00'),
+	(4, 'viewer@handrail.example', 'Val Viewer', 'viewer', '$argon2id$v=19$m=19456,t=2,p=1$uJVQWNud/QulKZeSw6AtEQ$2+xpm/lhLuRXucBT4KwZu1UzbOswv1LSN0dxh//iOa4', true, false, 'user//viewer', NULL, '2027-01-08 15:05:37+00');
 
 
 --
@@ -2088,21 +2089,21 @@ INSERT INTO public.accounts OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.alert_comments OVERRIDING SYSTEM VALUE VALUES
-	(1, 1, NULL, 'CPU is at 93%.', '2027-01-02 17:03:44.397+00'),
-	(2, 1, NULL, 'Resolved automatically. CPU is at 31%.', '2027-01-02 19:58:44.407+00'),
-	(3, 2, NULL, 'No contact for 5 minutes.', '2027-01-05 09:03:44.411+00'),
-	(4, 2, NULL, 'Taylor Technician acknowledged this alert.', '2027-01-05 09:07:44.411+00'),
-	(5, 2, 2, 'The UPS in the print room tripped. Reception is switching it back on.', '2027-01-05 09:15:44.411+00'),
-	(6, 2, NULL, 'Resolved automatically. The device is back online.', '2027-01-05 11:58:44.439+00'),
-	(7, 3, NULL, 'RAM is at 93%.', '2027-01-06 11:03:44.443+00'),
-	(8, 3, NULL, 'Resolved automatically. RAM is at 52%.', '2027-01-06 12:58:44.446+00'),
-	(9, 4, NULL, 'CPU is at 93%.', '2027-01-07 17:03:44.449+00'),
-	(10, 4, NULL, 'Resolved automatically. CPU is at 31%.', '2027-01-07 18:28:44.452+00'),
-	(11, 5, NULL, 'No contact for 5 minutes.', '2027-01-08 04:03:44.455+00'),
-	(12, 5, NULL, 'Taylor Technician acknowledged this alert.', '2027-01-08 04:07:44.455+00'),
-	(13, 5, 2, 'The hosting provider confirmed a failed switch.', '2027-01-08 04:15:44.455+00'),
-	(14, 5, NULL, 'Resolved automatically. The device is back online.', '2027-01-08 04:28:44.479+00'),
-	(15, 6, NULL, 'The service is not running.', '2027-01-08 12:54:44.483+00');
+	(1, 1, NULL, 'CPU is at 93%.', '2027-01-02 19:10:37.022+00'),
+	(2, 1, NULL, 'Resolved automatically. CPU is at 31%.', '2027-01-02 22:05:37.037+00'),
+	(3, 2, NULL, 'No contact for 5 minutes.', '2027-01-05 11:10:37.043+00'),
+	(4, 2, NULL, 'Taylor Technician acknowledged this alert.', '2027-01-05 11:14:37.043+00'),
+	(5, 2, 2, 'The UPS in the print room tripped. Reception is switching it back on.', '2027-01-05 11:22:37.043+00'),
+	(6, 2, NULL, 'Resolved automatically. The device is back online.', '2027-01-05 14:05:37.098+00'),
+	(7, 3, NULL, 'RAM is at 93%.', '2027-01-06 13:10:37.106+00'),
+	(8, 3, NULL, 'Resolved automatically. RAM is at 52%.', '2027-01-06 15:05:37.117+00'),
+	(9, 4, NULL, 'CPU is at 93%.', '2027-01-07 19:10:37.122+00'),
+	(10, 4, NULL, 'Resolved automatically. CPU is at 31%.', '2027-01-07 20:35:37.127+00'),
+	(11, 5, NULL, 'No contact for 5 minutes.', '2027-01-08 06:10:37.131+00'),
+	(12, 5, NULL, 'Taylor Technician acknowledged this alert.', '2027-01-08 06:14:37.131+00'),
+	(13, 5, 2, 'The hosting provider confirmed a failed switch.', '2027-01-08 06:22:37.131+00'),
+	(14, 5, NULL, 'Resolved automatically. The device is back online.', '2027-01-08 06:35:37.164+00'),
+	(15, 6, NULL, 'The service is not running.', '2027-01-08 15:01:37.169+00');
 
 
 --
@@ -2110,7 +2111,7 @@ INSERT INTO public.alert_comments OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.alert_conditions VALUES
-	(1, 'service', 'Spooler', '2027-01-08 12:58:44.487+00', '2027-01-08 12:58:44.487+00', 'critical');
+	(1, 'service', 'Spooler', '2027-01-08 15:05:37.178+00', '2027-01-08 15:05:37.178+00', 'critical');
 
 
 --
@@ -2118,7 +2119,7 @@ INSERT INTO public.alert_conditions VALUES
 --
 
 INSERT INTO public.alert_schedule VALUES
-	(6, 'reminder', '2027-01-08 13:13:44.491+00');
+	(6, 'reminder', '2027-01-08 15:20:37.185+00');
 
 
 --
@@ -2132,18 +2133,18 @@ INSERT INTO public.alert_schedule VALUES
 --
 
 INSERT INTO public.alerts OVERRIDING SYSTEM VALUE VALUES
-	(1, 11, 3, 'cpu', '', 'warning', 'High CPU usage', 'resolved', '2027-01-02 17:03:44.397+00', '2027-01-02 19:58:44.407+00', NULL, 'high cpu usage
-srv-build-01', 2, '136091'),
-	(2, 1, 1, 'offline', '', 'critical', 'Device offline', 'resolved', '2027-01-05 09:03:44.411+00', '2027-01-05 11:58:44.439+00', NULL, 'device offline
-srv-print-01', 3, '136095'),
-	(3, 6, 1, 'ram', '', 'warning', 'High RAM usage', 'resolved', '2027-01-06 11:03:44.443+00', '2027-01-06 12:58:44.446+00', NULL, 'high ram usage
-accounts-01', 2, '136097'),
-	(4, 11, 3, 'cpu', '', 'warning', 'High CPU usage', 'resolved', '2027-01-07 17:03:44.449+00', '2027-01-07 18:28:44.452+00', NULL, 'high cpu usage
-srv-build-01', 2, '136099'),
-	(5, 5, 1, 'offline', '', 'critical', 'Device offline', 'resolved', '2027-01-08 04:03:44.455+00', '2027-01-08 04:28:44.479+00', NULL, 'device offline
-srv-web-01', 3, '136103'),
-	(6, 1, 1, 'service', 'Spooler', 'critical', 'Print Spooler stopped', 'open', '2027-01-08 12:54:44.483+00', NULL, NULL, 'print spooler stopped
-srv-print-01', 1, '136104');
+	(1, 11, 3, 'cpu', '', 'warning', 'High CPU usage', 'resolved', '2027-01-02 19:10:37.022+00', '2027-01-02 22:05:37.037+00', NULL, 'high cpu usage
+srv-build-01', 2, '38524'),
+	(2, 1, 1, 'offline', '', 'critical', 'Device offline', 'resolved', '2027-01-05 11:10:37.043+00', '2027-01-05 14:05:37.098+00', NULL, 'device offline
+srv-print-01', 3, '38539'),
+	(3, 6, 1, 'ram', '', 'warning', 'High RAM usage', 'resolved', '2027-01-06 13:10:37.106+00', '2027-01-06 15:05:37.117+00', NULL, 'high ram usage
+accounts-01', 2, '38541'),
+	(4, 11, 3, 'cpu', '', 'warning', 'High CPU usage', 'resolved', '2027-01-07 19:10:37.122+00', '2027-01-07 20:35:37.127+00', NULL, 'high cpu usage
+srv-build-01', 2, '38543'),
+	(5, 5, 1, 'offline', '', 'critical', 'Device offline', 'resolved', '2027-01-08 06:10:37.131+00', '2027-01-08 06:35:37.164+00', NULL, 'device offline
+srv-web-01', 3, '38547'),
+	(6, 1, 1, 'service', 'Spooler', 'critical', 'Print Spooler stopped', 'open', '2027-01-08 15:01:37.169+00', NULL, NULL, 'print spooler stopped
+srv-print-01', 1, '38548');
 
 
 --
@@ -2151,29 +2152,29 @@ srv-print-01', 1, '136104');
 --
 
 INSERT INTO public.audit_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, '2027-01-08 12:58:44.432+00', 2, 'alert.acknowledge', 'alert', '2', '{}'),
-	(2, '2027-01-08 12:58:44.471+00', 2, 'alert.acknowledge', 'alert', '5', '{}'),
-	(3, '2027-01-08 12:58:44.628+00', 2, 'job.create', 'job', '1', '{"label": "Reboot", "deviceId": "6", "actionKey": "reboot", "operation": {"type": "reboot"}, "parameters": {}, "supportedOs": ["windows", "macos", "linux"], "timeoutSeconds": 600}'),
-	(4, '2027-01-08 12:58:44.628+00', NULL, 'job.finish', 'job', '1', '{"status": "succeeded", "deviceId": "6", "exitCode": 0, "statusDetail": null}'),
-	(5, '2027-01-08 12:58:44.665+00', 2, 'job.create', 'job', '2', '{"label": "Clear print queue", "deviceId": "1", "actionKey": "runScript", "operation": {"type": "script", "shell": "powershell", "source": "$ErrorActionPreference = ''Stop''\nStop-Service -Name Spooler -Force\ntry {\n  Get-ChildItem -LiteralPath \"$env:SystemRoot\\System32\\spool\\PRINTERS\" -File -Force | Remove-Item -Force\n} finally {\n  Start-Service -Name Spooler\n}\nWrite-Output ''Cleared the print queue and started the Print Spooler.''\n", "parameters": {}}, "parameters": {"scriptId": "5", "variables": {}, "scriptVersion": 1}, "supportedOs": ["windows"], "timeoutSeconds": 120}'),
-	(6, '2027-01-08 12:58:44.665+00', NULL, 'job.finish', 'job', '2', '{"status": "succeeded", "deviceId": "1", "exitCode": 0, "statusDetail": null}'),
-	(7, '2027-01-08 12:58:44.696+00', 3, 'job.create', 'job', '3', '{"label": "Wake", "deviceId": "8", "actionKey": "wake", "operation": {"type": "wake"}, "parameters": {}, "supportedOs": ["windows", "macos", "linux", "unknown"], "timeoutSeconds": 600}'),
-	(8, '2027-01-08 12:58:44.696+00', NULL, 'job.finish', 'job', '3', '{"status": "failed", "deviceId": "8", "statusDetail": "The device didn''t come online."}'),
-	(9, '2027-01-08 12:58:44.727+00', 1, 'job.create', 'job', '4', '{"batchId": "1", "deviceId": "1", "actionKey": "flushDns"}'),
-	(10, '2027-01-08 12:58:44.727+00', 1, 'job.create', 'job', '5', '{"batchId": "1", "deviceId": "6", "actionKey": "flushDns"}'),
-	(11, '2027-01-08 12:58:44.727+00', 1, 'job.create', 'job', '6', '{"batchId": "1", "deviceId": "7", "actionKey": "flushDns"}'),
-	(12, '2027-01-08 12:58:44.727+00', 1, 'job.create', 'job', '7', '{"batchId": "1", "deviceId": "9", "actionKey": "flushDns"}'),
-	(13, '2027-01-08 12:58:44.727+00', NULL, 'job.finish', 'job', '4', '{"status": "succeeded", "deviceId": "1", "exitCode": 0, "statusDetail": null}'),
-	(14, '2027-01-08 12:58:44.727+00', NULL, 'job.finish', 'job', '5', '{"status": "succeeded", "deviceId": "6", "exitCode": 0, "statusDetail": null}'),
-	(15, '2027-01-08 12:58:44.727+00', NULL, 'job.finish', 'job', '6', '{"status": "succeeded", "deviceId": "7", "exitCode": 0, "statusDetail": null}'),
-	(16, '2027-01-08 12:58:44.727+00', NULL, 'job.finish', 'job', '7', '{"status": "failed", "deviceId": "9", "statusDetail": "Outcome unknown. The device went offline."}'),
-	(17, '2027-01-08 12:58:44.788+00', 2, 'job.create', 'job', '8', '{"label": "Network diagnostic", "deviceId": "5", "actionKey": "diagnoseNetwork", "operation": {"type": "diagnoseNetwork"}, "parameters": {}, "supportedOs": ["windows", "macos", "linux"], "timeoutSeconds": 600}'),
-	(18, '2027-01-08 12:58:44.788+00', NULL, 'job.finish', 'job', '8', '{"status": "succeeded", "deviceId": "5", "exitCode": 0, "statusDetail": null}'),
-	(19, '2027-01-08 12:58:44.815+00', 2, 'job.create', 'job', '9', '{"label": "Run command", "deviceId": "5", "actionKey": "runCommand", "operation": {"type": "script", "shell": "sh", "source": "nginx -t", "parameters": {}}, "parameters": {"shell": "sh", "command": "nginx -t"}, "supportedOs": ["macos", "linux"], "timeoutSeconds": 600}'),
-	(20, '2027-01-08 12:58:44.815+00', NULL, 'job.finish', 'job', '9', '{"status": "succeeded", "deviceId": "5", "exitCode": 0, "statusDetail": null}'),
-	(21, '2027-01-08 12:58:44.976+00', 1, 'script.create', 'script', '9', '{"name": "Check uptime", "shell": "sh", "source": "uptime", "version": 1, "updatedAt": "2027-01-08T12:58:44.977Z", "builtInKey": null, "parameters": [], "description": "", "destructive": true, "supportedOs": ["linux"], "timeoutSeconds": 300}'),
-	(22, '2027-01-08 12:58:44.991+00', 1, 'note.create', 'note', '6', '{"deviceId": "1"}'),
-	(23, '2027-01-08 12:58:45.133+00', 1, 'session.create', 'account', '1', '{"days": 30, "ipAddress": "127.0.0.1", "phoneName": "Simulated iPhone"}');
+	(1, '2027-01-08 15:05:37.08+00', 2, 'alert.acknowledge', 'alert', '2', '{}'),
+	(2, '2027-01-08 15:05:37.149+00', 2, 'alert.acknowledge', 'alert', '5', '{}'),
+	(3, '2027-01-08 15:05:37.426+00', 2, 'job.create', 'job', '1', '{"label": "Reboot", "deviceId": "6", "actionKey": "reboot", "operation": {"type": "reboot"}, "parameters": {}, "supportedOs": ["windows", "macos", "linux"], "timeoutSeconds": 600}'),
+	(4, '2027-01-08 15:05:37.426+00', NULL, 'job.finish', 'job', '1', '{"status": "succeeded", "deviceId": "6", "exitCode": 0, "statusDetail": null}'),
+	(5, '2027-01-08 15:05:37.483+00', 2, 'job.create', 'job', '2', '{"label": "Clear print queue", "deviceId": "1", "actionKey": "runScript", "operation": {"type": "script", "shell": "powershell", "source": "$ErrorActionPreference = ''Stop''\n# Stopping the spooler also stops these, and starting it does not start them.\n$dependents = Get-Service -Name Spooler -DependentServices | Where-Object { $_.Status -eq ''Running'' }\nStop-Service -Name Spooler -Force\ntry {\n  Get-ChildItem -LiteralPath \"$env:SystemRoot\\System32\\spool\\PRINTERS\" -File -Force | Remove-Item -Force\n} finally {\n  Start-Service -Name Spooler\n  foreach ($service in $dependents) { Start-Service -Name $service.Name }\n}\nWrite-Output ''Cleared the print queue and started the Print Spooler.''\n", "parameters": {}}, "parameters": {"scriptId": "5", "variables": {}, "scriptVersion": 1}, "supportedOs": ["windows"], "timeoutSeconds": 120}'),
+	(6, '2027-01-08 15:05:37.483+00', NULL, 'job.finish', 'job', '2', '{"status": "succeeded", "deviceId": "1", "exitCode": 0, "statusDetail": null}'),
+	(7, '2027-01-08 15:05:37.531+00', 3, 'job.create', 'job', '3', '{"label": "Wake", "deviceId": "8", "actionKey": "wake", "operation": {"type": "wake"}, "parameters": {}, "supportedOs": ["windows", "macos", "linux", "unknown"], "timeoutSeconds": 600}'),
+	(8, '2027-01-08 15:05:37.531+00', NULL, 'job.finish', 'job', '3', '{"status": "failed", "deviceId": "8", "statusDetail": "The device didn''t come online."}'),
+	(9, '2027-01-08 15:05:37.572+00', 1, 'job.create', 'job', '4', '{"batchId": "1", "deviceId": "1", "actionKey": "flushDns"}'),
+	(10, '2027-01-08 15:05:37.572+00', 1, 'job.create', 'job', '5', '{"batchId": "1", "deviceId": "6", "actionKey": "flushDns"}'),
+	(11, '2027-01-08 15:05:37.572+00', 1, 'job.create', 'job', '6', '{"batchId": "1", "deviceId": "7", "actionKey": "flushDns"}'),
+	(12, '2027-01-08 15:05:37.572+00', 1, 'job.create', 'job', '7', '{"batchId": "1", "deviceId": "9", "actionKey": "flushDns"}'),
+	(13, '2027-01-08 15:05:37.572+00', NULL, 'job.finish', 'job', '4', '{"status": "succeeded", "deviceId": "1", "exitCode": 0, "statusDetail": null}'),
+	(14, '2027-01-08 15:05:37.572+00', NULL, 'job.finish', 'job', '5', '{"status": "succeeded", "deviceId": "6", "exitCode": 0, "statusDetail": null}'),
+	(15, '2027-01-08 15:05:37.572+00', NULL, 'job.finish', 'job', '6', '{"status": "succeeded", "deviceId": "7", "exitCode": 0, "statusDetail": null}'),
+	(16, '2027-01-08 15:05:37.572+00', NULL, 'job.finish', 'job', '7', '{"status": "failed", "deviceId": "9", "statusDetail": "Outcome unknown. The device went offline."}'),
+	(17, '2027-01-08 15:05:37.669+00', 2, 'job.create', 'job', '8', '{"label": "Network diagnostic", "deviceId": "5", "actionKey": "diagnoseNetwork", "operation": {"type": "diagnoseNetwork"}, "parameters": {}, "supportedOs": ["windows", "macos", "linux"], "timeoutSeconds": 600}'),
+	(18, '2027-01-08 15:05:37.669+00', NULL, 'job.finish', 'job', '8', '{"status": "succeeded", "deviceId": "5", "exitCode": 0, "statusDetail": null}'),
+	(19, '2027-01-08 15:05:37.698+00', 2, 'job.create', 'job', '9', '{"label": "Run command", "deviceId": "5", "actionKey": "runCommand", "operation": {"type": "script", "shell": "sh", "source": "nginx -t", "parameters": {}}, "parameters": {"shell": "sh", "command": "nginx -t"}, "supportedOs": ["macos", "linux"], "timeoutSeconds": 600}'),
+	(20, '2027-01-08 15:05:37.698+00', NULL, 'job.finish', 'job', '9', '{"status": "succeeded", "deviceId": "5", "exitCode": 0, "statusDetail": null}'),
+	(21, '2027-01-08 15:05:37.889+00', 1, 'script.create', 'script', '9', '{"name": "Check uptime", "shell": "sh", "source": "uptime", "version": 1, "updatedAt": "2027-01-08T15:05:37.889Z", "builtInKey": null, "parameters": [], "description": "", "destructive": true, "supportedOs": ["linux"], "timeoutSeconds": 300}'),
+	(22, '2027-01-08 15:05:37.91+00', 1, 'note.create', 'note', '6', '{"deviceId": "1"}'),
+	(23, '2027-01-08 15:05:38.278+00', 1, 'session.create', 'account', '1', '{"days": 30, "ipAddress": "127.0.0.1", "phoneName": "Simulated iPhone"}');
 
 
 --
@@ -2195,15 +2196,15 @@ INSERT INTO public.batches OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.customers OVERRIDING SYSTEM VALUE VALUES
-	(4, 'Harbor Dental', '[]', 'harbor dental', 1, '136077', false),
-	(5, 'Café Lumière', '[]', 'cafe lumiere', 1, '136077', false),
-	(6, 'Alpine Logistics', '[]', 'alpine logistics', 1, '136077', false),
-	(7, 'Maple Street School', '[]', 'maple street school', 1, '136077', false),
-	(8, 'Müller & Söhne', '[]', 'muller & sohne', 1, '136077', false),
-	(1, 'Northwind', '[{"name": "Dana Whitfield", "email": "dana@northwind.example", "phone": "+1 202 555 0143"}, {"name": "Omar Haddad", "email": "omar@northwind.example", "phone": "+1 202 555 0178"}]', 'northwind', 2, '136131', false),
-	(2, 'Contoso Legal', '[{"name": "Priya Raman", "email": "p.raman@contoso.example", "phone": "+1 312 555 0120 ext. 14"}, {"name": "Louis Moreau", "email": "l.moreau@contoso.example", "phone": null}]', 'contoso legal', 2, '136133', false),
-	(3, 'Fabrikam Engineering', '[{"name": "Jonas Krüger", "email": "jkrueger@fabrikam.example", "phone": "+1 414 555 0109"}]', 'fabrikam engineering', 2, '136135', false),
-	(9, 'Unknown senders', '[]', 'unknown senders', 1, '136137', true);
+	(4, 'Harbor Dental', '[]', 'harbor dental', 1, '38504', false),
+	(5, 'Café Lumière', '[]', 'cafe lumiere', 1, '38504', false),
+	(6, 'Alpine Logistics', '[]', 'alpine logistics', 1, '38504', false),
+	(7, 'Maple Street School', '[]', 'maple street school', 1, '38504', false),
+	(8, 'Müller & Söhne', '[]', 'muller & sohne', 1, '38504', false),
+	(1, 'Northwind', '[{"name": "Dana Whitfield", "email": "dana@northwind.example", "phone": "+1 202 555 0143"}, {"name": "Omar Haddad", "email": "omar@northwind.example", "phone": "+1 202 555 0178"}]', 'northwind', 2, '38575', false),
+	(2, 'Contoso Legal', '[{"name": "Priya Raman", "email": "p.raman@contoso.example", "phone": "+1 312 555 0120 ext. 14"}, {"name": "Louis Moreau", "email": "l.moreau@contoso.example", "phone": null}]', 'contoso legal', 2, '38577', false),
+	(3, 'Fabrikam Engineering', '[{"name": "Jonas Krüger", "email": "jkrueger@fabrikam.example", "phone": "+1 414 555 0109"}]', 'fabrikam engineering', 2, '38579', false),
+	(9, 'Unknown senders', '[]', 'unknown senders', 1, '38581', true);
 
 
 --
@@ -2317,72 +2318,72 @@ i3rotwim
 --
 
 INSERT INTO public.devices OVERRIDING SYSTEM VALUE VALUES
-	(2, 'node//2', 1, 1, 'SERVER01', 'Windows Server 2022 Standard', 'windows', true, true, true, '2027-01-08 12:58:44.259+00', '2026-11-13 20:18:43.64+00', '10.10.0.12', NULL, '8IZHR6P6', NULL, NULL, NULL, DEFAULT, NULL, 'server01
+	(2, 'node//2', 1, 1, 'SERVER01', 'Windows Server 2022 Standard', 'windows', true, true, true, '2027-01-08 15:05:36.779+00', '2026-11-13 22:25:35.63+00', '10.10.0.12', NULL, '8IZHR6P6', NULL, NULL, NULL, DEFAULT, NULL, 'server01
 northwind
 10.10.0.12
 8izhr6p6
 
-', DEFAULT, DEFAULT, 3, '136081'),
-	(3, 'node//3', 2, 2, 'SERVER01', 'Windows Server 2022 Standard', 'windows', true, true, true, '2027-01-08 12:58:44.259+00', '2026-12-24 12:23:43.64+00', '10.11.0.11', NULL, 'U88RSPNR', NULL, NULL, NULL, DEFAULT, NULL, 'server01
+', DEFAULT, DEFAULT, 3, '38509'),
+	(3, 'node//3', 2, 2, 'SERVER01', 'Windows Server 2022 Standard', 'windows', true, true, true, '2027-01-08 15:05:36.779+00', '2026-12-24 14:30:35.63+00', '10.11.0.11', NULL, 'U88RSPNR', NULL, NULL, NULL, DEFAULT, NULL, 'server01
 contoso legal
 10.11.0.11
 u88rspnr
 
-', DEFAULT, DEFAULT, 3, '136081'),
-	(4, 'node//4', 1, 1, 'SRV-DC-01', 'Windows Server 2022 Standard', 'windows', true, true, true, '2027-01-08 12:58:44.259+00', '2026-12-21 09:45:43.64+00', '10.10.0.13', NULL, 'MOL2GFHH', NULL, NULL, NULL, DEFAULT, NULL, 'srv-dc-01
+', DEFAULT, DEFAULT, 3, '38509'),
+	(4, 'node//4', 1, 1, 'SRV-DC-01', 'Windows Server 2022 Standard', 'windows', true, true, true, '2027-01-08 15:05:36.779+00', '2026-12-21 11:52:35.63+00', '10.10.0.13', NULL, 'MOL2GFHH', NULL, NULL, NULL, DEFAULT, NULL, 'srv-dc-01
 northwind
 10.10.0.13
 mol2gfhh
 
-', DEFAULT, DEFAULT, 3, '136081'),
-	(6, 'node//6', 1, 1, 'ACCOUNTS-01', 'Windows 10 Pro', 'windows', false, true, true, '2027-01-08 12:58:44.259+00', '2026-12-31 00:02:43.64+00', '10.10.0.15', 'priya.baker', 'YDI553B6', NULL, NULL, NULL, DEFAULT, NULL, 'accounts-01
+', DEFAULT, DEFAULT, 3, '38509'),
+	(6, 'node//6', 1, 1, 'ACCOUNTS-01', 'Windows 10 Pro', 'windows', false, true, true, '2027-01-08 15:05:36.779+00', '2026-12-31 02:09:35.63+00', '10.10.0.15', 'priya.baker', 'YDI553B6', NULL, NULL, NULL, DEFAULT, NULL, 'accounts-01
 northwind
 10.10.0.15
 ydi553b6
 priya.baker
-', DEFAULT, DEFAULT, 3, '136081'),
-	(7, 'node//7', 1, 1, 'MAC-DESIGN-01', 'macOS 15.5', 'macos', false, true, true, '2027-01-08 12:58:44.259+00', '2026-12-31 16:38:43.64+00', '10.10.0.16', 'chloé.evans', 'R04BV7GM', NULL, NULL, NULL, DEFAULT, NULL, 'mac-design-01
+', DEFAULT, DEFAULT, 3, '38509'),
+	(7, 'node//7', 1, 1, 'MAC-DESIGN-01', 'macOS 15.5', 'macos', false, true, true, '2027-01-08 15:05:36.779+00', '2026-12-31 18:45:35.63+00', '10.10.0.16', 'chloé.evans', 'R04BV7GM', NULL, NULL, NULL, DEFAULT, NULL, 'mac-design-01
 northwind
 10.10.0.16
 r04bv7gm
 chloe.evans
-', DEFAULT, DEFAULT, 3, '136081'),
-	(8, 'node//8', 1, 1, 'LT-SALES-01', 'Windows 11 Enterprise', 'windows', false, true, false, '2027-01-05 19:18:43.64+00', '2026-12-27 08:18:43.64+00', '10.10.0.17', 'daniel.baker', '29KWVPKI', NULL, NULL, NULL, DEFAULT, NULL, 'lt-sales-01
+', DEFAULT, DEFAULT, 3, '38509'),
+	(8, 'node//8', 1, 1, 'LT-SALES-01', 'Windows 11 Enterprise', 'windows', false, true, false, '2027-01-05 21:25:35.63+00', '2026-12-27 10:25:35.63+00', '10.10.0.17', 'daniel.baker', '29KWVPKI', NULL, NULL, NULL, DEFAULT, NULL, 'lt-sales-01
 northwind
 10.10.0.17
 29kwvpki
 daniel.baker
-', DEFAULT, DEFAULT, 3, '136081'),
-	(9, 'node//9', 1, 1, 'WAREHOUSE-01', 'Windows 11 Pro', 'windows', false, true, true, '2027-01-08 12:58:44.259+00', '2026-12-30 02:44:43.64+00', '10.10.0.18', 'hiro.novak', '1B3OTT5R', NULL, NULL, NULL, DEFAULT, NULL, 'warehouse-01
+', DEFAULT, DEFAULT, 3, '38509'),
+	(9, 'node//9', 1, 1, 'WAREHOUSE-01', 'Windows 11 Pro', 'windows', false, true, true, '2027-01-08 15:05:36.779+00', '2026-12-30 04:51:35.63+00', '10.10.0.18', 'hiro.novak', '1B3OTT5R', NULL, NULL, NULL, DEFAULT, NULL, 'warehouse-01
 northwind
 10.10.0.18
 1b3ott5r
 hiro.novak
-', DEFAULT, DEFAULT, 3, '136081'),
-	(10, 'node//10', 2, 2, 'RECEPTION-01', 'Windows 11 Enterprise', 'windows', false, true, true, '2027-01-08 12:58:44.259+00', '2026-12-28 02:33:43.64+00', '10.11.0.12', 'daniel.ito', 'V3AM8W80', NULL, NULL, NULL, DEFAULT, NULL, 'reception-01
+', DEFAULT, DEFAULT, 3, '38509'),
+	(10, 'node//10', 2, 2, 'RECEPTION-01', 'Windows 11 Enterprise', 'windows', false, true, true, '2027-01-08 15:05:36.779+00', '2026-12-28 04:40:35.63+00', '10.11.0.12', 'daniel.ito', 'V3AM8W80', NULL, NULL, NULL, DEFAULT, NULL, 'reception-01
 contoso legal
 10.11.0.12
 v3am8w80
 daniel.ito
-', DEFAULT, DEFAULT, 3, '136081'),
-	(11, 'node//11', 3, 3, 'SRV-BUILD-01', 'Ubuntu 24.04 LTS', 'linux', true, false, true, '2027-01-08 12:58:44.259+00', '2026-11-26 03:05:43.64+00', '10.12.0.11', NULL, 'I3ROTWIM', NULL, NULL, NULL, DEFAULT, NULL, 'srv-build-01
+', DEFAULT, DEFAULT, 3, '38509'),
+	(11, 'node//11', 3, 3, 'SRV-BUILD-01', 'Ubuntu 24.04 LTS', 'linux', true, false, true, '2027-01-08 15:05:36.779+00', '2026-11-26 05:12:35.63+00', '10.12.0.11', NULL, 'I3ROTWIM', NULL, NULL, NULL, DEFAULT, NULL, 'srv-build-01
 fabrikam engineering
 10.12.0.11
 i3rotwim
 
-', DEFAULT, DEFAULT, 3, '136081'),
-	(5, 'node//5', 1, 1, 'SRV-WEB-01', 'Ubuntu 24.04 LTS', 'linux', true, false, true, '2027-01-08 12:58:44.259+00', '2026-11-10 21:51:43.64+00', '10.10.0.14', NULL, 'FCEKQ8U9', NULL, NULL, NULL, DEFAULT, NULL, 'srv-web-01
+', DEFAULT, DEFAULT, 3, '38509'),
+	(5, 'node//5', 1, 1, 'SRV-WEB-01', 'Ubuntu 24.04 LTS', 'linux', true, false, true, '2027-01-08 15:05:36.779+00', '2026-11-10 23:58:35.63+00', '10.10.0.14', NULL, 'FCEKQ8U9', NULL, NULL, NULL, DEFAULT, NULL, 'srv-web-01
 northwind
 10.10.0.14
 fcekq8u9
 
-', DEFAULT, DEFAULT, 5, '136103'),
-	(1, 'node//1', 1, 1, 'SRV-PRINT-01', 'Windows Server 2019 Standard', 'windows', true, true, true, '2027-01-08 12:58:44.259+00', '2026-12-27 09:40:43.64+00', '10.10.0.11', NULL, '4OOFHS4Q', NULL, 'critical', 'Print Spooler stopped', DEFAULT, NULL, 'srv-print-01
+', DEFAULT, DEFAULT, 5, '38547'),
+	(1, 'node//1', 1, 1, 'SRV-PRINT-01', 'Windows Server 2019 Standard', 'windows', true, true, true, '2027-01-08 15:05:36.779+00', '2026-12-27 11:47:35.63+00', '10.10.0.11', NULL, '4OOFHS4Q', NULL, 'critical', 'Print Spooler stopped', DEFAULT, NULL, 'srv-print-01
 northwind
 10.10.0.11
 4oofhs4q
 
-', DEFAULT, DEFAULT, 6, '136105');
+', DEFAULT, DEFAULT, 6, '38549');
 
 
 --
@@ -2402,7 +2403,7 @@ northwind
 --
 
 INSERT INTO public.favorites VALUES
-	(1, 1, '2027-01-08 12:58:44.959+00');
+	(1, 1, '2027-01-08 15:05:37.864+00');
 
 
 --
@@ -2410,7 +2411,7 @@ INSERT INTO public.favorites VALUES
 --
 
 INSERT INTO public.fleet_status VALUES
-	(true, true, '2027-01-08 12:58:44.312+00', '2027-01-08 12:58:44.313+00');
+	(true, true, '2027-01-08 15:05:36.857+00', '2027-01-08 15:05:36.858+00');
 
 
 --
@@ -2418,10 +2419,10 @@ INSERT INTO public.fleet_status VALUES
 --
 
 INSERT INTO public.fleet_users VALUES
-	('user//admin', 'admin', NULL, 'admin@handrail.example', false, false),
-	('user//technician', 'technician', NULL, 'technician@handrail.example', false, false),
-	('user//helpdesk', 'helpdesk', NULL, 'helpdesk@handrail.example', false, false),
-	('user//viewer', 'viewer', NULL, 'viewer@handrail.example', false, false);
+	('user//admin', 'admin', NULL, 'admin@handrail.example', false, false, 'Dgw3YLilRzOHoZqUIktOXRIB2AFlla3ln4NzK5IxH1g'),
+	('user//technician', 'technician', NULL, 'technician@handrail.example', false, false, 'Dgw3YLilRzOHoZqUIktOXRIB2AFlla3ln4NzK5IxH1g'),
+	('user//helpdesk', 'helpdesk', NULL, 'helpdesk@handrail.example', false, false, '2er8rBTSSY9Zwl-AQ6i2scofWjKY7T2iHeff4nwQHFw'),
+	('user//viewer', 'viewer', NULL, 'viewer@handrail.example', false, false, '0GKCFOmKtEbj9FWjfj4PO5XtaAb1t-D217nTJTAijno');
 
 
 --
@@ -2494,8 +2495,8 @@ INSERT INTO public.group_grants VALUES
 --
 
 INSERT INTO public.guess_counters VALUES
-	('NUvYezX3ClrWWGeG5U4uLTJYZ2B3ROqJTqPIeyY1yXU', 0, '2027-01-08 13:13:45.057+00'),
-	('YptQ0xt8jzlcuIVFgIehy58j-NR0xgF80J_kuecmkN0', 0, '2027-01-08 13:13:45.057+00');
+	('hYl-gRCu7mJRpA3SvOlZZaQkV-vbrIp6dNHY-r4sYvw', 0, '2027-01-08 15:20:38.217+00'),
+	('Vzhs3s9MGcnzbpXpvo6FRLFEbEYLFnRZnhN7CWbKHCs', 0, '2027-01-08 15:20:38.217+00');
 
 
 --
@@ -2516,19 +2517,19 @@ INSERT INTO public.guess_counters VALUES
 
 INSERT INTO public.job_output_chunks VALUES
 	(1, 48, 'The device is back online with a new boot time.
-', '2027-01-06 12:55:07.627+00'),
+', '2027-01-06 15:02:00.425+00'),
 	(2, 55, 'Cleared the print queue and started the Print Spooler.
-', '2027-01-07 05:34:53.664+00'),
+', '2027-01-07 07:41:46.482+00'),
 	(3, 45, 'Asked 7 online devices to send wake packets.
-', '2027-01-07 06:51:46.696+00'),
+', '2027-01-07 08:58:39.53+00'),
 	(4, 23, 'Flushed the DNS cache.
-', '2027-01-07 10:16:48.726+00'),
+', '2027-01-07 12:23:41.571+00'),
 	(5, 23, 'Flushed the DNS cache.
-', '2027-01-07 10:16:48.726+00'),
+', '2027-01-07 12:23:41.571+00'),
 	(6, 23, 'Flushed the DNS cache.
-', '2027-01-07 10:16:48.726+00'),
+', '2027-01-07 12:23:41.571+00'),
 	(7, 23, 'Flushed the DNS cache.
-', '2027-01-07 10:16:48.726+00'),
+', '2027-01-07 12:23:41.571+00'),
 	(8, 360, 'Address      10.10.0.14
 MAC address  02:58:78:79:25:F3
 Gateway      10.10.0.1
@@ -2540,9 +2541,9 @@ Pinging 10.10.0.1
 64 bytes from 10.10.0.1: icmp_seq=3 ttl=64 time=3 ms
 64 bytes from 10.10.0.1: icmp_seq=4 ttl=64 time=2 ms
 4 sent, 4 received, 0% loss
-', '2027-01-08 04:34:50.788+00'),
+', '2027-01-08 06:41:43.668+00'),
 	(9, 67, 'nginx: configuration file /etc/nginx/nginx.conf test is successful
-', '2027-01-08 04:40:46.814+00');
+', '2027-01-08 06:47:39.697+00');
 
 
 --
@@ -2556,32 +2557,35 @@ Pinging 10.10.0.1
 --
 
 INSERT INTO public.jobs OVERRIDING SYSTEM VALUE VALUES
-	(1, 6, 1, 2, NULL, 'reboot', '{}', 'Reboot', NULL, 'succeeded', NULL, 0, '2027-01-06 12:52:44.627+00', '2027-01-06 12:52:44.627+00', '2027-01-06 12:55:07.627+00', 'reboot
-accounts-01', 3, '136124'),
+	(1, 6, 1, 2, NULL, 'reboot', '{}', 'Reboot', NULL, 'succeeded', NULL, 0, '2027-01-06 14:59:37.425+00', '2027-01-06 14:59:37.425+00', '2027-01-06 15:02:00.425+00', 'reboot
+accounts-01', 3, '38568'),
 	(2, 1, 1, 2, NULL, 'runScript', '{"scriptId": "5", "variables": {}, "scriptVersion": 1}', 'Clear print queue', '$ErrorActionPreference = ''Stop''
+# Stopping the spooler also stops these, and starting it does not start them.
+$dependents = Get-Service -Name Spooler -DependentServices | Where-Object { $_.Status -eq ''Running'' }
 Stop-Service -Name Spooler -Force
 try {
   Get-ChildItem -LiteralPath "$env:SystemRoot\System32\spool\PRINTERS" -File -Force | Remove-Item -Force
 } finally {
   Start-Service -Name Spooler
+  foreach ($service in $dependents) { Start-Service -Name $service.Name }
 }
 Write-Output ''Cleared the print queue and started the Print Spooler.''
-', 'succeeded', NULL, 0, '2027-01-07 05:34:44.664+00', '2027-01-07 05:34:44.664+00', '2027-01-07 05:34:53.664+00', 'clear print queue
-srv-print-01', 3, '136125'),
-	(3, 8, 1, 3, NULL, 'wake', '{}', 'Wake', NULL, 'failed', 'The device didn''t come online.', NULL, '2027-01-07 06:46:44.696+00', '2027-01-07 06:46:44.696+00', '2027-01-07 06:51:46.696+00', 'wake
-lt-sales-01', 3, '136126'),
-	(4, 1, 1, 1, 1, 'flushDns', '{}', 'Flush DNS', NULL, 'succeeded', NULL, 0, '2027-01-07 10:16:44.726+00', '2027-01-07 10:16:44.726+00', '2027-01-07 10:16:48.726+00', 'flush dns
-srv-print-01', 3, '136127'),
-	(5, 6, 1, 1, 1, 'flushDns', '{}', 'Flush DNS', NULL, 'succeeded', NULL, 0, '2027-01-07 10:16:44.726+00', '2027-01-07 10:16:44.726+00', '2027-01-07 10:16:48.726+00', 'flush dns
-accounts-01', 3, '136127'),
-	(6, 7, 1, 1, 1, 'flushDns', '{}', 'Flush DNS', NULL, 'succeeded', NULL, 0, '2027-01-07 10:16:44.726+00', '2027-01-07 10:16:44.726+00', '2027-01-07 10:16:48.726+00', 'flush dns
-mac-design-01', 3, '136127'),
-	(7, 9, 1, 1, 1, 'flushDns', '{}', 'Flush DNS', NULL, 'failed', 'Outcome unknown. The device went offline.', NULL, '2027-01-07 10:16:44.726+00', '2027-01-07 10:16:44.726+00', '2027-01-07 10:16:48.726+00', 'flush dns
-warehouse-01', 3, '136127'),
-	(8, 5, 1, 2, NULL, 'diagnoseNetwork', '{}', 'Network diagnostic', NULL, 'succeeded', NULL, 0, '2027-01-08 04:34:44.788+00', '2027-01-08 04:34:44.788+00', '2027-01-08 04:34:50.788+00', 'network diagnostic
-srv-web-01', 3, '136128'),
-	(9, 5, 1, 2, NULL, 'runCommand', '{"shell": "sh", "command": "nginx -t"}', 'Run command', 'nginx -t', 'succeeded', NULL, 0, '2027-01-08 04:40:44.814+00', '2027-01-08 04:40:44.814+00', '2027-01-08 04:40:46.814+00', 'run command
-srv-web-01', 3, '136129');
+', 'succeeded', NULL, 0, '2027-01-07 07:41:37.482+00', '2027-01-07 07:41:37.482+00', '2027-01-07 07:41:46.482+00', 'clear print queue
+srv-print-01', 3, '38569'),
+	(3, 8, 1, 3, NULL, 'wake', '{}', 'Wake', NULL, 'failed', 'The device didn''t come online.', NULL, '2027-01-07 08:53:37.53+00', '2027-01-07 08:53:37.53+00', '2027-01-07 08:58:39.53+00', 'wake
+lt-sales-01', 3, '38570'),
+	(4, 1, 1, 1, 1, 'flushDns', '{}', 'Flush DNS', NULL, 'succeeded', NULL, 0, '2027-01-07 12:23:37.571+00', '2027-01-07 12:23:37.571+00', '2027-01-07 12:23:41.571+00', 'flush dns
+srv-print-01', 3, '38571'),
+	(5, 6, 1, 1, 1, 'flushDns', '{}', 'Flush DNS', NULL, 'succeeded', NULL, 0, '2027-01-07 12:23:37.571+00', '2027-01-07 12:23:37.571+00', '2027-01-07 12:23:41.571+00', 'flush dns
+accounts-01', 3, '38571'),
+	(6, 7, 1, 1, 1, 'flushDns', '{}', 'Flush DNS', NULL, 'succeeded', NULL, 0, '2027-01-07 12:23:37.571+00', '2027-01-07 12:23:37.571+00', '2027-01-07 12:23:41.571+00', 'flush dns
+mac-design-01', 3, '38571'),
+	(7, 9, 1, 1, 1, 'flushDns', '{}', 'Flush DNS', NULL, 'failed', 'Outcome unknown. The device went offline.', NULL, '2027-01-07 12:23:37.571+00', '2027-01-07 12:23:37.571+00', '2027-01-07 12:23:41.571+00', 'flush dns
+warehouse-01', 3, '38571'),
+	(8, 5, 1, 2, NULL, 'diagnoseNetwork', '{}', 'Network diagnostic', NULL, 'succeeded', NULL, 0, '2027-01-08 06:41:37.668+00', '2027-01-08 06:41:37.668+00', '2027-01-08 06:41:43.668+00', 'network diagnostic
+srv-web-01', 3, '38572'),
+	(9, 5, 1, 2, NULL, 'runCommand', '{"shell": "sh", "command": "nginx -t"}', 'Run command', 'nginx -t', 'succeeded', NULL, 0, '2027-01-08 06:47:37.697+00', '2027-01-08 06:47:37.697+00', '2027-01-08 06:47:39.697+00', 'run command
+srv-web-01', 3, '38573');
 
 
 --
@@ -2589,7 +2593,7 @@ srv-web-01', 3, '136129');
 --
 
 INSERT INTO public.known_networks VALUES
-	('0L4xe0NA1rNon7dkL5U3UGWBY-PYi1f8PMz3WSD-tYU', '2027-04-08 12:58:45.131+00');
+	('FHsK4cf-pKk8WRZ1oa25pWHjejm9VHEnKLwrKMAyDQ8', '2027-04-08 15:05:38.275+00');
 
 
 --
@@ -2597,18 +2601,18 @@ INSERT INTO public.known_networks VALUES
 --
 
 INSERT INTO public.kysely_migration VALUES
-	('0001_foundation', '2027-01-08T12:58:43.783Z'),
-	('0002_devices', '2027-01-08T12:58:43.802Z'),
-	('0003_access', '2027-01-08T12:58:43.814Z'),
-	('0004_auth', '2027-01-08T12:58:43.825Z'),
-	('0005_alerts', '2027-01-08T12:58:43.848Z'),
-	('0006_tickets', '2027-01-08T12:58:43.873Z'),
-	('0007_jobs', '2027-01-08T12:58:43.891Z'),
-	('0008_notifications', '2027-01-08T12:58:43.904Z'),
-	('0009_overview', '2027-01-08T12:58:43.908Z'),
-	('0010_notes', '2027-01-08T12:58:43.917Z'),
-	('0011_remote', '2027-01-08T12:58:43.922Z'),
-	('0012_search', '2027-01-08T12:58:43.934Z');
+	('0001_foundation', '2027-01-08T15:05:35.865Z'),
+	('0002_devices', '2027-01-08T15:05:35.974Z'),
+	('0003_access', '2027-01-08T15:05:36.022Z'),
+	('0004_auth', '2027-01-08T15:05:36.076Z'),
+	('0005_alerts', '2027-01-08T15:05:36.184Z'),
+	('0006_tickets', '2027-01-08T15:05:36.285Z'),
+	('0007_jobs', '2027-01-08T15:05:36.350Z'),
+	('0008_notifications', '2027-01-08T15:05:36.378Z'),
+	('0009_overview', '2027-01-08T15:05:36.386Z'),
+	('0010_notes', '2027-01-08T15:05:36.402Z'),
+	('0011_remote', '2027-01-08T15:05:36.411Z'),
+	('0012_search', '2027-01-08T15:05:36.429Z');
 
 
 --
@@ -2624,17 +2628,17 @@ INSERT INTO public.kysely_migration_lock VALUES
 --
 
 INSERT INTO public.latest_readings VALUES
-	(1, '2027-01-08 12:58:44.509+00', 43, 51, 48, '[{"name": "C:", "freeBytes": 124366519842, "totalBytes": 257698037760}, {"name": "D:", "freeBytes": 1077812792278, "totalBytes": 1932735283200}]'),
-	(2, '2027-01-08 12:58:44.509+00', 44, 64, 54, '[{"name": "C:", "freeBytes": 198897609212, "totalBytes": 257698037760}, {"name": "D:", "freeBytes": 1039196991275, "totalBytes": 1932735283200}]'),
-	(3, '2027-01-08 12:58:44.509+00', 37, 58, 71, '[{"name": "C:", "freeBytes": 188032762167, "totalBytes": 257698037760}, {"name": "D:", "freeBytes": 1371334162300, "totalBytes": 1932735283200}]'),
-	(4, '2027-01-08 12:58:44.509+00', 42, 65, 42, '[{"name": "C:", "freeBytes": 151053646008, "totalBytes": 257698037760}, {"name": "D:", "freeBytes": 810871909472, "totalBytes": 1932735283200}]'),
-	(5, '2027-01-08 12:58:44.509+00', 42, 65, 38, '[{"name": "/", "freeBytes": 32714452949, "totalBytes": 85899345920}, {"name": "/var", "freeBytes": 214062549281, "totalBytes": 429496729600}]'),
-	(6, '2027-01-08 12:58:44.509+00', 49, 48, 65, '[{"name": "C:", "freeBytes": 331951759439, "totalBytes": 511101108224}]'),
-	(7, '2027-01-08 12:58:44.509+00', 37, 65, 58, '[{"name": "/", "freeBytes": 285646982390, "totalBytes": 493921239040}]'),
-	(8, '2027-01-05 18:58:44.509+00', 13, 36, 47, '[{"name": "C:", "freeBytes": 241442980424, "totalBytes": 511101108224}]'),
-	(9, '2027-01-08 12:58:44.509+00', 37, 66, 73, '[{"name": "C:", "freeBytes": 371781325462, "totalBytes": 511101108224}]'),
-	(10, '2027-01-08 12:58:44.509+00', 49, 65, 57, '[{"name": "C:", "freeBytes": 290984473215, "totalBytes": 511101108224}]'),
-	(11, '2027-01-08 12:58:44.509+00', 36, 54, 34, '[{"name": "/", "freeBytes": 29477520207, "totalBytes": 85899345920}, {"name": "/var", "freeBytes": 320029848854, "totalBytes": 429496729600}]');
+	(1, '2027-01-08 15:05:37.206+00', 38, 50, 48, '[{"name": "C:", "freeBytes": 124491409663, "totalBytes": 257698037760}, {"name": "D:", "freeBytes": 1078749465941, "totalBytes": 1932735283200}]'),
+	(2, '2027-01-08 15:05:37.206+00', 44, 63, 54, '[{"name": "C:", "freeBytes": 198873185584, "totalBytes": 257698037760}, {"name": "D:", "freeBytes": 1039013814068, "totalBytes": 1932735283200}]'),
+	(3, '2027-01-08 15:05:37.206+00', 36, 59, 71, '[{"name": "C:", "freeBytes": 187723181650, "totalBytes": 257698037760}, {"name": "D:", "freeBytes": 1369012308418, "totalBytes": 1932735283200}]'),
+	(4, '2027-01-08 15:05:37.206+00', 44, 64, 42, '[{"name": "C:", "freeBytes": 151141931278, "totalBytes": 257698037760}, {"name": "D:", "freeBytes": 811534048994, "totalBytes": 1932735283200}]'),
+	(5, '2027-01-08 15:05:37.206+00', 47, 65, 38, '[{"name": "/", "freeBytes": 32859845315, "totalBytes": 85899345920}, {"name": "/var", "freeBytes": 214789511110, "totalBytes": 429496729600}]'),
+	(6, '2027-01-08 15:05:37.206+00', 39, 44, 65, '[{"name": "C:", "freeBytes": 332826327812, "totalBytes": 511101108224}]'),
+	(7, '2027-01-08 15:05:37.206+00', 39, 67, 58, '[{"name": "/", "freeBytes": 284766718673, "totalBytes": 493921239040}]'),
+	(8, '2027-01-05 18:05:37.206+00', 17, 38, 47, '[{"name": "C:", "freeBytes": 241317232091, "totalBytes": 511101108224}]'),
+	(9, '2027-01-08 15:05:37.206+00', 31, 63, 73, '[{"name": "C:", "freeBytes": 372363494864, "totalBytes": 511101108224}]'),
+	(10, '2027-01-08 15:05:37.206+00', 45, 64, 57, '[{"name": "C:", "freeBytes": 290923778457, "totalBytes": 511101108224}]'),
+	(11, '2027-01-08 15:05:37.206+00', 42, 56, 34, '[{"name": "/", "freeBytes": 29386575235, "totalBytes": 85899345920}, {"name": "/var", "freeBytes": 319575123997, "totalBytes": 429496729600}]');
 
 
 --
@@ -2664,15 +2668,15 @@ INSERT INTO public.mail_domains VALUES
 --
 
 INSERT INTO public.notes OVERRIDING SYSTEM VALUE VALUES
-	(1, 1, 1, 'Serves all four Northwind printers, including the label printer in dispatch. Avoid reboots between 6:00 and 18:00.', '2026-10-13 00:58:44.622+00', '2026-10-13 00:58:44.622+00'),
-	(2, 1, 2, 'The Print Spooler stops when the label printer gets a very large PDF. Starting the service again is enough; the queue survives.', '2026-12-30 08:58:44.624+00', '2026-12-30 08:58:44.624+00'),
-	(3, 4, 1, 'The only domain controller at Northwind. It also runs DNS and DHCP, so call the office manager before a reboot.', '2026-08-19 20:58:44.625+00', '2026-08-19 20:58:44.625+00'),
+	(1, 1, 1, 'Serves all four Northwind printers, including the label printer in dispatch. Avoid reboots between 6:00 and 18:00.', '2026-10-13 03:05:37.411+00', '2026-10-13 03:05:37.411+00'),
+	(2, 1, 2, 'The Print Spooler stops when the label printer gets a very large PDF. Starting the service again is enough; the queue survives.', '2026-12-30 11:05:37.414+00', '2026-12-30 11:05:37.414+00'),
+	(3, 4, 1, 'The only domain controller at Northwind. It also runs DNS and DHCP, so call the office manager before a reboot.', '2026-08-19 23:05:37.417+00', '2026-08-19 23:05:37.417+00'),
 	(4, 5, 2, 'Runs the order portal. After changing the nginx configuration:
 
 1. nginx -t
-2. systemctl reload nginx', '2026-12-17 10:58:44.626+00', '2026-12-17 10:58:44.626+00'),
-	(5, 8, 3, 'Away at a trade fair this week, so it will be offline most of the time.', '2027-01-07 06:58:44.626+00', '2027-01-07 06:58:44.626+00'),
-	(6, 1, 1, 'Überwachung 微信', '2027-01-08 12:58:44.99+00', '2027-01-08 12:58:44.99+00');
+2. systemctl reload nginx', '2026-12-17 13:05:37.419+00', '2026-12-17 13:05:37.419+00'),
+	(5, 8, 3, 'Away at a trade fair this week, so it will be offline most of the time.', '2027-01-07 09:05:37.421+00', '2027-01-07 09:05:37.421+00'),
+	(6, 1, 1, 'Überwachung 微信', '2027-01-08 15:05:37.91+00', '2027-01-08 15:05:37.91+00');
 
 
 --
@@ -2698,26 +2702,26 @@ INSERT INTO public.notes OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES
-	(1, 1, 'SRV-PRINT-01: Print Spooler stopped', 'Critical · Northwind', 'critical', 'alert', '6', false, '2027-01-08 12:58:44.491+00', 1, 1, NULL, NULL, 'alert:6', 'srv-print-01: print spooler stopped
-critical · northwind', 1, '136106'),
-	(2, 2, 'SRV-PRINT-01: Print Spooler stopped', 'Critical · Northwind', 'critical', 'alert', '6', false, '2027-01-08 12:58:44.491+00', 1, 1, NULL, NULL, 'alert:6', 'srv-print-01: print spooler stopped
-critical · northwind', 1, '136106'),
-	(3, 3, 'SRV-PRINT-01: Print Spooler stopped', 'Critical · Northwind', 'critical', 'alert', '6', false, '2027-01-08 12:58:44.491+00', 1, 1, NULL, NULL, 'alert:6', 'srv-print-01: print spooler stopped
-critical · northwind', 1, '136106'),
-	(4, 4, 'SRV-PRINT-01: Print Spooler stopped', 'Critical · Northwind', 'critical', 'alert', '6', false, '2027-01-08 12:58:44.491+00', 1, 1, NULL, NULL, 'alert:6', 'srv-print-01: print spooler stopped
-critical · northwind', 1, '136106'),
-	(5, 2, 'Reboot succeeded', 'ACCOUNTS-01 · Northwind', 'info', 'job', '1', true, '2027-01-06 12:55:07.627+00', 6, 1, NULL, NULL, NULL, 'reboot succeeded
-accounts-01 · northwind', 2, '136130'),
-	(6, 2, 'Clear print queue succeeded', 'SRV-PRINT-01 · Northwind', 'info', 'job', '2', true, '2027-01-07 05:34:53.664+00', 1, 1, NULL, NULL, NULL, 'clear print queue succeeded
-srv-print-01 · northwind', 2, '136130'),
-	(7, 3, 'Wake failed', 'LT-SALES-01 · Northwind · The device didn''t come online.', 'warning', 'job', '3', true, '2027-01-07 06:51:46.696+00', 8, 1, NULL, NULL, NULL, 'wake failed
-lt-sales-01 · northwind · the device didn''t come online.', 2, '136130'),
-	(8, 1, 'Bulk run finished: Flush DNS', '1 failed, 3 succeeded', 'warning', 'batch', '1', true, '2027-01-07 10:16:48.726+00', 1, 1, NULL, NULL, NULL, 'bulk run finished: flush dns
-1 failed, 3 succeeded', 2, '136130'),
-	(9, 2, 'Network diagnostic succeeded', 'SRV-WEB-01 · Northwind', 'info', 'job', '8', true, '2027-01-08 04:34:50.788+00', 5, 1, NULL, NULL, NULL, 'network diagnostic succeeded
-srv-web-01 · northwind', 2, '136130'),
-	(10, 2, 'Run command succeeded', 'SRV-WEB-01 · Northwind', 'info', 'job', '9', true, '2027-01-08 04:40:46.814+00', 5, 1, NULL, NULL, NULL, 'run command succeeded
-srv-web-01 · northwind', 2, '136130');
+	(1, 1, 'SRV-PRINT-01: Print Spooler stopped', 'Critical · Northwind', 'critical', 'alert', '6', false, '2027-01-08 15:05:37.185+00', 1, 1, NULL, NULL, 'alert:6', 'srv-print-01: print spooler stopped
+critical · northwind', 1, '38550'),
+	(2, 2, 'SRV-PRINT-01: Print Spooler stopped', 'Critical · Northwind', 'critical', 'alert', '6', false, '2027-01-08 15:05:37.185+00', 1, 1, NULL, NULL, 'alert:6', 'srv-print-01: print spooler stopped
+critical · northwind', 1, '38550'),
+	(3, 3, 'SRV-PRINT-01: Print Spooler stopped', 'Critical · Northwind', 'critical', 'alert', '6', false, '2027-01-08 15:05:37.185+00', 1, 1, NULL, NULL, 'alert:6', 'srv-print-01: print spooler stopped
+critical · northwind', 1, '38550'),
+	(4, 4, 'SRV-PRINT-01: Print Spooler stopped', 'Critical · Northwind', 'critical', 'alert', '6', false, '2027-01-08 15:05:37.185+00', 1, 1, NULL, NULL, 'alert:6', 'srv-print-01: print spooler stopped
+critical · northwind', 1, '38550'),
+	(5, 2, 'Reboot succeeded', 'ACCOUNTS-01 · Northwind', 'info', 'job', '1', true, '2027-01-06 15:02:00.425+00', 6, 1, NULL, NULL, NULL, 'reboot succeeded
+accounts-01 · northwind', 2, '38574'),
+	(6, 2, 'Clear print queue succeeded', 'SRV-PRINT-01 · Northwind', 'info', 'job', '2', true, '2027-01-07 07:41:46.482+00', 1, 1, NULL, NULL, NULL, 'clear print queue succeeded
+srv-print-01 · northwind', 2, '38574'),
+	(7, 3, 'Wake failed', 'LT-SALES-01 · Northwind · The device didn''t come online.', 'warning', 'job', '3', true, '2027-01-07 08:58:39.53+00', 8, 1, NULL, NULL, NULL, 'wake failed
+lt-sales-01 · northwind · the device didn''t come online.', 2, '38574'),
+	(8, 1, 'Bulk run finished: Flush DNS', '1 failed, 3 succeeded', 'warning', 'batch', '1', true, '2027-01-07 12:23:41.571+00', 1, 1, NULL, NULL, NULL, 'bulk run finished: flush dns
+1 failed, 3 succeeded', 2, '38574'),
+	(9, 2, 'Network diagnostic succeeded', 'SRV-WEB-01 · Northwind', 'info', 'job', '8', true, '2027-01-08 06:41:43.668+00', 5, 1, NULL, NULL, NULL, 'network diagnostic succeeded
+srv-web-01 · northwind', 2, '38574'),
+	(10, 2, 'Run command succeeded', 'SRV-WEB-01 · Northwind', 'info', 'job', '9', true, '2027-01-08 06:47:39.697+00', 5, 1, NULL, NULL, NULL, 'run command succeeded
+srv-web-01 · northwind', 2, '38574');
 
 
 --
@@ -2767,306 +2771,306 @@ srv-web-01 · northwind', 2, '136130');
 --
 
 INSERT INTO public.readings_20270108 VALUES
-	(1, '2027-01-08 12:57:44.509+00', 47, 52, 48),
-	(1, '2027-01-08 12:56:44.509+00', 39, 51, 48),
-	(1, '2027-01-08 12:55:44.509+00', 36, 50, 48),
-	(1, '2027-01-08 12:54:44.509+00', 36, 50, 48),
-	(1, '2027-01-08 12:53:44.509+00', 37, 50, 48),
-	(1, '2027-01-08 12:52:44.509+00', 40, 51, 48),
-	(1, '2027-01-08 12:51:44.509+00', 41, 51, 48),
-	(1, '2027-01-08 12:50:44.509+00', 36, 50, 48),
-	(1, '2027-01-08 12:49:44.509+00', 36, 49, 48),
-	(1, '2027-01-08 12:48:44.509+00', 38, 50, 48),
-	(1, '2027-01-08 12:47:44.509+00', 42, 51, 48),
-	(1, '2027-01-08 12:46:44.509+00', 39, 51, 48),
-	(1, '2027-01-08 12:45:44.509+00', 37, 50, 48),
-	(1, '2027-01-08 12:44:44.509+00', 38, 50, 48),
-	(1, '2027-01-08 12:43:44.509+00', 39, 50, 48),
-	(1, '2027-01-08 12:42:44.509+00', 44, 51, 48),
-	(1, '2027-01-08 12:41:44.509+00', 48, 52, 48),
-	(1, '2027-01-08 12:40:44.509+00', 40, 51, 48),
-	(1, '2027-01-08 12:39:44.509+00', 37, 50, 48),
-	(1, '2027-01-08 12:38:44.509+00', 36, 50, 48),
-	(1, '2027-01-08 12:37:44.509+00', 36, 50, 48),
-	(1, '2027-01-08 12:36:44.509+00', 37, 50, 48),
-	(1, '2027-01-08 12:35:44.509+00', 37, 50, 48),
-	(1, '2027-01-08 12:34:44.509+00', 35, 49, 48),
-	(1, '2027-01-08 12:33:44.509+00', 35, 49, 48),
-	(1, '2027-01-08 12:32:44.509+00', 38, 50, 48),
-	(1, '2027-01-08 12:31:44.509+00', 42, 51, 48),
-	(1, '2027-01-08 12:30:44.509+00', 46, 51, 48),
-	(1, '2027-01-08 12:29:44.509+00', 49, 52, 48),
-	(2, '2027-01-08 12:57:44.509+00', 47, 65, 54),
-	(2, '2027-01-08 12:56:44.509+00', 40, 64, 54),
-	(2, '2027-01-08 12:55:44.509+00', 36, 63, 54),
-	(2, '2027-01-08 12:54:44.509+00', 37, 63, 54),
-	(2, '2027-01-08 12:53:44.509+00', 38, 63, 54),
-	(2, '2027-01-08 12:52:44.509+00', 37, 63, 54),
-	(2, '2027-01-08 12:51:44.509+00', 37, 63, 54),
-	(2, '2027-01-08 12:50:44.509+00', 40, 63, 54),
-	(2, '2027-01-08 12:49:44.509+00', 43, 64, 54),
-	(2, '2027-01-08 12:48:44.509+00', 40, 63, 54),
-	(2, '2027-01-08 12:47:44.509+00', 39, 63, 54),
-	(2, '2027-01-08 12:46:44.509+00', 44, 64, 54),
-	(2, '2027-01-08 12:45:44.509+00', 47, 64, 54),
-	(2, '2027-01-08 12:44:44.509+00', 41, 63, 54),
-	(2, '2027-01-08 12:43:44.509+00', 38, 63, 54),
-	(2, '2027-01-08 12:42:44.509+00', 39, 63, 54),
-	(2, '2027-01-08 12:41:44.509+00', 38, 63, 54),
-	(2, '2027-01-08 12:40:44.509+00', 34, 62, 54),
-	(2, '2027-01-08 12:39:44.509+00', 33, 61, 54),
-	(2, '2027-01-08 12:38:44.509+00', 37, 62, 54),
-	(2, '2027-01-08 12:37:44.509+00', 44, 63, 54),
-	(2, '2027-01-08 12:36:44.509+00', 42, 63, 54),
-	(2, '2027-01-08 12:35:44.509+00', 41, 63, 54),
-	(2, '2027-01-08 12:34:44.509+00', 42, 63, 54),
-	(2, '2027-01-08 12:33:44.509+00', 42, 63, 54),
-	(2, '2027-01-08 12:32:44.509+00', 39, 62, 54),
-	(2, '2027-01-08 12:31:44.509+00', 36, 62, 54),
-	(2, '2027-01-08 12:30:44.509+00', 35, 62, 54),
-	(2, '2027-01-08 12:29:44.509+00', 33, 61, 54),
-	(3, '2027-01-08 12:57:44.509+00', 34, 57, 71),
-	(3, '2027-01-08 12:56:44.509+00', 31, 57, 71),
-	(3, '2027-01-08 12:55:44.509+00', 31, 56, 71),
-	(3, '2027-01-08 12:54:44.509+00', 36, 58, 71),
-	(3, '2027-01-08 12:53:44.509+00', 42, 58, 71),
-	(3, '2027-01-08 12:52:44.509+00', 42, 58, 71),
-	(3, '2027-01-08 12:51:44.509+00', 41, 58, 71),
-	(3, '2027-01-08 12:50:44.509+00', 40, 58, 71),
-	(3, '2027-01-08 12:49:44.509+00', 39, 58, 71),
-	(3, '2027-01-08 12:48:44.509+00', 34, 57, 71),
-	(3, '2027-01-08 12:47:44.509+00', 32, 57, 71),
-	(3, '2027-01-08 12:46:44.509+00', 32, 57, 71),
-	(3, '2027-01-08 12:45:44.509+00', 32, 57, 71),
-	(3, '2027-01-08 12:44:44.509+00', 31, 57, 71),
-	(3, '2027-01-08 12:43:44.509+00', 31, 57, 71),
-	(3, '2027-01-08 12:42:44.509+00', 36, 58, 71),
-	(3, '2027-01-08 12:41:44.509+00', 40, 59, 71),
-	(3, '2027-01-08 12:40:44.509+00', 33, 57, 71),
-	(3, '2027-01-08 12:39:44.509+00', 31, 57, 71),
-	(3, '2027-01-08 12:38:44.509+00', 33, 58, 71),
-	(3, '2027-01-08 12:37:44.509+00', 35, 58, 71),
-	(3, '2027-01-08 12:36:44.509+00', 34, 58, 71),
-	(3, '2027-01-08 12:35:44.509+00', 33, 58, 71),
-	(3, '2027-01-08 12:34:44.509+00', 36, 58, 71),
-	(3, '2027-01-08 12:33:44.509+00', 38, 59, 71),
-	(3, '2027-01-08 12:32:44.509+00', 35, 58, 71),
-	(3, '2027-01-08 12:31:44.509+00', 33, 58, 71),
-	(3, '2027-01-08 12:30:44.509+00', 32, 57, 71),
-	(3, '2027-01-08 12:29:44.509+00', 32, 57, 71),
-	(4, '2027-01-08 12:57:44.509+00', 42, 65, 42),
-	(4, '2027-01-08 12:56:44.509+00', 47, 66, 42),
-	(4, '2027-01-08 12:55:44.509+00', 52, 66, 42),
-	(4, '2027-01-08 12:54:44.509+00', 51, 66, 42),
-	(4, '2027-01-08 12:53:44.509+00', 50, 66, 42),
-	(4, '2027-01-08 12:52:44.509+00', 53, 67, 42),
-	(4, '2027-01-08 12:51:44.509+00', 52, 66, 42),
-	(4, '2027-01-08 12:50:44.509+00', 44, 65, 42),
-	(4, '2027-01-08 12:49:44.509+00', 42, 65, 42),
-	(4, '2027-01-08 12:48:44.509+00', 41, 65, 42),
-	(4, '2027-01-08 12:47:44.509+00', 41, 65, 42),
-	(4, '2027-01-08 12:46:44.509+00', 44, 65, 42),
-	(4, '2027-01-08 12:45:44.509+00', 48, 66, 42),
-	(4, '2027-01-08 12:44:44.509+00', 52, 67, 42),
-	(4, '2027-01-08 12:43:44.509+00', 55, 67, 42),
-	(4, '2027-01-08 12:42:44.509+00', 48, 66, 42),
-	(4, '2027-01-08 12:41:44.509+00', 44, 66, 42),
-	(4, '2027-01-08 12:40:44.509+00', 45, 66, 42),
-	(4, '2027-01-08 12:39:44.509+00', 47, 66, 42),
-	(4, '2027-01-08 12:38:44.509+00', 49, 66, 42),
-	(4, '2027-01-08 12:37:44.509+00', 51, 66, 42),
-	(4, '2027-01-08 12:36:44.509+00', 52, 67, 42),
-	(4, '2027-01-08 12:35:44.509+00', 50, 66, 42),
-	(4, '2027-01-08 12:34:44.509+00', 44, 66, 42),
-	(4, '2027-01-08 12:33:44.509+00', 43, 65, 42),
-	(4, '2027-01-08 12:32:44.509+00', 48, 66, 42),
-	(4, '2027-01-08 12:31:44.509+00', 53, 67, 42),
-	(4, '2027-01-08 12:30:44.509+00', 50, 66, 42),
-	(4, '2027-01-08 12:29:44.509+00', 48, 66, 42),
-	(5, '2027-01-08 12:57:44.509+00', 47, 66, 38),
-	(5, '2027-01-08 12:56:44.509+00', 44, 65, 38),
-	(5, '2027-01-08 12:55:44.509+00', 43, 65, 38),
-	(5, '2027-01-08 12:54:44.509+00', 48, 66, 38),
-	(5, '2027-01-08 12:53:44.509+00', 49, 66, 38),
-	(5, '2027-01-08 12:52:44.509+00', 43, 65, 38),
-	(5, '2027-01-08 12:51:44.509+00', 41, 65, 38),
-	(5, '2027-01-08 12:50:44.509+00', 47, 66, 38),
-	(5, '2027-01-08 12:49:44.509+00', 54, 67, 38),
-	(5, '2027-01-08 12:48:44.509+00', 51, 66, 38),
-	(5, '2027-01-08 12:47:44.509+00', 48, 66, 38),
-	(5, '2027-01-08 12:46:44.509+00', 42, 65, 38),
-	(5, '2027-01-08 12:45:44.509+00', 41, 65, 38),
-	(5, '2027-01-08 12:44:44.509+00', 44, 66, 38),
-	(5, '2027-01-08 12:43:44.509+00', 47, 66, 38),
-	(5, '2027-01-08 12:42:44.509+00', 51, 66, 38),
-	(5, '2027-01-08 12:41:44.509+00', 51, 67, 38),
-	(5, '2027-01-08 12:40:44.509+00', 44, 66, 38),
-	(5, '2027-01-08 12:39:44.509+00', 40, 65, 38),
-	(5, '2027-01-08 12:38:44.509+00', 40, 65, 38),
-	(5, '2027-01-08 12:37:44.509+00', 40, 65, 38),
-	(5, '2027-01-08 12:36:44.509+00', 41, 65, 38),
-	(5, '2027-01-08 12:35:44.509+00', 43, 66, 38),
-	(5, '2027-01-08 12:34:44.509+00', 46, 66, 38),
-	(5, '2027-01-08 12:33:44.509+00', 49, 67, 38),
-	(5, '2027-01-08 12:32:44.509+00', 52, 67, 38),
-	(5, '2027-01-08 12:31:44.509+00', 54, 67, 38),
-	(5, '2027-01-08 12:30:44.509+00', 53, 67, 38),
-	(5, '2027-01-08 12:29:44.509+00', 52, 67, 38),
-	(6, '2027-01-08 12:57:44.509+00', 47, 48, 65),
-	(6, '2027-01-08 12:56:44.509+00', 47, 48, 65),
-	(6, '2027-01-08 12:55:44.509+00', 46, 47, 65),
-	(6, '2027-01-08 12:54:44.509+00', 41, 47, 65),
-	(6, '2027-01-08 12:53:44.509+00', 39, 46, 65),
-	(6, '2027-01-08 12:52:44.509+00', 41, 47, 65),
-	(6, '2027-01-08 12:51:44.509+00', 44, 47, 65),
-	(6, '2027-01-08 12:50:44.509+00', 50, 48, 65),
-	(6, '2027-01-08 12:49:44.509+00', 51, 48, 65),
-	(6, '2027-01-08 12:48:44.509+00', 42, 47, 65),
-	(6, '2027-01-08 12:47:44.509+00', 39, 46, 65),
-	(6, '2027-01-08 12:46:44.509+00', 43, 47, 65),
-	(6, '2027-01-08 12:45:44.509+00', 49, 47, 65),
-	(6, '2027-01-08 12:44:44.509+00', 52, 48, 65),
-	(6, '2027-01-08 12:43:44.509+00', 52, 48, 65),
-	(6, '2027-01-08 12:42:44.509+00', 45, 47, 65),
-	(6, '2027-01-08 12:41:44.509+00', 43, 46, 65),
-	(6, '2027-01-08 12:40:44.509+00', 48, 47, 65),
-	(6, '2027-01-08 12:39:44.509+00', 51, 47, 65),
-	(6, '2027-01-08 12:38:44.509+00', 41, 46, 65),
-	(6, '2027-01-08 12:37:44.509+00', 37, 45, 65),
-	(6, '2027-01-08 12:36:44.509+00', 39, 45, 65),
-	(6, '2027-01-08 12:35:44.509+00', 41, 46, 65),
-	(6, '2027-01-08 12:34:44.509+00', 43, 46, 65),
-	(6, '2027-01-08 12:33:44.509+00', 44, 46, 65),
-	(6, '2027-01-08 12:32:44.509+00', 38, 45, 65),
-	(6, '2027-01-08 12:31:44.509+00', 36, 45, 65),
-	(6, '2027-01-08 12:30:44.509+00', 37, 45, 65),
-	(6, '2027-01-08 12:29:44.509+00', 37, 45, 65),
-	(7, '2027-01-08 12:57:44.509+00', 36, 65, 58),
-	(7, '2027-01-08 12:56:44.509+00', 41, 66, 58),
-	(7, '2027-01-08 12:55:44.509+00', 46, 67, 58),
-	(7, '2027-01-08 12:54:44.509+00', 47, 67, 58),
-	(7, '2027-01-08 12:53:44.509+00', 46, 67, 58),
-	(7, '2027-01-08 12:52:44.509+00', 41, 66, 58),
-	(7, '2027-01-08 12:51:44.509+00', 39, 66, 58),
-	(7, '2027-01-08 12:50:44.509+00', 40, 66, 58),
-	(7, '2027-01-08 12:49:44.509+00', 41, 67, 58),
-	(7, '2027-01-08 12:48:44.509+00', 45, 67, 58),
-	(7, '2027-01-08 12:47:44.509+00', 46, 67, 58),
-	(7, '2027-01-08 12:46:44.509+00', 40, 67, 58),
-	(7, '2027-01-08 12:45:44.509+00', 38, 66, 58),
-	(7, '2027-01-08 12:44:44.509+00', 40, 67, 58),
-	(7, '2027-01-08 12:43:44.509+00', 42, 67, 58),
-	(7, '2027-01-08 12:42:44.509+00', 44, 67, 58),
-	(7, '2027-01-08 12:41:44.509+00', 46, 68, 58),
-	(7, '2027-01-08 12:40:44.509+00', 43, 67, 58),
-	(7, '2027-01-08 12:39:44.509+00', 42, 67, 58),
-	(7, '2027-01-08 12:38:44.509+00', 42, 67, 58),
-	(7, '2027-01-08 12:37:44.509+00', 44, 68, 58),
-	(7, '2027-01-08 12:36:44.509+00', 48, 68, 58),
-	(7, '2027-01-08 12:35:44.509+00', 52, 69, 58),
-	(7, '2027-01-08 12:34:44.509+00', 53, 69, 58),
-	(7, '2027-01-08 12:33:44.509+00', 51, 69, 58),
-	(7, '2027-01-08 12:32:44.509+00', 41, 68, 58),
-	(7, '2027-01-08 12:31:44.509+00', 38, 67, 58),
-	(7, '2027-01-08 12:30:44.509+00', 41, 68, 58),
-	(7, '2027-01-08 12:29:44.509+00', 44, 68, 58),
-	(9, '2027-01-08 12:57:44.509+00', 45, 67, 73),
-	(9, '2027-01-08 12:56:44.509+00', 45, 67, 73),
-	(9, '2027-01-08 12:55:44.509+00', 45, 67, 73),
-	(9, '2027-01-08 12:54:44.509+00', 47, 67, 73),
-	(9, '2027-01-08 12:53:44.509+00', 47, 67, 73),
-	(9, '2027-01-08 12:52:44.509+00', 41, 67, 73),
-	(9, '2027-01-08 12:51:44.509+00', 36, 66, 73),
-	(9, '2027-01-08 12:50:44.509+00', 32, 65, 73),
-	(9, '2027-01-08 12:49:44.509+00', 31, 65, 73),
-	(9, '2027-01-08 12:48:44.509+00', 37, 66, 73),
-	(9, '2027-01-08 12:47:44.509+00', 45, 67, 73),
-	(9, '2027-01-08 12:46:44.509+00', 45, 67, 73),
-	(9, '2027-01-08 12:45:44.509+00', 41, 66, 73),
-	(9, '2027-01-08 12:44:44.509+00', 33, 65, 73),
-	(9, '2027-01-08 12:43:44.509+00', 31, 64, 73),
-	(9, '2027-01-08 12:42:44.509+00', 36, 65, 73),
-	(9, '2027-01-08 12:41:44.509+00', 40, 66, 73),
-	(9, '2027-01-08 12:40:44.509+00', 34, 65, 73),
-	(9, '2027-01-08 12:39:44.509+00', 32, 65, 73),
-	(9, '2027-01-08 12:38:44.509+00', 38, 66, 73),
-	(9, '2027-01-08 12:37:44.509+00', 42, 66, 73),
-	(9, '2027-01-08 12:36:44.509+00', 34, 65, 73),
-	(9, '2027-01-08 12:35:44.509+00', 31, 64, 73),
-	(9, '2027-01-08 12:34:44.509+00', 37, 65, 73),
-	(9, '2027-01-08 12:33:44.509+00', 44, 66, 73),
-	(9, '2027-01-08 12:32:44.509+00', 44, 66, 73),
-	(9, '2027-01-08 12:31:44.509+00', 43, 66, 73),
-	(9, '2027-01-08 12:30:44.509+00', 40, 65, 73),
-	(9, '2027-01-08 12:29:44.509+00', 36, 65, 73),
-	(10, '2027-01-08 12:57:44.509+00', 47, 65, 57),
-	(10, '2027-01-08 12:56:44.509+00', 52, 65, 57),
-	(10, '2027-01-08 12:55:44.509+00', 54, 66, 57),
-	(10, '2027-01-08 12:54:44.509+00', 45, 64, 57),
-	(10, '2027-01-08 12:53:44.509+00', 42, 64, 57),
-	(10, '2027-01-08 12:52:44.509+00', 44, 64, 57),
-	(10, '2027-01-08 12:51:44.509+00', 47, 65, 57),
-	(10, '2027-01-08 12:50:44.509+00', 45, 65, 57),
-	(10, '2027-01-08 12:49:44.509+00', 45, 65, 57),
-	(10, '2027-01-08 12:48:44.509+00', 45, 65, 57),
-	(10, '2027-01-08 12:47:44.509+00', 46, 65, 57),
-	(10, '2027-01-08 12:46:44.509+00', 47, 65, 57),
-	(10, '2027-01-08 12:45:44.509+00', 48, 65, 57),
-	(10, '2027-01-08 12:44:44.509+00', 46, 65, 57),
-	(10, '2027-01-08 12:43:44.509+00', 44, 65, 57),
-	(10, '2027-01-08 12:42:44.509+00', 43, 65, 57),
-	(10, '2027-01-08 12:41:44.509+00', 43, 65, 57),
-	(10, '2027-01-08 12:40:44.509+00', 44, 65, 57),
-	(10, '2027-01-08 12:39:44.509+00', 46, 65, 57),
-	(10, '2027-01-08 12:38:44.509+00', 45, 65, 57),
-	(10, '2027-01-08 12:37:44.509+00', 46, 66, 57),
-	(10, '2027-01-08 12:36:44.509+00', 49, 66, 57),
-	(10, '2027-01-08 12:35:44.509+00', 51, 66, 57),
-	(10, '2027-01-08 12:34:44.509+00', 48, 66, 57),
-	(10, '2027-01-08 12:33:44.509+00', 46, 66, 57),
-	(10, '2027-01-08 12:32:44.509+00', 51, 66, 57),
-	(10, '2027-01-08 12:31:44.509+00', 53, 67, 57),
-	(10, '2027-01-08 12:30:44.509+00', 47, 66, 57),
-	(10, '2027-01-08 12:29:44.509+00', 44, 65, 57),
-	(11, '2027-01-08 12:57:44.509+00', 37, 54, 34),
-	(11, '2027-01-08 12:56:44.509+00', 40, 55, 34),
-	(11, '2027-01-08 12:55:44.509+00', 41, 55, 34),
-	(11, '2027-01-08 12:54:44.509+00', 37, 55, 34),
-	(11, '2027-01-08 12:53:44.509+00', 36, 54, 34),
-	(11, '2027-01-08 12:52:44.509+00', 38, 55, 34),
-	(11, '2027-01-08 12:51:44.509+00', 39, 55, 34),
-	(11, '2027-01-08 12:50:44.509+00', 37, 55, 34),
-	(11, '2027-01-08 12:49:44.509+00', 37, 55, 34),
-	(11, '2027-01-08 12:48:44.509+00', 41, 56, 34),
-	(11, '2027-01-08 12:47:44.509+00', 47, 57, 34),
-	(11, '2027-01-08 12:46:44.509+00', 44, 56, 34),
-	(11, '2027-01-08 12:45:44.509+00', 43, 56, 34),
-	(11, '2027-01-08 12:44:44.509+00', 45, 57, 34),
-	(11, '2027-01-08 12:43:44.509+00', 46, 57, 34),
-	(11, '2027-01-08 12:42:44.509+00', 40, 56, 34),
-	(11, '2027-01-08 12:41:44.509+00', 38, 55, 34),
-	(11, '2027-01-08 12:40:44.509+00', 40, 56, 34),
-	(11, '2027-01-08 12:39:44.509+00', 41, 56, 34),
-	(11, '2027-01-08 12:38:44.509+00', 38, 55, 34),
-	(11, '2027-01-08 12:37:44.509+00', 38, 55, 34),
-	(11, '2027-01-08 12:36:44.509+00', 39, 56, 34),
-	(11, '2027-01-08 12:35:44.509+00', 40, 56, 34),
-	(11, '2027-01-08 12:34:44.509+00', 42, 57, 34),
-	(11, '2027-01-08 12:33:44.509+00', 43, 57, 34),
-	(11, '2027-01-08 12:32:44.509+00', 40, 56, 34),
-	(11, '2027-01-08 12:31:44.509+00', 40, 56, 34),
-	(11, '2027-01-08 12:30:44.509+00', 44, 57, 34),
-	(11, '2027-01-08 12:29:44.509+00', 48, 58, 34),
-	(1, '2027-01-08 12:58:44.509+00', 43, 51, 48),
-	(2, '2027-01-08 12:58:44.509+00', 44, 64, 54),
-	(3, '2027-01-08 12:58:44.509+00', 37, 58, 71),
-	(4, '2027-01-08 12:58:44.509+00', 42, 65, 42),
-	(5, '2027-01-08 12:58:44.509+00', 42, 65, 38),
-	(6, '2027-01-08 12:58:44.509+00', 49, 48, 65),
-	(7, '2027-01-08 12:58:44.509+00', 37, 65, 58),
-	(9, '2027-01-08 12:58:44.509+00', 37, 66, 73),
-	(10, '2027-01-08 12:58:44.509+00', 49, 65, 57),
-	(11, '2027-01-08 12:58:44.509+00', 36, 54, 34);
+	(1, '2027-01-08 15:04:37.206+00', 37, 49, 48),
+	(1, '2027-01-08 15:03:37.206+00', 36, 49, 48),
+	(1, '2027-01-08 15:02:37.206+00', 35, 49, 48),
+	(1, '2027-01-08 15:01:37.206+00', 35, 49, 48),
+	(1, '2027-01-08 15:00:37.206+00', 38, 50, 48),
+	(1, '2027-01-08 14:59:37.206+00', 39, 50, 48),
+	(1, '2027-01-08 14:58:37.206+00', 36, 49, 48),
+	(1, '2027-01-08 14:57:37.206+00', 35, 49, 48),
+	(1, '2027-01-08 14:56:37.206+00', 36, 49, 48),
+	(1, '2027-01-08 14:55:37.206+00', 37, 50, 48),
+	(1, '2027-01-08 14:54:37.206+00', 35, 49, 48),
+	(1, '2027-01-08 14:53:37.206+00', 35, 49, 48),
+	(1, '2027-01-08 14:52:37.206+00', 40, 50, 48),
+	(1, '2027-01-08 14:51:37.206+00', 42, 50, 48),
+	(1, '2027-01-08 14:50:37.206+00', 37, 50, 48),
+	(1, '2027-01-08 14:49:37.206+00', 35, 49, 48),
+	(1, '2027-01-08 14:48:37.206+00', 35, 49, 48),
+	(1, '2027-01-08 14:47:37.206+00', 37, 50, 48),
+	(1, '2027-01-08 14:46:37.206+00', 44, 51, 48),
+	(1, '2027-01-08 14:45:37.206+00', 49, 51, 48),
+	(1, '2027-01-08 14:44:37.206+00', 45, 51, 48),
+	(1, '2027-01-08 14:43:37.206+00', 40, 50, 48),
+	(1, '2027-01-08 14:42:37.206+00', 36, 49, 48),
+	(1, '2027-01-08 14:41:37.206+00', 35, 49, 48),
+	(1, '2027-01-08 14:40:37.206+00', 39, 50, 48),
+	(1, '2027-01-08 14:39:37.206+00', 40, 50, 48),
+	(1, '2027-01-08 14:38:37.206+00', 36, 49, 48),
+	(1, '2027-01-08 14:37:37.206+00', 35, 49, 48),
+	(1, '2027-01-08 14:36:37.206+00', 37, 50, 48),
+	(2, '2027-01-08 15:04:37.206+00', 39, 62, 54),
+	(2, '2027-01-08 15:03:37.206+00', 36, 62, 54),
+	(2, '2027-01-08 15:02:37.206+00', 36, 62, 54),
+	(2, '2027-01-08 15:01:37.206+00', 35, 62, 54),
+	(2, '2027-01-08 15:00:37.206+00', 34, 62, 54),
+	(2, '2027-01-08 14:59:37.206+00', 34, 61, 54),
+	(2, '2027-01-08 14:58:37.206+00', 34, 61, 54),
+	(2, '2027-01-08 14:57:37.206+00', 35, 62, 54),
+	(2, '2027-01-08 14:56:37.206+00', 43, 63, 54),
+	(2, '2027-01-08 14:55:37.206+00', 49, 64, 54),
+	(2, '2027-01-08 14:54:37.206+00', 46, 63, 54),
+	(2, '2027-01-08 14:53:37.206+00', 41, 63, 54),
+	(2, '2027-01-08 14:52:37.206+00', 36, 62, 54),
+	(2, '2027-01-08 14:51:37.206+00', 34, 62, 54),
+	(2, '2027-01-08 14:50:37.206+00', 34, 62, 54),
+	(2, '2027-01-08 14:49:37.206+00', 35, 62, 54),
+	(2, '2027-01-08 14:48:37.206+00', 35, 62, 54),
+	(2, '2027-01-08 14:47:37.206+00', 37, 62, 54),
+	(2, '2027-01-08 14:46:37.206+00', 43, 63, 54),
+	(2, '2027-01-08 14:45:37.206+00', 49, 64, 54),
+	(2, '2027-01-08 14:44:37.206+00', 51, 64, 54),
+	(2, '2027-01-08 14:43:37.206+00', 47, 64, 54),
+	(2, '2027-01-08 14:42:37.206+00', 39, 63, 54),
+	(2, '2027-01-08 14:41:37.206+00', 36, 63, 54),
+	(2, '2027-01-08 14:40:37.206+00', 39, 63, 54),
+	(2, '2027-01-08 14:39:37.206+00', 41, 63, 54),
+	(2, '2027-01-08 14:38:37.206+00', 39, 63, 54),
+	(2, '2027-01-08 14:37:37.206+00', 38, 63, 54),
+	(2, '2027-01-08 14:36:37.206+00', 37, 63, 54),
+	(3, '2027-01-08 15:04:37.206+00', 38, 59, 71),
+	(3, '2027-01-08 15:03:37.206+00', 39, 59, 71),
+	(3, '2027-01-08 15:02:37.206+00', 38, 59, 71),
+	(3, '2027-01-08 15:01:37.206+00', 37, 59, 71),
+	(3, '2027-01-08 15:00:37.206+00', 37, 59, 71),
+	(3, '2027-01-08 14:59:37.206+00', 38, 59, 71),
+	(3, '2027-01-08 14:58:37.206+00', 45, 60, 71),
+	(3, '2027-01-08 14:57:37.206+00', 47, 60, 71),
+	(3, '2027-01-08 14:56:37.206+00', 39, 59, 71),
+	(3, '2027-01-08 14:55:37.206+00', 36, 59, 71),
+	(3, '2027-01-08 14:54:37.206+00', 36, 59, 71),
+	(3, '2027-01-08 14:53:37.206+00', 35, 59, 71),
+	(3, '2027-01-08 14:52:37.206+00', 34, 58, 71),
+	(3, '2027-01-08 14:51:37.206+00', 34, 58, 71),
+	(3, '2027-01-08 14:50:37.206+00', 35, 59, 71),
+	(3, '2027-01-08 14:49:37.206+00', 36, 59, 71),
+	(3, '2027-01-08 14:48:37.206+00', 35, 58, 71),
+	(3, '2027-01-08 14:47:37.206+00', 35, 58, 71),
+	(3, '2027-01-08 14:46:37.206+00', 39, 59, 71),
+	(3, '2027-01-08 14:45:37.206+00', 43, 60, 71),
+	(3, '2027-01-08 14:44:37.206+00', 42, 59, 71),
+	(3, '2027-01-08 14:43:37.206+00', 40, 59, 71),
+	(3, '2027-01-08 14:42:37.206+00', 37, 59, 71),
+	(3, '2027-01-08 14:41:37.206+00', 35, 58, 71),
+	(3, '2027-01-08 14:40:37.206+00', 34, 58, 71),
+	(3, '2027-01-08 14:39:37.206+00', 34, 58, 71),
+	(3, '2027-01-08 14:38:37.206+00', 36, 58, 71),
+	(3, '2027-01-08 14:37:37.206+00', 37, 59, 71),
+	(3, '2027-01-08 14:36:37.206+00', 35, 58, 71),
+	(4, '2027-01-08 15:04:37.206+00', 39, 63, 42),
+	(4, '2027-01-08 15:03:37.206+00', 39, 63, 42),
+	(4, '2027-01-08 15:02:37.206+00', 46, 64, 42),
+	(4, '2027-01-08 15:01:37.206+00', 52, 65, 42),
+	(4, '2027-01-08 15:00:37.206+00', 46, 64, 42),
+	(4, '2027-01-08 14:59:37.206+00', 45, 64, 42),
+	(4, '2027-01-08 14:58:37.206+00', 49, 65, 42),
+	(4, '2027-01-08 14:57:37.206+00', 52, 65, 42),
+	(4, '2027-01-08 14:56:37.206+00', 52, 65, 42),
+	(4, '2027-01-08 14:55:37.206+00', 50, 65, 42),
+	(4, '2027-01-08 14:54:37.206+00', 45, 64, 42),
+	(4, '2027-01-08 14:53:37.206+00', 41, 64, 42),
+	(4, '2027-01-08 14:52:37.206+00', 39, 63, 42),
+	(4, '2027-01-08 14:51:37.206+00', 39, 63, 42),
+	(4, '2027-01-08 14:50:37.206+00', 44, 64, 42),
+	(4, '2027-01-08 14:49:37.206+00', 49, 65, 42),
+	(4, '2027-01-08 14:48:37.206+00', 49, 65, 42),
+	(4, '2027-01-08 14:47:37.206+00', 46, 64, 42),
+	(4, '2027-01-08 14:46:37.206+00', 41, 64, 42),
+	(4, '2027-01-08 14:45:37.206+00', 40, 63, 42),
+	(4, '2027-01-08 14:44:37.206+00', 44, 64, 42),
+	(4, '2027-01-08 14:43:37.206+00', 46, 65, 42),
+	(4, '2027-01-08 14:42:37.206+00', 42, 64, 42),
+	(4, '2027-01-08 14:41:37.206+00', 42, 64, 42),
+	(4, '2027-01-08 14:40:37.206+00', 47, 65, 42),
+	(4, '2027-01-08 14:39:37.206+00', 50, 65, 42),
+	(4, '2027-01-08 14:38:37.206+00', 47, 65, 42),
+	(4, '2027-01-08 14:37:37.206+00', 45, 65, 42),
+	(4, '2027-01-08 14:36:37.206+00', 44, 64, 42),
+	(5, '2027-01-08 15:04:37.206+00', 44, 65, 38),
+	(5, '2027-01-08 15:03:37.206+00', 42, 65, 38),
+	(5, '2027-01-08 15:02:37.206+00', 41, 64, 38),
+	(5, '2027-01-08 15:01:37.206+00', 41, 65, 38),
+	(5, '2027-01-08 15:00:37.206+00', 46, 65, 38),
+	(5, '2027-01-08 14:59:37.206+00', 47, 65, 38),
+	(5, '2027-01-08 14:58:37.206+00', 40, 64, 38),
+	(5, '2027-01-08 14:57:37.206+00', 39, 64, 38),
+	(5, '2027-01-08 14:56:37.206+00', 44, 65, 38),
+	(5, '2027-01-08 14:55:37.206+00', 45, 65, 38),
+	(5, '2027-01-08 14:54:37.206+00', 39, 64, 38),
+	(5, '2027-01-08 14:53:37.206+00', 39, 64, 38),
+	(5, '2027-01-08 14:52:37.206+00', 42, 65, 38),
+	(5, '2027-01-08 14:51:37.206+00', 48, 66, 38),
+	(5, '2027-01-08 14:50:37.206+00', 51, 66, 38),
+	(5, '2027-01-08 14:49:37.206+00', 49, 66, 38),
+	(5, '2027-01-08 14:48:37.206+00', 42, 65, 38),
+	(5, '2027-01-08 14:47:37.206+00', 39, 64, 38),
+	(5, '2027-01-08 14:46:37.206+00', 38, 64, 38),
+	(5, '2027-01-08 14:45:37.206+00', 38, 64, 38),
+	(5, '2027-01-08 14:44:37.206+00', 39, 64, 38),
+	(5, '2027-01-08 14:43:37.206+00', 39, 64, 38),
+	(5, '2027-01-08 14:42:37.206+00', 38, 64, 38),
+	(5, '2027-01-08 14:41:37.206+00', 38, 64, 38),
+	(5, '2027-01-08 14:40:37.206+00', 38, 64, 38),
+	(5, '2027-01-08 14:39:37.206+00', 39, 64, 38),
+	(5, '2027-01-08 14:38:37.206+00', 38, 64, 38),
+	(5, '2027-01-08 14:37:37.206+00', 38, 64, 38),
+	(5, '2027-01-08 14:36:37.206+00', 39, 64, 38),
+	(6, '2027-01-08 15:04:37.206+00', 34, 43, 65),
+	(6, '2027-01-08 15:03:37.206+00', 33, 43, 65),
+	(6, '2027-01-08 15:02:37.206+00', 34, 43, 65),
+	(6, '2027-01-08 15:01:37.206+00', 35, 44, 65),
+	(6, '2027-01-08 15:00:37.206+00', 37, 44, 65),
+	(6, '2027-01-08 14:59:37.206+00', 38, 44, 65),
+	(6, '2027-01-08 14:58:37.206+00', 40, 44, 65),
+	(6, '2027-01-08 14:57:37.206+00', 42, 45, 65),
+	(6, '2027-01-08 14:56:37.206+00', 47, 45, 65),
+	(6, '2027-01-08 14:55:37.206+00', 46, 45, 65),
+	(6, '2027-01-08 14:54:37.206+00', 39, 45, 65),
+	(6, '2027-01-08 14:53:37.206+00', 36, 44, 65),
+	(6, '2027-01-08 14:52:37.206+00', 36, 44, 65),
+	(6, '2027-01-08 14:51:37.206+00', 36, 44, 65),
+	(6, '2027-01-08 14:50:37.206+00', 38, 44, 65),
+	(6, '2027-01-08 14:49:37.206+00', 41, 45, 65),
+	(6, '2027-01-08 14:48:37.206+00', 46, 46, 65),
+	(6, '2027-01-08 14:47:37.206+00', 50, 46, 65),
+	(6, '2027-01-08 14:46:37.206+00', 49, 46, 65),
+	(6, '2027-01-08 14:45:37.206+00', 46, 46, 65),
+	(6, '2027-01-08 14:44:37.206+00', 42, 45, 65),
+	(6, '2027-01-08 14:43:37.206+00', 41, 45, 65),
+	(6, '2027-01-08 14:42:37.206+00', 42, 46, 65),
+	(6, '2027-01-08 14:41:37.206+00', 41, 45, 65),
+	(6, '2027-01-08 14:40:37.206+00', 36, 44, 65),
+	(6, '2027-01-08 14:39:37.206+00', 35, 44, 65),
+	(6, '2027-01-08 14:38:37.206+00', 36, 44, 65),
+	(6, '2027-01-08 14:37:37.206+00', 36, 44, 65),
+	(6, '2027-01-08 14:36:37.206+00', 36, 44, 65),
+	(7, '2027-01-08 15:04:37.206+00', 39, 67, 58),
+	(7, '2027-01-08 15:03:37.206+00', 39, 67, 58),
+	(7, '2027-01-08 15:02:37.206+00', 41, 68, 58),
+	(7, '2027-01-08 15:01:37.206+00', 44, 68, 58),
+	(7, '2027-01-08 15:00:37.206+00', 46, 69, 58),
+	(7, '2027-01-08 14:59:37.206+00', 49, 69, 58),
+	(7, '2027-01-08 14:58:37.206+00', 53, 69, 58),
+	(7, '2027-01-08 14:57:37.206+00', 52, 69, 58),
+	(7, '2027-01-08 14:56:37.206+00', 44, 68, 58),
+	(7, '2027-01-08 14:55:37.206+00', 40, 67, 58),
+	(7, '2027-01-08 14:54:37.206+00', 39, 67, 58),
+	(7, '2027-01-08 14:53:37.206+00', 39, 67, 58),
+	(7, '2027-01-08 14:52:37.206+00', 42, 68, 58),
+	(7, '2027-01-08 14:51:37.206+00', 46, 68, 58),
+	(7, '2027-01-08 14:50:37.206+00', 50, 69, 58),
+	(7, '2027-01-08 14:49:37.206+00', 50, 69, 58),
+	(7, '2027-01-08 14:48:37.206+00', 45, 68, 58),
+	(7, '2027-01-08 14:47:37.206+00', 42, 68, 58),
+	(7, '2027-01-08 14:46:37.206+00', 44, 68, 58),
+	(7, '2027-01-08 14:45:37.206+00', 45, 68, 58),
+	(7, '2027-01-08 14:44:37.206+00', 46, 68, 58),
+	(7, '2027-01-08 14:43:37.206+00', 44, 68, 58),
+	(7, '2027-01-08 14:42:37.206+00', 39, 67, 58),
+	(7, '2027-01-08 14:41:37.206+00', 38, 66, 58),
+	(7, '2027-01-08 14:40:37.206+00', 40, 67, 58),
+	(7, '2027-01-08 14:39:37.206+00', 43, 67, 58),
+	(7, '2027-01-08 14:38:37.206+00', 43, 67, 58),
+	(7, '2027-01-08 14:37:37.206+00', 44, 68, 58),
+	(7, '2027-01-08 14:36:37.206+00', 44, 68, 58),
+	(9, '2027-01-08 15:04:37.206+00', 35, 64, 73),
+	(9, '2027-01-08 15:03:37.206+00', 37, 64, 73),
+	(9, '2027-01-08 15:02:37.206+00', 32, 63, 73),
+	(9, '2027-01-08 15:01:37.206+00', 29, 63, 73),
+	(9, '2027-01-08 15:00:37.206+00', 30, 63, 73),
+	(9, '2027-01-08 14:59:37.206+00', 29, 63, 73),
+	(9, '2027-01-08 14:58:37.206+00', 27, 62, 73),
+	(9, '2027-01-08 14:57:37.206+00', 27, 62, 73),
+	(9, '2027-01-08 14:56:37.206+00', 27, 62, 73),
+	(9, '2027-01-08 14:55:37.206+00', 30, 63, 73),
+	(9, '2027-01-08 14:54:37.206+00', 37, 64, 73),
+	(9, '2027-01-08 14:53:37.206+00', 43, 65, 73),
+	(9, '2027-01-08 14:52:37.206+00', 41, 65, 73),
+	(9, '2027-01-08 14:51:37.206+00', 40, 65, 73),
+	(9, '2027-01-08 14:50:37.206+00', 40, 65, 73),
+	(9, '2027-01-08 14:49:37.206+00', 37, 64, 73),
+	(9, '2027-01-08 14:48:37.206+00', 30, 63, 73),
+	(9, '2027-01-08 14:47:37.206+00', 28, 63, 73),
+	(9, '2027-01-08 14:46:37.206+00', 28, 63, 73),
+	(9, '2027-01-08 14:45:37.206+00', 29, 63, 73),
+	(9, '2027-01-08 14:44:37.206+00', 36, 64, 73),
+	(9, '2027-01-08 14:43:37.206+00', 41, 65, 73),
+	(9, '2027-01-08 14:42:37.206+00', 34, 64, 73),
+	(9, '2027-01-08 14:41:37.206+00', 30, 64, 73),
+	(9, '2027-01-08 14:40:37.206+00', 29, 63, 73),
+	(9, '2027-01-08 14:39:37.206+00', 29, 63, 73),
+	(9, '2027-01-08 14:38:37.206+00', 29, 63, 73),
+	(9, '2027-01-08 14:37:37.206+00', 30, 64, 73),
+	(9, '2027-01-08 14:36:37.206+00', 35, 65, 73),
+	(10, '2027-01-08 15:04:37.206+00', 52, 65, 57),
+	(10, '2027-01-08 15:03:37.206+00', 57, 66, 57),
+	(10, '2027-01-08 15:02:37.206+00', 52, 65, 57),
+	(10, '2027-01-08 15:01:37.206+00', 49, 65, 57),
+	(10, '2027-01-08 15:00:37.206+00', 49, 65, 57),
+	(10, '2027-01-08 14:59:37.206+00', 49, 65, 57),
+	(10, '2027-01-08 14:58:37.206+00', 48, 65, 57),
+	(10, '2027-01-08 14:57:37.206+00', 46, 65, 57),
+	(10, '2027-01-08 14:56:37.206+00', 43, 64, 57),
+	(10, '2027-01-08 14:55:37.206+00', 43, 64, 57),
+	(10, '2027-01-08 14:54:37.206+00', 50, 65, 57),
+	(10, '2027-01-08 14:53:37.206+00', 56, 66, 57),
+	(10, '2027-01-08 14:52:37.206+00', 56, 66, 57),
+	(10, '2027-01-08 14:51:37.206+00', 55, 66, 57),
+	(10, '2027-01-08 14:50:37.206+00', 53, 65, 57),
+	(10, '2027-01-08 14:49:37.206+00', 52, 65, 57),
+	(10, '2027-01-08 14:48:37.206+00', 55, 66, 57),
+	(10, '2027-01-08 14:47:37.206+00', 52, 65, 57),
+	(10, '2027-01-08 14:46:37.206+00', 43, 64, 57),
+	(10, '2027-01-08 14:45:37.206+00', 41, 63, 57),
+	(10, '2027-01-08 14:44:37.206+00', 41, 63, 57),
+	(10, '2027-01-08 14:43:37.206+00', 42, 64, 57),
+	(10, '2027-01-08 14:42:37.206+00', 46, 64, 57),
+	(10, '2027-01-08 14:41:37.206+00', 50, 65, 57),
+	(10, '2027-01-08 14:40:37.206+00', 52, 65, 57),
+	(10, '2027-01-08 14:39:37.206+00', 53, 65, 57),
+	(10, '2027-01-08 14:38:37.206+00', 54, 65, 57),
+	(10, '2027-01-08 14:37:37.206+00', 49, 65, 57),
+	(10, '2027-01-08 14:36:37.206+00', 42, 64, 57),
+	(11, '2027-01-08 15:04:37.206+00', 47, 57, 34),
+	(11, '2027-01-08 15:03:37.206+00', 48, 57, 34),
+	(11, '2027-01-08 15:02:37.206+00', 42, 56, 34),
+	(11, '2027-01-08 15:01:37.206+00', 41, 56, 34),
+	(11, '2027-01-08 15:00:37.206+00', 45, 57, 34),
+	(11, '2027-01-08 14:59:37.206+00', 45, 57, 34),
+	(11, '2027-01-08 14:58:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:57:37.206+00', 38, 55, 34),
+	(11, '2027-01-08 14:56:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:55:37.206+00', 41, 56, 34),
+	(11, '2027-01-08 14:54:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:53:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:52:37.206+00', 47, 57, 34),
+	(11, '2027-01-08 14:51:37.206+00', 52, 57, 34),
+	(11, '2027-01-08 14:50:37.206+00', 47, 57, 34),
+	(11, '2027-01-08 14:49:37.206+00', 43, 56, 34),
+	(11, '2027-01-08 14:48:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:47:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:46:37.206+00', 47, 57, 34),
+	(11, '2027-01-08 14:45:37.206+00', 48, 57, 34),
+	(11, '2027-01-08 14:44:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:43:37.206+00', 38, 55, 34),
+	(11, '2027-01-08 14:42:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:41:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:40:37.206+00', 38, 55, 34),
+	(11, '2027-01-08 14:39:37.206+00', 38, 55, 34),
+	(11, '2027-01-08 14:38:37.206+00', 39, 55, 34),
+	(11, '2027-01-08 14:37:37.206+00', 40, 56, 34),
+	(11, '2027-01-08 14:36:37.206+00', 39, 55, 34),
+	(1, '2027-01-08 15:05:37.206+00', 38, 50, 48),
+	(2, '2027-01-08 15:05:37.206+00', 44, 63, 54),
+	(3, '2027-01-08 15:05:37.206+00', 36, 59, 71),
+	(4, '2027-01-08 15:05:37.206+00', 44, 64, 42),
+	(5, '2027-01-08 15:05:37.206+00', 47, 65, 38),
+	(6, '2027-01-08 15:05:37.206+00', 39, 44, 65),
+	(7, '2027-01-08 15:05:37.206+00', 39, 67, 58),
+	(9, '2027-01-08 15:05:37.206+00', 31, 63, 73),
+	(10, '2027-01-08 15:05:37.206+00', 45, 64, 57),
+	(11, '2027-01-08 15:05:37.206+00', 42, 56, 34);
 
 
 --
@@ -3113,13 +3117,39 @@ Get-ChildItem -LiteralPath $directory -Force -ErrorAction Stop |
   Sort-Object Bytes -Descending |
   Select-Object -First 25 |
   ForEach-Object { ''{0,9:F0} MB  {1}'' -f ($_.Bytes / 1MB), $_.FullName }
-', '[{"name": "FOLDER", "label": "Folder", "required": false, "defaultValue": ""}]', 1800, false, '2027-01-08 12:58:43.767+00', 1),
+', '[{"name": "FOLDER", "label": "Folder", "required": false, "defaultValue": ""}]', 1800, false, '2027-01-08 15:05:35.801+00', 1),
 	(2, 'largestDirectories', 'Find largest folders', 'Lists what takes the most space in a folder, or on the system drive.', 'sh', '{macos,linux}', '[ -n "$FOLDER" ] || FOLDER=/
 cd -- "$FOLDER" || exit 1
 du -xk -d 2 "$(pwd -P)" 2>/dev/null | sort -rn | head -n 25 |
   awk -F ''\t'' ''{ printf "%9.0f MB  %s\n", $1 / 1024, $2 }''
-', '[{"name": "FOLDER", "label": "Folder", "required": false, "defaultValue": ""}]', 1800, false, '2027-01-08 12:58:43.767+00', 1),
-	(3, 'clearTempFiles', 'Clear temporary files', 'Deletes old files from the temporary folders. They can''t be recovered.', 'powershell', '{windows}', '# Get-ChildItem -Recurse would follow junctions out of the directory.
+', '[{"name": "FOLDER", "label": "Folder", "required": false, "defaultValue": ""}]', 1800, false, '2027-01-08 15:05:35.801+00', 1),
+	(3, 'clearTempFiles', 'Clear temporary files', 'Deletes old files from the temporary folders. They can''t be recovered.', 'powershell', '{windows}', '# A user can turn a directory into a junction at any time, so one handle both checks and deletes a file.
+Add-Type -Namespace Handrail -Name TempFile -UsingNamespace System.Text, Microsoft.Win32.SafeHandles -MemberDefinition @"
+const uint DeleteAccess = 0x10000, NoSharing = 0, OpenExisting = 3, OpenReparsePoint = 0x200000;
+const int FileDispositionInfo = 4;
+[DllImport("kernel32.dll", CharSet = CharSet.Unicode)]
+static extern SafeFileHandle CreateFileW(
+  string path, uint access, uint sharing, IntPtr security, uint disposition, uint flags, IntPtr template);
+[DllImport("kernel32.dll", CharSet = CharSet.Unicode)]
+static extern int GetFinalPathNameByHandleW(SafeFileHandle file, StringBuilder path, int capacity, uint flags);
+[DllImport("kernel32.dll")]
+static extern bool SetFileInformationByHandle(SafeFileHandle file, int informationClass, ref byte value, int size);
+
+public static bool DeleteUnlessRedirected(string path) {
+  string expectedPath = @"\\?\" + path;
+  var finalPath = new StringBuilder(expectedPath.Length + 1);
+  byte shouldDelete = 1;
+  using (var file = CreateFileW(
+    expectedPath, DeleteAccess, NoSharing, IntPtr.Zero, OpenExisting, OpenReparsePoint, IntPtr.Zero)) {
+    return !file.IsInvalid
+      && GetFinalPathNameByHandleW(file, finalPath, finalPath.Capacity, 0) == expectedPath.Length
+      && expectedPath.Equals(finalPath.ToString(), StringComparison.OrdinalIgnoreCase)
+      && SetFileInformationByHandle(file, FileDispositionInfo, ref shouldDelete, 1);
+  }
+}
+"@
+
+# Get-ChildItem -Recurse would follow junctions out of the directory.
 function Get-FilesBelow($item) {
   if (-not $item -or ($item.Attributes -band [IO.FileAttributes]::ReparsePoint)) { return }
   if (-not $item.PSIsContainer) { return $item }
@@ -3136,35 +3166,39 @@ Write-Output "Deleting temporary files older than $env:MIN_AGE_DAYS days..."
 $fileCount = 0
 $bytes = [long]0
 foreach ($file in $directories | ForEach-Object { Get-FilesBelow $_ }) {
-  if ($file.LastWriteTime -ge $cutoff -or $file.LastAccessTime -ge $cutoff) { continue }
+  # A file that was just copied or extracted keeps an old write time.
+  if (($file.CreationTime, $file.LastWriteTime, $file.LastAccessTime) -ge $cutoff) { continue }
   $length = $file.Length
-  Remove-Item -LiteralPath $file.FullName -Force -ErrorAction SilentlyContinue
-  if ($?) { $fileCount++; $bytes += $length }
+  if ([Handrail.TempFile]::DeleteUnlessRedirected($file.FullName)) { $fileCount++; $bytes += $length }
 }
 ''Files deleted: {0} ({1:F0} MB)'' -f $fileCount, ($bytes / 1MB)
-', '[{"name": "MIN_AGE_DAYS", "label": "Older than (days)", "required": true, "defaultValue": "7"}]', 1800, true, '2027-01-08 12:58:43.767+00', 1),
+', '[{"name": "MIN_AGE_DAYS", "label": "Older than (days)", "required": true, "defaultValue": "7"}]', 1800, true, '2027-01-08 15:05:35.801+00', 1),
 	(4, 'clearTempFiles', 'Clear temporary files', 'Deletes old files from the temporary folders. They can''t be recovered.', 'sh', '{macos,linux}', 'case $MIN_AGE_DAYS in
   '''' | *[!0-9]* | ?????*) echo ''The age must be a whole number of days.'' && exit 2 ;;
 esac
 minutes=$(expr "$MIN_AGE_DAYS" ''*'' 1440)
 echo "Deleting temporary files older than $MIN_AGE_DAYS days..."
-find /tmp/ /var/tmp/ -xdev -type f -mmin "+$minutes" -amin "+$minutes" -delete -print |
+# A file that was just moved or extracted keeps its old mtime and atime.
+find /tmp/ /var/tmp/ -xdev -type f -cmin "+$minutes" -mmin "+$minutes" -amin "+$minutes" -delete -print |
   awk ''END { print "Files deleted: " NR }''
 df -h /tmp/ /var/tmp/
-', '[{"name": "MIN_AGE_DAYS", "label": "Older than (days)", "required": true, "defaultValue": "7"}]', 1800, true, '2027-01-08 12:58:43.767+00', 1),
+', '[{"name": "MIN_AGE_DAYS", "label": "Older than (days)", "required": true, "defaultValue": "7"}]', 1800, true, '2027-01-08 15:05:35.801+00', 1),
 	(5, 'clearPrintQueue', 'Clear print queue', 'Discards every waiting print job. People must print them again.', 'powershell', '{windows}', '$ErrorActionPreference = ''Stop''
+# Stopping the spooler also stops these, and starting it does not start them.
+$dependents = Get-Service -Name Spooler -DependentServices | Where-Object { $_.Status -eq ''Running'' }
 Stop-Service -Name Spooler -Force
 try {
   Get-ChildItem -LiteralPath "$env:SystemRoot\System32\spool\PRINTERS" -File -Force | Remove-Item -Force
 } finally {
   Start-Service -Name Spooler
+  foreach ($service in $dependents) { Start-Service -Name $service.Name }
 }
 Write-Output ''Cleared the print queue and started the Print Spooler.''
-', '[]', 120, true, '2027-01-08 12:58:43.767+00', 1),
+', '[]', 120, true, '2027-01-08 15:05:35.801+00', 1),
 	(6, 'clearPrintQueue', 'Clear print queue', 'Discards every waiting print job. People must print them again.', 'sh', '{macos,linux}', 'set -e
 cancel -a
 echo ''Cleared the print queue.''
-', '[]', 120, true, '2027-01-08 12:58:43.767+00', 1),
+', '[]', 120, true, '2027-01-08 15:05:35.801+00', 1),
 	(7, 'recentErrors', 'Show recent errors', 'Prints the latest errors from the system''s logs.', 'powershell', '{windows}', 'if ($env:HOURS -notmatch ''^\s*[0-9]{1,4}\s*$'') { throw ''The hours must be a whole number.'' }
 $filter = @{ LogName = ''System'', ''Application''; Level = 1, 2; StartTime = (Get-Date).AddHours(-[int]$env:HOURS) }
 try {
@@ -3175,17 +3209,18 @@ try {
   if ($_.FullyQualifiedErrorId -notlike ''NoMatchingEventsFound*'') { throw }
   ''No errors were logged.''
 }
-', '[{"name": "HOURS", "label": "Hours to look back", "required": true, "defaultValue": "24"}]', 300, false, '2027-01-08 12:58:43.767+00', 1),
+', '[{"name": "HOURS", "label": "Hours to look back", "required": true, "defaultValue": "24"}]', 300, false, '2027-01-08 15:05:35.801+00', 1),
 	(8, 'recentErrors', 'Show recent errors', 'Prints the latest errors from the system''s logs.', 'sh', '{macos,linux}', 'case $HOURS in
   '''' | *[!0-9]*) echo ''The hours must be a whole number.'' && exit 2 ;;
 esac
 if [ "$(uname)" = Darwin ]; then
-  log show --last "$HOURS"h --style compact --predicate ''messageType == fault'' | tail -n 100
+  entries=$(log show --last "$HOURS"h --style compact --predicate ''messageType == fault'') || exit
+  printf ''%s\n'' "$entries" | tail -n 100
 else
   journalctl --priority err --since "$HOURS hours ago" --reverse --lines 100 --no-pager
 fi
-', '[{"name": "HOURS", "label": "Hours to look back", "required": true, "defaultValue": "24"}]', 300, false, '2027-01-08 12:58:43.767+00', 1),
-	(9, NULL, 'Check uptime', '', 'sh', '{linux}', 'uptime', '[]', 300, true, '2027-01-08 12:58:44.977+00', 1);
+', '[{"name": "HOURS", "label": "Hours to look back", "required": true, "defaultValue": "24"}]', 300, false, '2027-01-08 15:05:35.801+00', 1),
+	(9, NULL, 'Check uptime', '', 'sh', '{linux}', 'uptime', '[]', 300, true, '2027-01-08 15:05:37.889+00', 1);
 
 
 --
@@ -3228,7 +3263,7 @@ srv-web-00');
 --
 
 INSERT INTO public.service_watches VALUES
-	(1, 'Spooler', 'Print Spooler', 'stopped', '2027-01-08 12:58:44.487+00');
+	(1, 'Spooler', 'Print Spooler', 'stopped', '2027-01-08 15:05:37.178+00');
 
 
 --
@@ -3236,11 +3271,11 @@ INSERT INTO public.service_watches VALUES
 --
 
 INSERT INTO public.sessions OVERRIDING SYSTEM VALUE VALUES
-	(1, 1, NULL, 'JmqKHcOOZjFf9XHlFHMO9MV8ZZzBXqn9lvQgo0fAt7k', '2027-01-08 13:13:44.387+00', 'F1d-bOaqnt-Ib0X1EEr6Wbw5gI-k98Me_rVtmNWZRdI', '2RacEmxq39K22sigouYJz96NBwVH-pqZnNBM7qb1LHM', NULL, NULL, 'AzjpkRpCOL1d-oBdC_d3WBUMTtCiypsUNcNuaJyBP7g', '2027-01-08 12:58:44.387+00', '2027-01-08 12:58:44.387+00', '2027-02-07 12:58:44.387+00'),
-	(2, 2, NULL, '_zgDkZaDJ7eSuKQsrqc_O4LXdV4zwrgptIoeda6N4_c', '2027-01-08 13:13:44.39+00', 'Ul2P_QKkjKO4zEhzV6mXIg5YJIdvrS3xJkrWmD5ix04', '2VWZ2b0Xn9TCaGy8MwVXkMuSYJHNvCji2ZUV-xjneGg', NULL, NULL, '5Xx804j6THyncwRSJXOY9VK9ohaZlrGNQCMbbSvG9AQ', '2027-01-08 12:58:44.39+00', '2027-01-08 12:58:44.39+00', '2027-02-07 12:58:44.39+00'),
-	(3, 3, NULL, 'wxDwRpWRZM_jxEpEeFKqhICV9P4Uo4uwYLi6sq-JMD0', '2027-01-08 13:13:44.392+00', 'mkE0IqupJYa4xbfrTbUSQdFlEmHrolKMtPpOpdsSwHE', 'Q-jsGpzyn8UcTusvQL2Vqk0QvdJbOKE-hTPNl1WZKuE', NULL, NULL, 'NDjxhhn04DuV7_OaXzAW9Pjn3SrZ-qSwiehqe-XjUIU', '2027-01-08 12:58:44.392+00', '2027-01-08 12:58:44.392+00', '2027-02-07 12:58:44.392+00'),
-	(4, 4, NULL, 'xhZIOzkTTuHTry2OEHq20Vw90lcmbLk2f1DoHMlmS8o', '2027-01-08 13:13:44.393+00', 'QiyvjT_ZFFX2Phr2jo_IP2zwC-iNmblq7eYaskv4l0A', 'pxWszU3p7p_JwxBVzw3wYpnkBp8SYhXkvWGjgrKI0zw', NULL, NULL, '2IJo8q2TBl8aNmTgTLVw2IITaS9bA3xDAggo0q1YjCM', '2027-01-08 12:58:44.393+00', '2027-01-08 12:58:44.393+00', '2027-02-07 12:58:44.393+00'),
-	(5, 1, 'Simulated iPhone', 'Tb9orjIHe5YEygI0R3VQXOjpNjXQyik7KBdebG_jZuA', '2027-01-08 13:13:45.134+00', '_ElbOJJdIfPr5gtlusN5lVCzk3arBQ2gl9INteZu134', 'miAy8Qoa2Xwhenp21sVfWI0s4EYSLc5d_mqFM9JxJo4', NULL, NULL, 'jvAEWNO8ex3xa71a2Yksds33jj9K8jREfczdFfDle7Y', '2027-01-08 12:58:45.134+00', '2027-01-08 12:58:45.134+00', '2027-02-07 12:58:45.134+00');
+	(1, 1, NULL, 'ii_TArUxCigClL4oP_aTHRdlsKrd-1zez7uH-ZYo-PM', '2027-01-08 15:20:37.005+00', 'lfgClILwJJcOCaxj9FDuGlcT_BDzdIcebuuCmAL6aI8', '-krcaY9XOoaVdqR92IzhJiAruFDF8rpns2n6ETspxzw', NULL, NULL, '8cWwonuml8irLbZmWVOn1T0KDntW8Kf_KRcQvp_6XRo', '2027-01-08 15:05:37.005+00', '2027-01-08 15:05:37.005+00', '2027-02-07 15:05:37.005+00'),
+	(2, 2, NULL, 'KoLQOV_tiYHDlkBJU62sCYytW5BgJV8Pq0Y3cX-mDwk', '2027-01-08 15:20:37.01+00', '0lZfeD_K-FxBffmrFmi7orefCafv9yv_hskcM2rX2zU', 'Ls2LN8g1qoLaLE4UL_VEZ4EWaXKo-h1OThO_plOTBSw', NULL, NULL, 'GtxyKzl41VUoFEE_sif5jU4hDmCAU4fbNTterEtXalo', '2027-01-08 15:05:37.01+00', '2027-01-08 15:05:37.01+00', '2027-02-07 15:05:37.01+00'),
+	(3, 3, NULL, 'oIraTMwuCzwgRV1as7lC24EPCcFhKr12VV194due5S0', '2027-01-08 15:20:37.013+00', 'VWbfAWwC3Rb5d0Rm7aoBgC0Sl6-LmgjRficuspY_wU4', 'Yr2V22sCQWGXqJYAq5MwCkYTU9gZ64VNghZoMEf6awg', NULL, NULL, '65x1vMOoS_hhwtzhMykACVUTRb0y-IBogy9nEJynsVQ', '2027-01-08 15:05:37.013+00', '2027-01-08 15:05:37.013+00', '2027-02-07 15:05:37.013+00'),
+	(4, 4, NULL, 'FyqcWNS7Bb9MjA8D8zPg_7JFm8jkWbLb2OK1L3S9FCs', '2027-01-08 15:20:37.016+00', 'BufDE4jWrO6y6Zp6JfUepsMN5lmri5rpCIW2Kv9kv1E', 'Lr8YsxL7FgwX2ISiaoAomj3-aqaYy2jtVxI9jAQZmVk', NULL, NULL, 'GHvDlEqdoUAMgy1SLLm6Cl2tX_S06FWhrgLLChibEMk', '2027-01-08 15:05:37.016+00', '2027-01-08 15:05:37.016+00', '2027-02-07 15:05:37.016+00'),
+	(5, 1, 'Simulated iPhone', 'd5JyihXc7dIYA46Pl02RtA6IYgBOAGN1AcyT0yKB42Y', '2027-01-08 15:20:38.279+00', 'KrbIWVac0O7CZWXBo-iak1gztR0SqR46EDzcsj7eZkw', 'b4PPAGrm5z_FpyFq-gTV2qF5BfRhB6vn_e6ouqLQJPM', NULL, NULL, 'cQzctoZl2LkGeNZgU8MG5Wg6GwVDoz1fFu5sSjwdvzA', '2027-01-08 15:05:38.279+00', '2027-01-08 15:05:38.279+00', '2027-02-07 15:05:38.279+00');
 
 
 --
@@ -3248,24 +3283,24 @@ INSERT INTO public.sessions OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.ticket_messages OVERRIDING SYSTEM VALUE VALUES
-	(1, 1, 'incoming', NULL, 'Omar Haddad', 'omar@northwind.example', 'Two customers called to say that the portal is "not secure".', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2026-12-22 10:58:44.854+00'),
-	(2, 1, 'note', 2, NULL, NULL, 'The certificate was renewed, but nginx was never reloaded. Added a deploy hook.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2026-12-22 11:21:44.854+00'),
-	(3, 1, 'reply', 2, NULL, 'omar@northwind.example', 'The warning is gone, and future renewals will now apply by themselves.', NULL, NULL, '{}', false, NULL, 'sent', NULL, NULL, NULL, '2026-12-22 11:44:44.854+00'),
-	(4, 2, 'incoming', NULL, 'Dana Whitfield', 'dana@northwind.example', 'It takes ten minutes before I can open anything.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-05 06:58:44.868+00'),
-	(5, 2, 'reply', 3, NULL, 'dana@northwind.example', 'Windows was indexing the shared mailbox. I have stopped that; tell me if it returns.', NULL, NULL, '{}', false, NULL, 'sent', NULL, NULL, NULL, '2027-01-05 07:21:44.868+00'),
-	(6, 3, 'incoming', NULL, 'Priya Raman', 'p.raman@contoso.example', 'She starts in two weeks. The form is attached.', NULL, NULL, '{"Starter form.pdf"}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-06 08:58:44.873+00'),
-	(7, 3, 'reply', 1, NULL, 'p.raman@contoso.example', 'The laptop is ordered. Which case folders should she be able to open?', NULL, NULL, '{}', false, NULL, 'sent', NULL, NULL, NULL, '2027-01-06 09:21:44.873+00'),
+	(1, 1, 'incoming', NULL, 'Omar Haddad', 'omar@northwind.example', 'Two customers called to say that the portal is "not secure".', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2026-12-22 13:05:37.742+00'),
+	(2, 1, 'note', 2, NULL, NULL, 'The certificate was renewed, but nginx was never reloaded. Added a deploy hook.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2026-12-22 13:28:37.742+00'),
+	(3, 1, 'reply', 2, NULL, 'omar@northwind.example', 'The warning is gone, and future renewals will now apply by themselves.', NULL, NULL, '{}', false, NULL, 'sent', NULL, NULL, NULL, '2026-12-22 13:51:37.742+00'),
+	(4, 2, 'incoming', NULL, 'Dana Whitfield', 'dana@northwind.example', 'It takes ten minutes before I can open anything.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-05 09:05:37.759+00'),
+	(5, 2, 'reply', 3, NULL, 'dana@northwind.example', 'Windows was indexing the shared mailbox. I have stopped that; tell me if it returns.', NULL, NULL, '{}', false, NULL, 'sent', NULL, NULL, NULL, '2027-01-05 09:28:37.759+00'),
+	(6, 3, 'incoming', NULL, 'Priya Raman', 'p.raman@contoso.example', 'She starts in two weeks. The form is attached.', NULL, NULL, '{"Starter form.pdf"}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-06 11:05:37.764+00'),
+	(7, 3, 'reply', 1, NULL, 'p.raman@contoso.example', 'The laptop is ordered. Which case folders should she be able to open?', NULL, NULL, '{}', false, NULL, 'sent', NULL, NULL, NULL, '2027-01-06 11:28:37.764+00'),
 	(8, 4, 'incoming', NULL, 'Jonas Krüger', 'jkrueger@fabrikam.example', 'Der Export bleibt seit gestern bei 80 % stehen.
 
 Viele Grüße
-Jonas', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-07 09:58:44.878+00'),
-	(9, 4, 'reply', 2, NULL, 'jkrueger@fabrikam.example', 'The export is running out of memory. May I restart it at noon?', NULL, NULL, '{}', false, NULL, 'failed', 'It came back: 552 5.2.2 Mailbox full', NULL, NULL, '2027-01-07 10:21:44.878+00'),
-	(10, 5, 'incoming', NULL, 'Louis Moreau', 'l.moreau@contoso.example', 'The scanner says "not enough space", and we have a filing due tomorrow.', NULL, NULL, '{IMG_2041.jpg}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 08:58:44.884+00'),
-	(11, 6, 'incoming', NULL, 'Omar Haddad', 'omar@northwind.example', 'Nothing comes out of the label printer, and the courier comes at four.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 10:58:44.889+00'),
-	(12, 6, 'reply', 2, NULL, 'omar@northwind.example', 'Looking now. Do the office printers still work?', NULL, NULL, '{}', false, NULL, 'sent', NULL, NULL, NULL, '2027-01-08 11:21:44.889+00'),
-	(13, 6, 'note', 2, NULL, NULL, 'Probably the Print Spooler again. No reboot during dispatch hours.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 11:44:44.889+00'),
-	(14, 6, 'incoming', NULL, 'Omar Haddad', 'omar@northwind.example', 'No, Dana cannot print either.', '> Looking now. Do the office printers still work?', NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 12:07:44.889+00'),
-	(15, 7, 'incoming', NULL, 'Mei Tanaka', 'mei.tanaka@mail.example', 'This is Mei from Northwind sales, writing from my private address.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 11:58:44.901+00');
+Jonas', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-07 12:05:37.77+00'),
+	(9, 4, 'reply', 2, NULL, 'jkrueger@fabrikam.example', 'The export is running out of memory. May I restart it at noon?', NULL, NULL, '{}', false, NULL, 'failed', 'It came back: 552 5.2.2 Mailbox full', NULL, NULL, '2027-01-07 12:28:37.77+00'),
+	(10, 5, 'incoming', NULL, 'Louis Moreau', 'l.moreau@contoso.example', 'The scanner says "not enough space", and we have a filing due tomorrow.', NULL, NULL, '{IMG_2041.jpg}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 11:05:37.775+00'),
+	(11, 6, 'incoming', NULL, 'Omar Haddad', 'omar@northwind.example', 'Nothing comes out of the label printer, and the courier comes at four.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 13:05:37.778+00'),
+	(12, 6, 'reply', 2, NULL, 'omar@northwind.example', 'Looking now. Do the office printers still work?', NULL, NULL, '{}', false, NULL, 'sent', NULL, NULL, NULL, '2027-01-08 13:28:37.778+00'),
+	(13, 6, 'note', 2, NULL, NULL, 'Probably the Print Spooler again. No reboot during dispatch hours.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 13:51:37.778+00'),
+	(14, 6, 'incoming', NULL, 'Omar Haddad', 'omar@northwind.example', 'No, Dana cannot print either.', '> Looking now. Do the office printers still work?', NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 14:14:37.778+00'),
+	(15, 7, 'incoming', NULL, 'Mei Tanaka', 'mei.tanaka@mail.example', 'This is Mei from Northwind sales, writing from my private address.', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-08 14:05:37.792+00');
 
 
 --
@@ -3273,20 +3308,20 @@ Jonas', NULL, NULL, '{}', false, NULL, NULL, NULL, NULL, NULL, '2027-01-07 09:58
 --
 
 INSERT INTO public.tickets OVERRIDING SYSTEM VALUE VALUES
-	(1, 1001, 1, 5, 1, NULL, 'Order portal shows a certificate warning', 'closed', 'urgent', 2, 'Omar Haddad', 'omar@northwind.example', '2026-12-22 10:58:44.854+00', '2026-12-22 11:44:44.854+00', 'order portal shows a certificate warning
-1001', 4, '136137'),
-	(2, 1002, 1, NULL, NULL, NULL, 'Front desk PC is very slow in the mornings', 'resolved', 'normal', 3, 'Dana Whitfield', 'dana@northwind.example', '2027-01-05 06:58:44.868+00', '2027-01-05 07:21:44.868+00', 'front desk pc is very slow in the mornings
-1002', 3, '136137'),
-	(3, 1003, 2, NULL, NULL, NULL, 'Laptop and accounts for a new paralegal', 'pending', 'low', 1, 'Priya Raman', 'p.raman@contoso.example', '2027-01-06 08:58:44.873+00', '2027-01-06 09:21:44.873+00', 'laptop and accounts for a new paralegal
-1003', 3, '136137'),
-	(4, 1004, 3, NULL, NULL, NULL, 'Monatsexport bricht ab', 'open', 'normal', 2, 'Jonas Krüger', 'jkrueger@fabrikam.example', '2027-01-07 09:58:44.878+00', '2027-01-07 10:21:44.878+00', 'monatsexport bricht ab
-1004', 3, '136137'),
-	(5, 1005, 2, NULL, NULL, NULL, 'Cannot save scans to the shared drive', 'new', 'high', NULL, 'Louis Moreau', 'l.moreau@contoso.example', '2027-01-08 08:58:44.884+00', '2027-01-08 08:58:44.884+00', 'cannot save scans to the shared drive
-1005', 2, '136137'),
-	(6, 1006, 1, 1, 1, NULL, 'Shipping labels are not printing', 'open', 'urgent', 2, 'Omar Haddad', 'omar@northwind.example', '2027-01-08 10:58:44.889+00', '2027-01-08 12:07:44.889+00', 'shipping labels are not printing
-1006', 5, '136137'),
-	(7, 1007, 9, NULL, NULL, NULL, 'Locked out of my work e-mail', 'new', 'normal', NULL, 'Mei Tanaka', 'mei.tanaka@mail.example', '2027-01-08 11:58:44.901+00', '2027-01-08 11:58:44.901+00', 'locked out of my work e-mail
-1007', 2, '136137');
+	(1, 1001, 1, 5, 1, NULL, 'Order portal shows a certificate warning', 'closed', 'urgent', 2, 'Omar Haddad', 'omar@northwind.example', '2026-12-22 13:05:37.742+00', '2026-12-22 13:51:37.742+00', 'order portal shows a certificate warning
+1001', 4, '38581'),
+	(2, 1002, 1, NULL, NULL, NULL, 'Front desk PC is very slow in the mornings', 'resolved', 'normal', 3, 'Dana Whitfield', 'dana@northwind.example', '2027-01-05 09:05:37.759+00', '2027-01-05 09:28:37.759+00', 'front desk pc is very slow in the mornings
+1002', 3, '38581'),
+	(3, 1003, 2, NULL, NULL, NULL, 'Laptop and accounts for a new paralegal', 'pending', 'low', 1, 'Priya Raman', 'p.raman@contoso.example', '2027-01-06 11:05:37.764+00', '2027-01-06 11:28:37.764+00', 'laptop and accounts for a new paralegal
+1003', 3, '38581'),
+	(4, 1004, 3, NULL, NULL, NULL, 'Monatsexport bricht ab', 'open', 'normal', 2, 'Jonas Krüger', 'jkrueger@fabrikam.example', '2027-01-07 12:05:37.77+00', '2027-01-07 12:28:37.77+00', 'monatsexport bricht ab
+1004', 3, '38581'),
+	(5, 1005, 2, NULL, NULL, NULL, 'Cannot save scans to the shared drive', 'new', 'high', NULL, 'Louis Moreau', 'l.moreau@contoso.example', '2027-01-08 11:05:37.775+00', '2027-01-08 11:05:37.775+00', 'cannot save scans to the shared drive
+1005', 2, '38581'),
+	(6, 1006, 1, 1, 1, NULL, 'Shipping labels are not printing', 'open', 'urgent', 2, 'Omar Haddad', 'omar@northwind.example', '2027-01-08 13:05:37.778+00', '2027-01-08 14:14:37.778+00', 'shipping labels are not printing
+1006', 5, '38581'),
+	(7, 1007, 9, NULL, NULL, NULL, 'Locked out of my work e-mail', 'new', 'normal', NULL, 'Mei Tanaka', 'mei.tanaka@mail.example', '2027-01-08 14:05:37.792+00', '2027-01-08 14:05:37.792+00', 'locked out of my work e-mail
+1007', 2, '38581');
 
 
 --
@@ -4668,7 +4703,7 @@ CREATE CONSTRAINT TRIGGER advance_access_epoch AFTER UPDATE OF group_id ON publi
 -- Name: fleet_users advance_access_epoch; Type: TRIGGER; Schema: public; Owner: -
 --
 
-CREATE CONSTRAINT TRIGGER advance_access_epoch AFTER UPDATE OF locked ON public.fleet_users DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION public.advance_access_epoch();
+CREATE CONSTRAINT TRIGGER advance_access_epoch AFTER UPDATE OF locked ON public.fleet_users DEFERRABLE INITIALLY DEFERRED FOR EACH ROW WHEN ((old.locked <> new.locked)) EXECUTE FUNCTION public.advance_access_epoch();
 
 
 --
