@@ -21,7 +21,7 @@ test('acceptance 9: an acknowledged alert shows so in the list and after a refre
   await app.goBack();
   await expect(app.getButton(/Low disk space on C:.*Acknowledged/)).toBeVisible();
   await app.expectAccessible();
-  await page.reload();
+  await app.relaunch();
   await app.openMoreItem('Alerts');
   await expect(app.getButton(/Low disk space on C:.*Acknowledged/)).toBeVisible();
   expect(await workspace.admin.getAlert({ id })).toMatchObject({ state: 'acknowledged' });

@@ -19,7 +19,7 @@ test('an untidy address and e-mail sign in, and the session survives a relaunch'
   await app.expectAccessible();
   await app.signIn({ email: ` ${email.toUpperCase()} `, password });
 
-  await app.page.reload();
+  await app.relaunch();
 
   await expect(app.getTab('Overview')).toBeVisible();
 });

@@ -120,7 +120,7 @@ test('output that was seen stays readable offline after a relaunch', async ({ ap
   await expect(app.getButton('Run again')).toBeEnabled();
   await app.controlPhone('setNetworkConnected', false);
   await app.goBack();
-  await app.page.reload();
+  await app.relaunch();
   await expect(app.getTab('Overview')).toBeVisible();
   await app.openRecord('job', id);
   await expect(app.getText('root')).toBeVisible();

@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 let deviceId: string;
 
 async function relaunchAtNotes(app: AppDriver) {
-  await app.page.reload();
+  await app.relaunch();
   await expect(app.getTab('Overview')).toBeVisible();
   await app.openRecord('device', deviceId);
   await app.openTab('Notes');

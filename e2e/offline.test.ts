@@ -25,16 +25,15 @@ test('acceptance 10: offline, search shows cached results and Add note is disabl
 test('launched without the server, the app lists the fleet and says how old it is', async ({
   app,
   gateway,
-  page,
   workspace,
 }) => {
   await app.signIn(workspace.technician);
   await waitForSync(app, gateway);
   gateway.addFault({ request: /./, dropsResponse: true });
-  await page.reload();
+  await app.relaunch();
   await expect(app.getTab('Overview')).toBeVisible();
   await app.controlPhone('advanceClock', 3 * 3_600_000);
-  await page.reload();
+  await app.relaunch();
 
   await app.openMoreItem('Devices');
   await expect(app.getButton(/^ACCOUNTS-01/)).toBeVisible();

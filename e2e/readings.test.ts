@@ -48,7 +48,7 @@ test('the last readings stay readable offline after a relaunch', async ({ app, w
   await expect(app.getTab('Overview')).toBeVisible();
 
   await page.route('**/api/**', (route) => route.abort());
-  await page.reload();
+  await app.relaunch();
   await expect(app.getTab('Overview')).toBeVisible();
   await app.openRecord('device', id);
   await expect(app.getText('69 GB free of 100 GB')).toBeVisible();

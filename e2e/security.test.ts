@@ -45,7 +45,7 @@ test('acceptance 6: with a duration of 1 day, 25 hours later the app is at Sign-
 test('a relaunch is locked, and "Sign out" there returns to Sign-in', async ({ app }) => {
   await app.enableLock();
   await app.controlPhone('setPromptResponse', 'cancel');
-  await app.page.reload();
+  await app.relaunch();
   await expect(app.getButton('Unlock')).toBeEnabled();
   await app.expectAccessible();
 

@@ -138,7 +138,7 @@ test("a private note's draft survives a relaunch and never becomes a reply", asy
   await sendReply(app, 'We are on it.');
   await expect(app.getText(`Sent to ${requesterEmail}`)).toBeVisible();
 
-  await app.page.reload();
+  await app.relaunch();
   await expect(app.getTab('Overview')).toBeVisible();
   await app.openRecord('ticket', ticket.id);
   await getOption(app, 'Private note').click();

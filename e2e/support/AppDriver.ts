@@ -45,6 +45,14 @@ export class AppDriver {
     await this.page.getByLabel(/back$/i).filter({ visible: true }).click();
   }
 
+  /** Waits for pending database writes first: the SQLite worker answers its calls in order. */
+  async relaunch() {
+    await this.page.evaluate(
+      'window.phone.ports.databases.openInMemory().then((database) => database.close())',
+    );
+    await this.page.reload();
+  }
+
   async signIn(person: { email: string; password: string }) {
     await this.getField('E-mail').fill(person.email);
     await this.getField('Password').fill(person.password);
