@@ -15,11 +15,11 @@ test('the crash screen is accessible', async ({ app, page }) => {
   await app.expectAccessible();
 });
 
-test('the storage failure screen is accessible', async ({ app }) => {
+test('the storage failure screen is accessible', async ({ app, page }) => {
   await app.controlPhone('killProcess');
   await app.controlPhone('corruptDatabases');
   await app.controlPhone('setDiskFull', true);
-  await app.relaunch();
+  await page.reload();
 
   await expect(app.getText("Can't open your saved data")).toBeVisible();
   await app.expectAccessible();
