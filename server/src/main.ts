@@ -25,6 +25,8 @@ async function runServer(): Promise<void> {
     logger.fatal({ err }, 'Uncaught exception');
     process.exit(1);
   });
+  // graphile-worker causes these when it loses a connection while stopping. An exit would interrupt running jobs.
+  process.on('unhandledRejection', (err) => logger.error({ err }, 'Unhandled promise rejection'));
 
   const fleet = createMeshCentralFleet(settings.meshCentral, logger);
   const mailer = settings.mail && createMailer(settings.mail);
@@ -56,6 +58,8 @@ async function runServer(): Promise<void> {
   await fleet.close();
   mailer?.transporter.close();
   logger.info('Stopped');
+  // All work has ended, so a timer or socket that a library left open must not delay the exit.
+  process.exit();
 }
 
 await runServer().catch((error: unknown) => {

@@ -106,6 +106,8 @@ export async function runQueue(
     const stopRunner = (): void => void runner.stop().catch(() => undefined);
     // A fetch whose response was lost has locked a task that no worker received.
     runner.events.on('worker:getJob:error', stopRunner);
+    // The workers stop by themselves, but the runner's cron timer would run forever.
+    runner.events.on('pool:fatalError', stopRunner);
     addAbortListener(signal, stopRunner);
     await waitForStop(runner);
     signal.removeEventListener('abort', stopRunner);

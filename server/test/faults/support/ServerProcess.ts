@@ -47,7 +47,7 @@ export class ServerProcess {
     let lastLine = '';
     createInterface(child.all).on('line', (line) => {
       lastLine = line;
-      if (line.startsWith('{"level":"error"')) this.errorLogLines.push(line);
+      if (/^{"level":"(error|fatal)"/.test(line)) this.errorLogLines.push(line);
       if (this.isExitExpected) return;
       this.url ??= /listening at (http:[^"]+)/.exec(line)?.[1] ?? null;
       if (line.includes('This process is the leader')) this.electedAtMs = Date.now();

@@ -62,8 +62,8 @@ export async function startDeployment() {
   onTestFinished(killServers);
   onTestFinished(async ({ task }) => {
     if (task.result?.state !== 'fail') return;
-    for (const { errorLogLines } of servers) console.error(errorLogLines.slice(-10).join('\n'));
     console.error((await postgres.readLog()).slice(-5000));
+    for (const { errorLogLines } of servers) console.error(errorLogLines.slice(-10).join('\n'));
   });
 
   const waitForFleetStatus = (reachable: boolean) =>
