@@ -42,7 +42,7 @@ test('acceptance 6: with a duration of 1 day, 25 hours later the app is at Sign-
   await app.expectAccessible();
 });
 
-test('a relaunch is locked, and "Sign out" there returns to Sign-in', async ({ app }) => {
+test('a relaunch is locked, and a confirmed "Sign out" there returns to Sign-in', async ({ app }) => {
   await app.enableLock();
   await app.controlPhone('setPromptResponse', 'cancel');
   await app.relaunch();
@@ -50,6 +50,7 @@ test('a relaunch is locked, and "Sign out" there returns to Sign-in', async ({ a
   await app.expectAccessible();
 
   await app.pressButton('Sign out');
+  await app.pressButton('Sign out this phone');
 
   await expect(app.getButton('Sign in')).toBeVisible();
 });

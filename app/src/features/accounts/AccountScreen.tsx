@@ -4,7 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useSessionManager } from '../../session/SessionContext';
-import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { SignOutSheet } from '../../session/SignOutSheet';
 import { EmptyState } from '../../ui/EmptyState';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
@@ -26,22 +26,13 @@ const roleLabels: Record<Profile['user']['role'], string> = {
 };
 
 function SignOutSection(): ReactElement {
-  const sessionManager = useSessionManager();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Section>
         <Row destructive icon={LogOut} title="Sign out" onPress={() => setIsConfirming(true)} />
       </Section>
-      <ConfirmSheet
-        visible={isConfirming}
-        title="Sign out of Handrail?"
-        message="This removes the workspace's data, your recent connections and any unsent drafts from this phone."
-        confirmLabel="Sign out this phone"
-        destructive
-        onClose={() => setIsConfirming(false)}
-        onConfirm={() => void sessionManager.signOut()}
-      />
+      <SignOutSheet visible={isConfirming} onClose={() => setIsConfirming(false)} />
     </>
   );
 }

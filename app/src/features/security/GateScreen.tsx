@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useSessionManager } from '../../session/SessionContext';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { SignOutSheet } from '../../session/SignOutSheet';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Logo } from '../../ui/Logo';
 import { Screen } from '../../ui/Screen';
@@ -17,18 +17,14 @@ interface GateScreenProps {
 
 /** Shown in place of the workspace, with one way forward and "Sign out". */
 export function GateScreen({ title, text, action, onSignOut, children }: GateScreenProps): ReactElement {
-  const sessionManager = useSessionManager();
-  function signOut(): void {
-    void sessionManager.signOut();
-    onSignOut?.();
-  }
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Screen
       topInset
       footer={
         <>
           <Button {...action} />
-          <Button label="Sign out" variant="plain" onPress={signOut} />
+          <Button label="Sign out" variant="plain" onPress={() => setIsConfirming(true)} />
         </>
       }
     >
@@ -48,6 +44,7 @@ export function GateScreen({ title, text, action, onSignOut, children }: GateScr
         {children}
       </Stack>
       <Stack flex />
+      <SignOutSheet visible={isConfirming} onClose={() => setIsConfirming(false)} onSignOut={onSignOut} />
     </Screen>
   );
 }
