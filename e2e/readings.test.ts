@@ -22,6 +22,17 @@ test("Health shows a device's current readings, volumes and system details", asy
   await app.expectAccessible();
 });
 
+test("a Mac's RAM is explained, and has no thresholds", async ({ app, workspace, page }) => {
+  const { id, fleetId } = await workspace.findDevice('MAC-DESIGN-01');
+  workspace.fleet.controls.setHealth(fleetId, { ramPct: 99 });
+  await app.signIn(workspace.technician);
+  await app.openRecord('device', id);
+
+  await expect(app.getText('Includes the file cache, so a high figure is normal.')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^CPU chart/ }).locator('..')).toContainText('Warning');
+  await expect(page.getByRole('img', { name: /^RAM chart/ }).locator('..')).not.toContainText('Warning');
+});
+
 test('the chart of the week shows a disk filling up, and a touch gives an earlier value', async ({
   app,
   workspace,

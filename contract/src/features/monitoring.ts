@@ -30,6 +30,11 @@ export const defaultThresholds: Thresholds = {
   sustainedMinutes: 5,
 };
 
+/** The macOS agent counts the file cache as used memory, so a healthy Mac's RAM reads nearly 100%. */
+export function hasThresholds(metric: Metric, platform: string): boolean {
+  return !(metric === 'ram' && platform === 'macos');
+}
+
 /** The points by which a reading must recover before it leaves a level. */
 const hysteresisPoints: Record<Metric, number> = { cpu: 5, ram: 5, disk: 2 };
 

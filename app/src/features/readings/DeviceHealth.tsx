@@ -1,9 +1,10 @@
-import { metrics, type Device, type DeviceHealthReport } from '@handrail/contract';
+import { hasThresholds, metrics, type Device, type DeviceHealthReport } from '@handrail/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useCurrentTime } from '../../records/currentTime';
 import { QueryStatus } from '../../records/QueryView';
 import { useDateFormatter } from '../../ui/dateFormatter';
 import { formatDuration } from '../../ui/format';
+import { Meter } from '../../ui/Meter';
 import { Section } from '../../ui/Section';
 import { ValueRow } from '../../ui/ValueRow';
 import { useResponse } from '../../workspace/queries/useResponse';
@@ -43,11 +44,15 @@ export function DeviceHealth({ device, children }: { device: Device; children: R
       >
         {query.error && <QueryStatus query={{ ...query, data: device }} compact />}
         <ReadingMeter label="CPU" metric="cpu" percent={cpuPct} thresholds={thresholds} />
-        <ReadingMeter label="RAM" metric="ram" percent={ramPct} thresholds={thresholds} />
+        {hasThresholds('ram', device.platform) ? (
+          <ReadingMeter label="RAM" metric="ram" percent={ramPct} thresholds={thresholds} />
+        ) : (
+          <Meter label="RAM" percent={ramPct} detail="Includes the file cache, so a high figure is normal." />
+        )}
         <ReadingMeter label="Disk" metric="disk" percent={diskFreePct} thresholds={thresholds} />
       </Section>
       {children}
-      <ReadingCharts deviceId={device.id} metrics={metrics} initialRange="24h" />
+      <ReadingCharts deviceId={device.id} platform={device.platform} metrics={metrics} initialRange="24h" />
       {health && <VolumesSection volumes={health.volumes} thresholds={health.thresholds} />}
       <Section title="System">
         {device.status !== 'offline' && (

@@ -1,4 +1,11 @@
-import { fieldsByMetric, type Metric, type ReadingHistory, type ReadingRange } from '@handrail/contract';
+import {
+  fieldsByMetric,
+  hasThresholds,
+  type Device,
+  type Metric,
+  type ReadingHistory,
+  type ReadingRange,
+} from '@handrail/contract';
 import { useState, type ReactElement } from 'react';
 import { severityLabels } from '../../records/labels';
 import { QueryView } from '../../records/QueryView';
@@ -16,8 +23,18 @@ const rangeOptions: { value: ReadingRange; label: string }[] = [
   { value: '7d', label: '7 days' },
 ];
 
-function MetricChart({ metric, history }: { metric: Metric; history: ReadingHistory }): ReactElement {
+interface MetricChartProps {
+  metric: Metric;
+  platform: Device['platform'];
+  history: ReadingHistory;
+}
+
+function MetricChart({ metric, platform, history }: MetricChartProps): ReactElement {
   const { warning, critical } = history.thresholds[metric];
+  const thresholdLines = [
+    { ...severityLabels.warning, value: warning },
+    { ...severityLabels.critical, value: critical },
+  ];
   return (
     <LineChart
       label={chartLabels[metric]}
@@ -28,21 +45,24 @@ function MetricChart({ metric, history }: { metric: Metric; history: ReadingHist
       startMs={Date.parse(history.startAt)}
       endMs={Date.parse(history.endAt)}
       maxGapMs={history.maxGapSeconds * 1000}
-      thresholds={[
-        { ...severityLabels.warning, value: warning },
-        { ...severityLabels.critical, value: critical },
-      ]}
+      thresholds={hasThresholds(metric, platform) ? thresholdLines : []}
     />
   );
 }
 
 interface ReadingChartsProps {
   deviceId: string;
+  platform?: Device['platform'];
   metrics: readonly Metric[];
   initialRange: ReadingRange;
 }
 
-export function ReadingCharts({ deviceId, metrics, initialRange }: ReadingChartsProps): ReactElement {
+export function ReadingCharts({
+  deviceId,
+  platform = 'unknown',
+  metrics,
+  initialRange,
+}: ReadingChartsProps): ReactElement {
   const [range, setRange] = useState(initialRange);
   const query = useReadingHistory(deviceId, range);
   const hasSeveralVolumes = metrics.includes('disk') && (query.data?.volumes.length ?? 0) > 1;
@@ -55,7 +75,11 @@ export function ReadingCharts({ deviceId, metrics, initialRange }: ReadingCharts
         <FilterChips label="Time range" options={rangeOptions} value={range} onChange={setRange} />
       </Stack>
       <QueryView query={query} compact={!query.isLoading}>
-        {(history) => metrics.map((metric) => <MetricChart key={metric} metric={metric} history={history} />)}
+        {(history) =>
+          metrics.map((metric) => (
+            <MetricChart key={metric} metric={metric} platform={platform} history={history} />
+          ))
+        }
       </QueryView>
     </Section>
   );

@@ -1,4 +1,10 @@
-import { classifyReading, computeFreePercent, fieldsByMetric, type Metric } from '@handrail/contract';
+import {
+  classifyReading,
+  computeFreePercent,
+  fieldsByMetric,
+  hasThresholds,
+  type Metric,
+} from '@handrail/contract';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { uniqBy } from 'es-toolkit';
 import type { MonitoredDevice } from '../loadMonitoredDevices';
@@ -32,8 +38,7 @@ function classifyMeasurement(
 export function applyUsageRules(device: MonitoredDevice, context: RuleContext): Finding[] {
   return usageMetrics.map((cause) => {
     const label = cause.toUpperCase();
-    // The macOS agent counts the file cache as used memory, so a healthy Mac reads nearly 100%.
-    const percent = cause === 'ram' && device.platform === 'macos' ? null : device[fieldsByMetric[cause]];
+    const percent = hasThresholds(cause, device.platform) ? device[fieldsByMetric[cause]] : null;
     const finding = {
       ...classifyMeasurement({ cause, subject: '', percent }, device, context),
       delayMs: context.thresholds.sustainedMinutes * millisecondsInMinute,
