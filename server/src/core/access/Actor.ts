@@ -1,4 +1,5 @@
 import type { DeviceRight, PermissionKey, Role } from '@handrail/contract';
+import type { IdPredicate } from '../database/isAnyOf';
 import { createForbiddenError } from '../errors';
 
 /** An account with the result of the access rule: its role, within its customers, capped by its fleet user. */
@@ -14,6 +15,8 @@ export interface Actor {
   rightsByGroupId: ReadonlyMap<string, readonly DeviceRight[]>;
   /** An entry replaces the rights of the device's group. */
   rightsByDeviceId: ReadonlyMap<string, readonly DeviceRight[]>;
+  /** The three sets of ids above as SQL, prepared once because nearly every query contains one. */
+  idPredicates: Record<'customer' | 'group' | 'device', IdPredicate>;
   /** A hash of the scope and its customers' names. When it changes, a phone must synchronize from the start. */
   accessVersion: string;
 }

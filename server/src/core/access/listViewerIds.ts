@@ -1,7 +1,7 @@
-import { groupBy, union } from 'es-toolkit';
+import { groupBy, union, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { isAnyOf } from './predicates';
+import { isAnyOf } from '../database/isAnyOf';
 
 /** What decides who may see a record: its device, its whole device group, or its customer. */
 export type RecordScope = { groupId: string; deviceId?: string } | { customerId: string };
@@ -15,8 +15,8 @@ async function loadAccessView(
   view: 'groupAccess' | 'deviceAccess' | 'customerAccess',
   column: ScopeColumn,
 ): Promise<(scope: ScopeIds) => string[]> {
-  const ids = new Set(scopes.flatMap((scope) => scope[column] ?? []));
-  if (ids.size === 0) return () => [];
+  const ids = uniq(scopes.flatMap((scope) => scope[column] ?? []));
+  if (ids.length === 0) return () => [];
   const { rows } = await sql<{ id: string; accountId: string }>`
     select ${sql.ref(column)} as id, account_id from ${sql.table(view)}
     where ${isAnyOf(column, ids)}`.execute(database);

@@ -1,5 +1,5 @@
 import { difference } from 'es-toolkit';
-import { isAnyOf } from '../../core/access/predicates';
+import { isAnyOf } from '../../core/database/isAnyOf';
 import type { Database } from '../../core/database/database';
 
 export interface AudienceChange {

@@ -1,7 +1,7 @@
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { sql } from 'kysely';
 import pMap from 'p-map';
-import { isAnyOf } from '../../core/access/predicates';
+import { isAnyOf } from '../../core/database/isAnyOf';
 import type { Database } from '../../core/database/database';
 import type { Services } from '../../core/services';
 import { ignoreFleetError } from '../../fleet/recoverFrom';

@@ -1,7 +1,7 @@
 import { maxPolledIds, maxSeparateNotifications, type NewNotifications } from '@handrail/contract';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
-import { isAnyOf } from '../../core/access/predicates';
+import { isAnyOf } from '../../core/database/isAnyOf';
 import type { Caller } from '../../core/feature';
 import type { Services } from '../../core/services';
 import { selectUnreadBySeverity } from './selectNotifications';

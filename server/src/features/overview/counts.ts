@@ -1,7 +1,6 @@
 import { deviceStatuses, type DeviceCounts } from '@handrail/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Actor } from '../../core/access/Actor';
-import { isAnyOf } from '../../core/access/predicates';
 import type { Database } from '../../core/database/database';
 import { counterColumns, type Counters } from '../../core/database/tables/overview';
 
@@ -12,7 +11,7 @@ import { counterColumns, type Counters } from '../../core/database/tables/overvi
 export function selectVisibleCounts(actor: Actor): RawBuilder<Counters & { customerId: string }> {
   // "is true" keeps the planner from probing an index with every visible group to count one customer.
   const isGroupVisible = (column: string): RawBuilder<boolean> =>
-    sql`(${isAnyOf(column, actor.rightsByGroupId.keys())}) is true`;
+    sql`(${actor.idPredicates.group(column)}) is true`;
   const statusCounters = deviceStatuses.map(
     (status) => sql`(removed_at is null and status = ${sql.lit(status)})::int`,
   );
@@ -24,7 +23,7 @@ export function selectVisibleCounts(actor: Actor): RawBuilder<Counters & { custo
     select customer_id, ${sql.join(statusCounters)}, (attention_key is not null)::int,
       (select count(*)::int from alerts where device_id = devices.id and state = 'open')
     from devices
-    where ${isAnyOf('devices.id', actor.rightsByDeviceId.keys())} and not ${isGroupVisible('devices.groupId')}
+    where ${actor.idPredicates.device('devices.id')} and not ${isGroupVisible('devices.groupId')}
   )`;
 }
 

@@ -2,7 +2,7 @@ import { idSchema, type Customer, type Page, type PageRequest } from '@handrail/
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Actor } from '../../core/access/Actor';
-import { isAnyOf } from '../../core/access/predicates';
+import { isAnyOf } from '../../core/database/isAnyOf';
 import type { Database } from '../../core/database/database';
 import { decodeCursor, encodeCursor } from '../../core/http/cursor';
 import { selectCustomers } from '../customers/selectCustomers';

@@ -14,10 +14,10 @@ export function containsWords({ words }: ParsedQuery): RawBuilder<boolean> {
 }
 
 export function computeRank({ ranks }: ParsedQuery): RawBuilder<number> {
-  const cases = ranks.map(({ patterns }, rank) => {
-    const conditions = patterns.map((pattern) => sql`chr(10) || search_text || chr(10) like ${pattern}`);
-    return sql`when ${joinWithAnd(conditions)} then ${sql.lit(rank)}`;
-  });
+  const cases = ranks.map(
+    ({ patterns }, rank) =>
+      sql`when chr(10) || search_text || chr(10) like all(${patterns}) then ${sql.lit(rank)}`,
+  );
   return sql`case ${sql.join(cases, sql` `)} end`;
 }
 

@@ -27,9 +27,11 @@ export function estimateMatches(
 ): Promise<MatchEstimate> {
   const table = kind === 'device' ? 'device_search_texts' : `${kind}s`;
   const percentage = sql`100.0 * ${sampleBytes} / greatest(pg_relation_size(${table}), ${sampleBytes})`;
-  const visibleRows = selectRecordsOfKind(database, actor, kind).clearSelect();
-  const isScopeSmall = sql<boolean>`
-    pg_relation_size(${table}) > ${sampleBytes} and not exists ${visibleRows.offset(maxSmallScopeSize)}`;
+  const seesWholeTable = actor.hasWholeWorkspace && kind !== 'notification';
+  const isScopeSmall = seesWholeTable
+    ? sql.lit(false)
+    : sql<boolean>`pg_relation_size(${table}) > ${sampleBytes}
+        and not exists ${selectRecordsOfKind(database, actor, kind).clearSelect().offset(maxSmallScopeSize)}`;
   const commonRanks = sql<number[]>`array(
     select ${computeRank(query)} from (
       select search_text from ${sql.table(table)} tablesample system (${percentage}) repeatable (0)

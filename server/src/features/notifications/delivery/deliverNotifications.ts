@@ -2,7 +2,7 @@ import { severities, type DeliveryChannel } from '@handrail/contract';
 import { difference } from 'es-toolkit';
 import pMap from 'p-map';
 import { loadActor } from '../../../core/access/loadActor';
-import { isAnyOf } from '../../../core/access/predicates';
+import { isAnyOf } from '../../../core/database/isAnyOf';
 import type { Database } from '../../../core/database/database';
 import { selectUnreadBySeverity, type NotificationRow } from '../selectNotifications';
 import { buildMessages } from './buildMessages';

@@ -1,6 +1,6 @@
 import type { DeliveryChannel } from '@handrail/contract';
 import { sql, type Selectable } from 'kysely';
-import { isAnyOf } from '../../../core/access/predicates';
+import { isAnyOf } from '../../../core/database/isAnyOf';
 import type { Database, Tables } from '../../../core/database/database';
 
 export type DueRecipient = Selectable<Tables['notificationSettings']> & {

@@ -1,4 +1,4 @@
-import { isAnyOf } from '../../../core/access/predicates';
+import { isAnyOf } from '../../../core/database/isAnyOf';
 import type { Database } from '../../../core/database/database';
 import { computeKeyedHash } from '../../../core/hashing';
 import { buildMailId } from '../../../core/mail';

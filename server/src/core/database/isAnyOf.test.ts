@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { createWorkspaceTest } from '../../../test/support/fixtures';
-import { isAnyOf } from './predicates';
+import { isAnyOf } from './isAnyOf';
 
 const test = createWorkspaceTest({ fleetSize: 0, hasBackgroundWork: false });
 
