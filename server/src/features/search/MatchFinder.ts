@@ -2,7 +2,7 @@ import { isSortedByName, type ParsedQuery, type RankRule, type RecordKind } from
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Actor } from '../../core/access/Actor';
 import type { Database, Tables } from '../../core/database/database';
-import { selectRecordsOfKind } from '../sync/selectRecordsOfKind';
+import type { AnyRecordQuery } from '../sync/selectRecordsOfKind';
 import { buildIndexCondition, computeRank, containsWords, usesPrefixLookup } from './conditions';
 import { estimateMatches } from './estimateMatches';
 
@@ -54,15 +54,14 @@ export class MatchFinder {
     private readonly actor: Actor,
     private readonly kind: RecordKind,
     private readonly query: ParsedQuery,
-    filter: RawBuilder<boolean>,
+    records: AnyRecordQuery,
   ) {
     this.table = selectOrderedRows(kind, actor);
     this.sortKey = sql.ref(sortColumnsByKind[kind]);
     this.listOrder = isSortedByName(kind) ? sql`sort_key, id` : sql`sort_key desc, id desc`;
-    this.matches = selectRecordsOfKind(database, actor, kind)
+    this.matches = records
       .clearSelect()
       .select([computeRank(query).as('rank'), this.sortKey.as('sortKey'), sql<string>`id`.as('id')])
-      .where(filter)
       .where(containsWords(query));
   }
 
@@ -81,18 +80,22 @@ export class MatchFinder {
       return this.sortAcrossRanks(this.matches.where(this.isCandidate()), after, limit);
 
     const found: Match[] = [];
+    const pendingRanks: Promise<Match[]>[] = [];
     for (const [rank, { rule }] of [...this.query.ranks.entries()].slice(after?.rank)) {
       const isAfterCursor = after?.rank === rank ? this.isAfter(after) : sql<boolean>`true`;
       // The planner expects a bare equality to reject nearly every row, and would sort rather than read in order.
       const hasRank = sql<boolean>`coalesce(${computeRank(this.query)} = ${rank}, false)`;
       const matches = this.matches.where(hasRank).where(isAfterCursor);
       const search = { rule, matches, isAfterCursor, limit: limit - found.length };
-      // The index condition of `isAnywhere` also finds the matches of every other rank.
+      // The index condition of `isAnywhere`, the last rank, also finds the matches of every other.
       const isCommon = rule === 'isAnywhere' || commonRanks.includes(rank);
-      found.push(...(await this.findInRank(search, isCommon)));
-      if (found.length === limit) break;
+      pendingRanks.push(this.findInRank(search, isCommon));
+      // A rare rank seldom fills the page, so the next rank does not wait for it.
+      if (!isCommon) continue;
+      found.push(...(await Promise.all(pendingRanks.splice(0))).flat());
+      if (found.length >= limit) break;
     }
-    return found;
+    return found.slice(0, limit);
   }
 
   private isAfter({ sortKey, id }: Match): RawBuilder<boolean> {
@@ -126,7 +129,7 @@ export class MatchFinder {
       const firstMatches = await this.execute(this.scanFirstRows(search));
       if (firstMatches.length === limit) return firstMatches;
     }
-    if (this.kind === 'device') return this.execute(this.readByName(search));
+    if (this.kind === 'device') return this.execute(this.readByName(search, isCommon));
     return this.execute(
       isCommon && !usesPrefixLookup(rule, this.query)
         ? this.readByWeek({ ...search, matches: indexedMatches })
@@ -149,12 +152,18 @@ export class MatchFinder {
   }
 
   /** Sorts the candidates in their narrow table, and reads only as many devices as fill the page. */
-  private readByName({ rule, matches, isAfterCursor, limit }: RankSearch): RawBuilder<Match> {
+  private readByName(
+    { rule, matches, isAfterCursor, limit }: RankSearch,
+    isCommon: boolean,
+  ): RawBuilder<Match> {
+    const candidates = sql`select id as candidate_id from device_search_texts
+      where ${buildIndexCondition(rule, this.query)} and ${isAfterCursor} order by sort_name, id`;
+    // The first candidates need only a top-N sort, and the second branch runs only if they do not fill the page.
+    const firstCount = limit * scannedRowsPerMatch;
+    const lazyCandidates = sql`(${candidates} limit ${firstCount}) union all (${candidates} offset ${firstCount})`;
     const candidateMatch = matches.where(sql<boolean>`id = candidate_id`).offset(sql.lit(0));
-    return sql`select matches.* from (
-        select id as candidate_id from device_search_texts
-        where ${buildIndexCondition(rule, this.query)} and ${isAfterCursor} order by sort_name, id
-      ) as candidates, lateral ${candidateMatch} as matches limit ${limit}`;
+    return sql`select matches.* from (${isCommon ? lazyCandidates : candidates}) as candidates,
+      lateral ${candidateMatch} as matches limit ${limit}`;
   }
 
   /** Stops at the newest week that fills the page. A lateral join keeps the order of its weeks. */

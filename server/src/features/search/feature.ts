@@ -2,9 +2,7 @@ import { recordKinds, type searchEndpoints } from '@handrail/contract';
 import { createValidationError } from '../../core/errors';
 import type { Feature } from '../../core/feature';
 import type { Services } from '../../core/services';
-import { searchRecords } from './searchRecords';
-
-const emptyPage = { items: [], nextCursor: null };
+import { emptyPage, searchRecords } from './searchRecords';
 
 export function createSearchFeature({ database }: Services): Feature<typeof searchEndpoints> {
   return {

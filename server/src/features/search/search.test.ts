@@ -111,6 +111,19 @@ test.for(['house', 'se-', 'baker'])(
   },
 );
 
+test('a filter finds a device that follows thousands of other matches', async ({ workspace }) => {
+  const { customerId, groupId } = await workspace.findDevice('SRV-DC-01');
+  await sql`insert into devices (
+      fleet_id, customer_id, group_id, name, os, platform, is_server, has_desktop, online, online_changed_at, search_text
+    )
+    select name, ${customerId}, ${groupId}, name, '', 'linux', false, false, n < 4000, now(), name || repeat(chr(10), 5)
+    from generate_series(1000, 4000) as n, concat('kiosk-', n) as name`.execute(workspace.database);
+
+  const { items } = await workspace.admin.listDevices({ query: 'osk', status: ['offline'], limit: 5 });
+
+  expect(items).toMatchObject([{ name: 'kiosk-4000' }]);
+});
+
 test.for([
   { field: 'query', input: { query: ' a ' } },
   { field: 'kind', input: { query: 'srv', cursor: 'abc' } },

@@ -22,6 +22,8 @@ interface SearchRequest extends PageRequest {
   filter?: Parameters<typeof matchesFilter>[0];
 }
 
+export const emptyPage = { items: [], nextCursor: null };
+
 const nameCursorSchema = z.object({ rank: z.int32().min(0), sortKey: z.string(), id: idSchema });
 const timeCursorSchema = nameCursorSchema.extend({ sortKey: cursorTimeSchema });
 
@@ -35,15 +37,16 @@ export async function searchRecords<Kind extends RecordKind>(
     ? decodeCursor(cursor, isSortedByName(kind) ? nameCursorSchema : timeCursorSchema)
     : undefined;
   const parsedQuery = parseSearchQuery(kind, query);
+  if (!(await mayHaveMatches(database, kind, parsedQuery))) return emptyPage;
+
   const isListed = matchesFilter({ ...filter, removedAt: kind === 'device' ? null : undefined });
-  const finder = new MatchFinder(database, actor, kind, parsedQuery, isListed);
-  const matches = (await mayHaveMatches(database, kind, parsedQuery))
-    ? await finder.findMatches(after, limit + 1)
-    : [];
-  if (matches.length === 0) return { items: [], nextCursor: null };
+  const records = selectRecordsOfKind(database, actor, kind);
+  const finder = new MatchFinder(database, actor, kind, parsedQuery, records.where(isListed));
+  const matches = await finder.findMatches(after, limit + 1);
+  if (matches.length === 0) return emptyPage;
 
   const ids = matches.slice(0, limit).map(({ id }) => id);
-  const items = await selectRecordsOfKind(database, actor, kind)
+  const items = await records
     .where(sql<boolean>`id = any(${ids})`)
     .orderBy(sql`array_position(${ids}, id)`)
     .execute();
