@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { notifyAccounts } from '../server/test/support/features/notifications';
 import { startNtfySink, type NtfySink } from '../server/test/support/services/ntfySink';
 import { raiseAlert } from '../server/test/support/features/raiseAlert';
@@ -72,6 +73,17 @@ test('Mark all read clears the marks and the badge', async ({ app, workspace }) 
   await expect(getUnreadMarks(app)).toHaveCount(0);
   await expect(app.getTab('Notifications')).toHaveAccessibleName('Notifications');
   expect(await listReadMarks(workspace.viewer)).toEqual([true, true]);
+});
+
+test('a badge of "99+" is not truncated', async ({ app, workspace }) => {
+  await sql`insert into notifications (account_id, title, body, severity, target_type, target_id, created_at, search_text)
+    select ${workspace.admin.id}, 'Monitoring is blind', '', 'info', 'workspace', '', now(), ''
+    from generate_series(1, 100)`.execute(workspace.database);
+  await app.signIn(workspace.admin);
+
+  const overflow = await app.getText('99+').evaluate((badge) => badge.scrollWidth - badge.clientWidth);
+
+  expect(overflow).toBe(0);
 });
 
 test('offline, a notification opens its record and nothing is marked read', async ({

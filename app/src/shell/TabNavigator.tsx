@@ -28,10 +28,13 @@ const tabIcons: Record<keyof TabRoutes, IconComponent> = {
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const unreadCount = useUnreadCount();
+  const badgeText = formatUnreadCount(unreadCount);
   const unreadBadge = {
-    tabBarBadge: formatUnreadCount(unreadCount),
+    tabBarBadge: badgeText,
+    // By default the badge is at most as wide as the icon, which truncates "99+".
+    tabBarBadgeStyle: [{ color: colors.onTone }, badgeText.length > 2 && { minWidth: 36, end: -14 }],
     // WCAG 2.5.3: the name contains the visible text, in which the badge comes first.
-    tabBarAccessibilityLabel: `Unread: ${formatUnreadCount(unreadCount)}, Notifications`,
+    tabBarAccessibilityLabel: `Unread: ${badgeText}, Notifications`,
   };
   return (
     <Navigator
@@ -43,7 +46,6 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.muted,
         // With equal widths, "Notifications" is truncated at 320 points.
         tabBarItemStyle: route.name === 'Notifications' && { minWidth: 76 },
-        tabBarBadgeStyle: { color: colors.onTone },
         tabBarIcon: ({ color }) => <Icon icon={tabIcons[route.name]} color={color} size={24} />,
       })}
     >
