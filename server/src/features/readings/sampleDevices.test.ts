@@ -9,7 +9,7 @@ test('a round over several batches reads every online device but the one that fa
   workspace,
 }) => {
   const { fleet, database } = workspace;
-  for (let index = 0; index < 1100; index++) fleet.controls.addDevice();
+  for (let index = 0; index < 2300; index++) fleet.controls.addDevice();
   await workspace.reconcile();
   vi.spyOn(fleet, 'readHealth').mockRejectedValueOnce(new FleetError('timeout', 'No answer'));
   await workspace.runPeriodicTask('sampleDevices');

@@ -7,7 +7,7 @@ import { ignoreFleetError } from '../../fleet/recoverFrom';
 import { getFleetStatus } from '../mirror/fleetStatus';
 import { recordReadings, type DeviceSample } from './recordReadings';
 
-const batchSize = 1000;
+const batchSize = 2000;
 const requestConcurrency = 64;
 const batchConcurrency = 3;
 
