@@ -32,7 +32,7 @@ export function TabNavigator(): ReactElement {
   const unreadBadge = {
     tabBarBadge: badgeText,
     // By default the badge is at most as wide as the icon, which truncates "99+".
-    tabBarBadgeStyle: [{ color: colors.onTone }, badgeText.length > 2 && { minWidth: 36, end: -14 }],
+    tabBarBadgeStyle: [{ color: colors.onTone }, badgeText.length > 2 && { minWidth: 40, end: -18 }],
     // WCAG 2.5.3: the name contains the visible text, in which the badge comes first.
     tabBarAccessibilityLabel: `Unread: ${badgeText}, Notifications`,
   };
