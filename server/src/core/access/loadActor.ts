@@ -33,6 +33,7 @@ export async function loadActor(database: Database, accountId: string): Promise<
         .selectFrom(view)
         .select([
           castToText(idColumn).as('id'),
+          // Read only by the `accessVersion` hash, which must change when a grant moves to another customer.
           'customerId',
           sql<string>`array_to_string(rights, ',')`.as('rights'),
         ])
